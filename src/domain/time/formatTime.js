@@ -1,0 +1,52 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
+import { parseISO } from 'date-fns/parseISO';
+
+const DAY_LABELS_BY_OFFSET = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+// parseISO reads a date-only string as local midnight; `new Date` would read it as UTC.
+function parseTime(time) {
+  return typeof time === 'string' ? parseISO(time) : time;
+}
+
+function getDayOffset(time, now) {
+  return differenceInCalendarDays(parseTime(time), now);
+}
+
+/** Returns the local 24-hour time: "06:40". */
+export function formatClockTime(time) {
+  return format(parseTime(time), 'HH:mm');
+}
+
+/** Returns the local date: "Jan 5". */
+export function formatCalendarDate(time) {
+  return format(parseTime(time), 'MMM d');
+}
+
+/** Returns "Today", "Yesterday", "Tomorrow" or "Jan 5". */
+export function formatDayLabel(time, now) {
+  return DAY_LABELS_BY_OFFSET[getDayOffset(time, now)] ?? formatCalendarDate(time);
+}
+
+/** Returns the day label and the clock time: "Today 19:00". */
+export function formatDayAndTime(time, now) {
+  return `${formatDayLabel(time, now)} ${formatClockTime(time)}`;
+}
+
+/** Returns a time for use inside a sentence: "06:40" (today), "yesterday 23:50", "Jan 5 19:00". */
+export function formatEventTime(time, now) {
+  const dayOffset = getDayOffset(time, now);
+  if (dayOffset === 0) return formatClockTime(time);
+  const dayLabel = DAY_LABELS_BY_OFFSET[dayOffset]?.toLowerCase() ?? formatCalendarDate(time);
+  return `${dayLabel} ${formatClockTime(time)}`;
+}
+
+/** Returns "11 h 40 min", "2 h" or "20 min". A negative `durationMs` reads "0 min". */
+export function formatDuration(durationMs) {
+  const totalMinutes = millisecondsToMinutes(Math.max(durationMs, 0));
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}

@@ -1,0 +1,92 @@
+import isNil from 'lodash/isNil.js';
+import keyBy from 'lodash/keyBy.js';
+import mapValues from 'lodash/mapValues.js';
+import { sortOldestFirst } from '../time/sortByTime.js';
+import { formatReading, formatReadings } from './formatReading.js';
+import {
+  getFieldValues,
+  isCriticalReading,
+  MEASURE_KEYS,
+  MEASURES,
+  VITAL_FIELDS,
+} from './measures.js';
+
+const EMPTY_VALUES = {
+  ...mapValues(VITAL_FIELDS, () => null),
+  enteredTempF: null,
+  oxygenSupport: null,
+};
+
+// Qualifiers have the same property names on a reading and on a VitalEntry.
+function getQualifiers(measure, { enteredTempF, oxygenSupport }) {
+  if (measure === 'tempC' && enteredTempF) return { enteredTempF };
+  if (measure === 'spo2' && oxygenSupport) return { oxygenSupport };
+  return {};
+}
+
+function hasMeasure(entry, measure) {
+  return Object.keys(MEASURES[measure].fields).some((fieldName) => !isNil(entry[fieldName]));
+}
+
+function getMeasureValue(entry, measure) {
+  if (measure !== 'bloodPressure') return entry[measure];
+  return { systolic: entry.systolic ?? null, diastolic: entry.diastolic ?? null };
+}
+
+/** Returns one reading for each measure that a VitalEntry holds, in display order. */
+export function getEntryReadings(entry) {
+  return MEASURE_KEYS.filter((measure) => hasMeasure(entry, measure)).map((measure) => ({
+    measure,
+    value: getMeasureValue(entry, measure),
+    ...getQualifiers(measure, entry),
+  }));
+}
+
+/**
+ * Returns `{ [measure]: { ...reading, recordedAt } }` for each recorded measure. On equal
+ * `recordedAt` the later element of `entries` wins.
+ */
+export function getLatestReadings(entries) {
+  const readings = sortOldestFirst(entries, 'recordedAt').flatMap((entry) =>
+    getEntryReadings(entry).map((reading) => ({ ...reading, recordedAt: entry.recordedAt })),
+  );
+  return keyBy(readings, 'measure');
+}
+
+/**
+ * Returns a VitalEntry's value fields (null where absent), `isUrgent` and `urgentReasons`.
+ * `readings` must be of distinct measures.
+ */
+export function buildVitalValues(readings) {
+  const values = { ...EMPTY_VALUES };
+  for (const reading of readings) {
+    Object.assign(values, getFieldValues(reading), getQualifiers(reading.measure, reading));
+  }
+  const urgentReasons = readings
+    .filter(isCriticalReading)
+    .map((reading) => formatReading(reading, 'C'));
+  return { ...values, isUrgent: urgentReasons.length > 0, urgentReasons };
+}
+
+/**
+ * Returns VitalEntries without `id`, `patientId` and `noteId`, recorded at `noteTime`. A repeated
+ * measure starts another entry.
+ */
+export function groupReadingsIntoEntries(readings, noteTime) {
+  const groups = [];
+  for (const reading of readings) {
+    const currentGroup = groups[groups.length - 1];
+    if (!currentGroup || currentGroup.some(({ measure }) => measure === reading.measure)) {
+      groups.push([reading]);
+    } else {
+      currentGroup.push(reading);
+    }
+  }
+  const recordedAt = new Date(noteTime).toISOString();
+  return groups.map((group) => ({ recordedAt, ...buildVitalValues(group) }));
+}
+
+/** Returns only the critical readings of a VitalEntry: "BP 86/50, HR 124". */
+export function formatCriticalReadings(entry, tempUnit) {
+  return formatReadings(getEntryReadings(entry).filter(isCriticalReading), tempUnit);
+}
