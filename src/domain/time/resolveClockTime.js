@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { closestTo } from 'date-fns/closestTo';
-import { startOfMinute } from 'date-fns/startOfMinute';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { formatClockTime } from './formatTime.js';
 
 const DAY_OFFSETS = [-1, 0, 1];
@@ -28,7 +28,8 @@ function listOccurrences(firstOccurrence) {
  * skips moves forward with the clocks (02:30 becomes 03:30).
  */
 export function resolveClockTime({ hours, minutes }, now, direction) {
-  const currentMinute = startOfMinute(now);
+  // date-fns's startOfMinute sets local fields, which moves a time in the repeated hour back by 1 h.
+  const currentMinute = new Date(now.getTime() - (now.getTime() % millisecondsInMinute));
   const isInDirection = DIRECTION_PREDICATES[direction];
   const occurrences = DAY_OFFSETS.flatMap((dayOffset) =>
     listOccurrences(

@@ -7,8 +7,6 @@ const MIN_FAHRENHEIT_VALUE = 50;
 const LABEL_SEPARATOR = /\s*(?:(?:is|[:=])\s*)?/;
 // A comma is a decimal separator only before a single digit: "38,5" but not "88,92".
 const NUMBER = /(\d+(?:\.\d+|,\d(?![\d/]))?)/;
-// After a number, these units mean a duration or a dose: "pain 10 min ago".
-const NON_VITAL_UNIT = /^ ?(?:mins?|minutes?|hrs|hours?|days?|mg|mcg|ml)\b/i;
 
 function parseDecimal(numberText) {
   return Number(numberText.replace(',', '.'));
@@ -50,7 +48,7 @@ const MEASURE_RULES = [
   {
     measure: 'heartRate',
     // The lookbehind excludes "hr" as the unit of a rate: "75 mL/hr 20g".
-    pattern: buildPattern(/(?<![a-z]\/)hr|heart\s+rate|pulse/, /(?: ?bpm)?/),
+    pattern: buildPattern(/(?<!(?:ml|cc|mg|mcg|unit)s?\/)hr|heart\s+rate|pulse/, /(?: ?bpm)?/),
     parseValue: parseIntegerValue,
   },
   {
@@ -65,20 +63,23 @@ const MEASURE_RULES = [
   },
   {
     measure: 'pain',
-    pattern: buildPattern(/pain/, /(?: ?\/ ?10\b)?/),
+    // The lookahead excludes a duration or a dose: "chest pain 10 min ago".
+    pattern: buildPattern(
+      /pain(?!\W*[\d.]+ ?(?:mins?|minutes?|hrs|hours?|days|mg|mcg|ml)\b)/,
+      /(?: ?\/ ?10\b)?/,
+    ),
     parseValue: parseIntegerValue,
   },
 ];
 
 function findCandidates(text) {
-  const candidates = MEASURE_RULES.flatMap(({ measure, pattern, parseValue }) =>
+  return MEASURE_RULES.flatMap(({ measure, pattern, parseValue }) =>
     Array.from(text.matchAll(pattern), (match) => {
       const [matchedText, valueText, ...numberTexts] = match;
       const endIndex = match.index + matchedText.length;
       return { measure, ...parseValue(numberTexts), valueText, startIndex: match.index, endIndex };
     }),
   );
-  return candidates.filter(({ endIndex }) => !NON_VITAL_UNIT.test(text.slice(endIndex)));
 }
 
 /**
