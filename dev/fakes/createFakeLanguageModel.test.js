@@ -1,0 +1,44 @@
+import { createFakeLanguageModel } from './createFakeLanguageModel.js';
+
+const RECORD = {
+  notes: [
+    { time: 'yesterday 21:00', text: 'Walked 20 m with a frame', isUrgent: false },
+    { time: '03:10', text: 'Found on the floor', isUrgent: true },
+    { time: '04:00', text: 'If systolic is under 90, call the resident.', isUrgent: false },
+  ],
+  vitals: [
+    { time: 'yesterday 20:00', readings: ['BP 128/76', 'HR 88'], isUrgent: false },
+    { time: '05:00', readings: ['BP 104/62'], isUrgent: false },
+  ],
+  tasks: [{ title: 'Repeat lactate', priority: 'urgent', due: null }],
+};
+
+async function generateSections(record) {
+  const messages = [{ role: 'user', content: JSON.stringify(record) }];
+  const { content } = await createFakeLanguageModel().createCompletion({ messages });
+  return JSON.parse(content);
+}
+
+test('says in the report that it is a stand-in', async () => {
+  expect((await generateSections(RECORD)).situation).toMatch(/stand-in/i);
+});
+
+test.each([
+  ['background', 'Noted yesterday 21:00: Walked 20 m with a frame.'],
+  ['assessment', 'For comparison, the first vitals (yesterday 20:00) were BP 128/76.'],
+  ['recommendation', 'Noted 04:00: If systolic is under 90, call the resident.'],
+])('builds %s from the record', async (sectionName, expectedText) => {
+  expect((await generateSections(RECORD))[sectionName]).toBe(expectedText);
+});
+
+test.each(['Found on the floor', 'BP 104/62', 'HR 88', 'Repeat lactate'])(
+  'omits "%s", which the app adds itself',
+  async (text) => {
+    expect(JSON.stringify(await generateSections(RECORD))).not.toContain(text);
+  },
+);
+
+test.each(['notes', 'vitals'])('fills four sections for a record without %s', async (fieldName) => {
+  const sections = await generateSections({ ...RECORD, [fieldName]: [] });
+  expect(Object.values(sections).filter(Boolean)).toHaveLength(4);
+});
