@@ -53,6 +53,7 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     settings: { 'import/ignore': ['node_modules', '\\.json$'] },
     rules: {
+      'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
@@ -62,7 +63,7 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          selector: 'Literal.source[value=/^\\./]:not([value=/\\.(c?js|json|png)$/])',
+          selector: 'Literal.source[value=/^\\./]:not([value=/\\.(c?js|css|json|png)$/])',
           message: 'Write the file extension on a relative import: Node requires it.',
         },
         { selector: 'Literal[regex.flags=/v/]', message: `Regex flag v: ${HERMES_MESSAGE}` },
