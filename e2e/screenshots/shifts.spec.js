@@ -1,0 +1,22 @@
+import { loadDemoWard } from '../support/devMenu.js';
+import { test } from '../support/screenshotFixtures.js';
+import { acceptNotice, expectText, pressButton } from '../support/steps.js';
+
+test.beforeEach(({ page }) => acceptNotice(page));
+
+test('starting the first shift', async ({ page, saveScreenshot }) => {
+  await expectText(page, 'No shift yet');
+  await saveScreenshot('empty');
+
+  await pressButton(page, 'Start shift');
+  await saveScreenshot('start');
+
+  await pressButton(page, /^Start time:/);
+  await saveScreenshot('start-time-picker');
+});
+
+test('active shift', async ({ page, saveScreenshot }) => {
+  await loadDemoWard(page);
+  await expectText(page, 'Active');
+  await saveScreenshot('active');
+});
