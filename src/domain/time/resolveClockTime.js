@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { closestTo } from 'date-fns/closestTo';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { formatClockTime } from './formatTime.js';
+import { truncateToMinute } from './truncateToMinute.js';
 
 const DAY_OFFSETS = [-1, 0, 1];
 
@@ -28,8 +28,7 @@ function listOccurrences(firstOccurrence) {
  * skips moves forward with the clocks (02:30 becomes 03:30).
  */
 export function resolveClockTime({ hours, minutes }, now, direction) {
-  // date-fns's startOfMinute sets local fields, which moves a time in the repeated hour back by 1 h.
-  const currentMinute = new Date(now.getTime() - (now.getTime() % millisecondsInMinute));
+  const currentMinute = truncateToMinute(now);
   const isInDirection = DIRECTION_PREDICATES[direction];
   const occurrences = DAY_OFFSETS.flatMap((dayOffset) =>
     listOccurrences(

@@ -1,0 +1,37 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider, useTheme } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '../constants/tokens.js';
+
+/** `tone` colours the border. */
+export function Card({ tone, style, ...viewProps }) {
+  const { colors, tones } = useTheme();
+  const borderColor = tones[tone]?.accent ?? colors.outlineVariant;
+  return (
+    <View
+      style={[styles.card, { backgroundColor: colors.surface, borderColor }, style]}
+      {...viewProps}
+    />
+  );
+}
+
+/** A card of rows with a divider between each two. */
+export function ListCard({ children }) {
+  return (
+    <Card style={styles.listCard}>
+      {Children.toArray(children).map((row, rowIndex) => (
+        <Fragment key={row.key}>
+          {rowIndex > 0 && <Divider bold style={styles.divider} />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderRadius: RADIUS.card, padding: SPACING.lg, gap: SPACING.sm },
+  listCard: { padding: 0, gap: 0, overflow: 'hidden' },
+  divider: { marginHorizontal: SPACING.lg },
+});

@@ -1,0 +1,80 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { SPACING } from '../constants/tokens.js';
+import { t } from '../i18n/index.js';
+import { BottomBar } from './BottomBar.js';
+import { Button, IconButton } from './Button.js';
+import { playHaptic } from './playHaptic.js';
+import { useDiscardConfirmation } from './overlays/ConfirmationDialog.js';
+import { Screen } from './Screen.js';
+import { ScreenHeader } from './ScreenHeader.js';
+
+// The bottom bar, plus room for the focused field's message.
+const FOCUSED_FIELD_OFFSET = 112;
+
+/**
+ * A full-screen form over a react-hook-form `form`. It closes after `onSave(values)`, and asks
+ * before it is left with changes. `deletion` is `{ label, onDelete }`, where `onDelete` resolves
+ * to whether the record was deleted.
+ */
+export function FormScreen({ form, title, subtitle, onSave, deletion, children }) {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const [isFinished, setIsFinished] = useState(false);
+  const { isDirty, isSubmitting } = form.formState;
+
+  usePreventRemove(isDirty && !isFinished, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (isFinished && navigation.isFocused()) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  function saveValues(values) {
+    onSave(values);
+    playHaptic();
+    setIsFinished(true);
+  }
+
+  async function deleteRecord() {
+    setIsFinished(await deletion.onDelete());
+  }
+
+  return (
+    <Screen background="surface">
+      <ScreenHeader isForm title={title} subtitle={subtitle}>
+        {deletion && (
+          <IconButton
+            icon="trash-can-outline"
+            tone="urgent"
+            label={deletion.label}
+            onPress={deleteRecord}
+          />
+        )}
+      </ScreenHeader>
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_FIELD_OFFSET}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        <FormProvider {...form}>{children}</FormProvider>
+      </KeyboardAwareScrollView>
+      <BottomBar>
+        <Button
+          label={t('common.save')}
+          disabled={isSubmitting || isFinished}
+          onPress={form.handleSubmit(saveValues)}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,15 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useTheme } from 'react-native-paper';
+
+/** A decorative icon, hidden from screen readers. */
+export function Icon({ name, size = 22, tone = 'neutral', color }) {
+  const { tones } = useTheme();
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      color={color ?? tones[tone].accent}
+      name={name}
+      size={size}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/tokens.js';
+import { t } from '../i18n/index.js';
+import { IconButton } from './Button.js';
+import { Text } from './Text.js';
+
+/** `children` are the trailing actions. A form (`isForm`) closes instead of going back. */
+export function ScreenHeader({ title, subtitle, isForm, children }) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={isForm ? 'close' : 'arrow-left'}
+        label={t(isForm ? 'common.close' : 'common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.titles}>
+        <Text role="heading" variant="titleLarge">
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="bodySmall" tone="neutral" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: SPACING.xs },
+  titles: { flex: 1, paddingRight: SPACING.xs },
+});

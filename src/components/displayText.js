@@ -1,0 +1,42 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { formatClockTime } from '../domain/time/formatTime.js';
+import { formatReading } from '../domain/vitals/formatReading.js';
+import { t } from '../i18n/index.js';
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinParts(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatPatientTitle({ bed, alias }) {
+  return t('patients.title', { bed, alias });
+}
+
+/** Returns "67 M", leaving out what is unknown. */
+export function formatAgeAndSex({ age, sex }) {
+  return [age, sex === 'unknown' ? null : sex].filter((part) => part !== null).join(' ');
+}
+
+export function formatShiftCounts({ patientCount, urgentCount }) {
+  return joinParts(
+    t('patients.patientCount', { count: patientCount }),
+    urgentCount > 0 && t('patients.urgentCount', { count: urgentCount }),
+  );
+}
+
+/** For the screen only: copied reports keep the plain "SpO2". */
+export function applySubscripts(text) {
+  return text.replaceAll('SpO2', 'SpO₂');
+}
+
+export function formatDisplayReading(reading, tempUnit) {
+  return applySubscripts(formatReading(reading, tempUnit));
+}
+
+/** For narrow columns: the clock time, with the date on a second line when it is not today. */
+export function formatCompactTime(time, now) {
+  const clockTime = formatClockTime(time);
+  return isSameDay(time, now) ? clockTime : `${clockTime}\n${format(time, 'MMM d')}`;
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '../Text.js';
+import { FIELD_PADDING, FieldFrame } from './FieldFrame.js';
+import { TextInput } from './TextInput.js';
+
+export function TextField({
+  label,
+  isRequired,
+  error,
+  warning,
+  hint,
+  suffix,
+  style,
+  inputStyle,
+  onBlur,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <FieldFrame
+      label={isRequired ? `${label} *` : label}
+      error={error}
+      warning={warning}
+      hint={hint}
+      isActive={isFocused}
+      style={style}
+    >
+      <TextInput
+        aria-label={label}
+        onBlur={handleBlur}
+        onFocus={() => setIsFocused(true)}
+        style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+        {...inputProps}
+      />
+      {Boolean(suffix) && (
+        <Text variant="bodySmall" tone="neutral" style={styles.suffix}>
+          {suffix}
+        </Text>
+      )}
+    </FieldFrame>
+  );
+}
+
+/** A TextField bound to the enclosing FormProvider. Return moves to the field `nextFieldName`. */
+export function FormTextField({ name, rules, nextFieldName, ...textFieldProps }) {
+  const { setFocus } = useFormContext();
+  const { field, fieldState } = useController({ name, rules });
+  const { ref, value, onChange, onBlur } = field;
+  const nextFieldProps = nextFieldName && {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(nextFieldName),
+  };
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message}
+      onBlur={onBlur}
+      onChangeText={onChange}
+      {...nextFieldProps}
+      {...textFieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, paddingHorizontal: FIELD_PADDING },
+  multiline: { minHeight: 92 },
+  suffix: { paddingRight: FIELD_PADDING },
+});

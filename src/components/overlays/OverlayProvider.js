@@ -1,0 +1,57 @@
+import uniqueId from 'lodash/uniqueId.js';
+import { useCallback, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { CurrentOverlayContext, OpenOverlayContext } from '../../hooks/useOverlay.js';
+
+/**
+ * Stacks sheets and dialogs above `children` in the same view tree. Native modals are avoided
+ * because iOS drops one that opens while another closes, and because they would cover toasts.
+ */
+export function OverlayProvider({ children }) {
+  const [overlays, setOverlays] = useState([]);
+
+  const openOverlay = useCallback((element) => {
+    Keyboard.dismiss();
+    const id = uniqueId();
+    return new Promise((resolve) => {
+      function closeOverlay(result) {
+        Keyboard.dismiss();
+        setOverlays((current) =>
+          current.map((overlay) => (overlay.id === id ? { ...overlay, isOpen: false } : overlay)),
+        );
+        resolve(result);
+      }
+      function unmountOverlay() {
+        setOverlays((current) => current.filter((overlay) => overlay.id !== id));
+      }
+      const overlay = { id, element, isOpen: true, closeOverlay, unmountOverlay };
+      setOverlays((current) => [...current, overlay]);
+    });
+  }, []);
+
+  const topOverlay = overlays.filter(({ isOpen }) => isOpen).at(-1);
+  return (
+    <OpenOverlayContext value={openOverlay}>
+      <View aria-hidden={Boolean(topOverlay)} collapsable={false} style={styles.screens}>
+        {children}
+      </View>
+      {overlays.map((overlay) => (
+        <View
+          key={overlay.id}
+          aria-hidden={overlay !== topOverlay}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, overlay !== topOverlay && styles.inactive]}
+        >
+          <CurrentOverlayContext value={overlay}>{overlay.element}</CurrentOverlayContext>
+        </View>
+      ))}
+    </OpenOverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+  // A closing overlay absorbs touches, so a double tap neither repeats nor falls through.
+  inactive: { pointerEvents: 'box-only' },
+});

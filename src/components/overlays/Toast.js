@@ -1,0 +1,70 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useTheme } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, RADIUS, SPACING } from '../../constants/tokens.js';
+import { t } from '../../i18n/index.js';
+import { Text } from '../Text.js';
+import { Touchable } from '../Touchable.js';
+
+const DURATION_MS = 3500;
+const DURATION_WITH_UNDO_MS = 7000;
+
+export function Toast({ message, bottomOffset, onUndo, onHide }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    const timeoutId = setTimeout(onHide, onUndo ? DURATION_WITH_UNDO_MS : DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [onHide, onUndo]);
+
+  function undoAction() {
+    onHide();
+    onUndo();
+  }
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.anchor, { bottom: Math.max(bottomOffset, insets.bottom) + SPACING.md }]}
+    >
+      <Animated.View
+        entering={FadeIn.duration(MOTION_DURATION_MS)}
+        role="status"
+        style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
+      >
+        <Text
+          variant="labelLarge"
+          weight="regular"
+          color={colors.inverseOnSurface}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {onUndo && (
+          <Touchable aria-label={t('common.undo')} onPress={undoAction} style={styles.undo}>
+            <Text variant="labelLarge" color={colors.inverseOnSurface}>
+              {t('common.undo')}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.input,
+  },
+  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  undo: { paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,11 @@
+import { useSelector } from 'react-redux';
+
+import { selectPatient, selectPatientRecord } from '../store/selectors/patientSelectors.js';
+
+export function usePatient(patientId) {
+  return useSelector((state) => selectPatient(state, patientId));
+}
+
+export function usePatientRecord(patientId) {
+  return useSelector((state) => selectPatientRecord(state, patientId));
+}

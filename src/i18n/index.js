@@ -1,0 +1,23 @@
+import { createInstance } from 'i18next';
+
+import { common } from './common.js';
+import { notes } from './notes.js';
+import { patients } from './patients.js';
+import { privacy } from './privacy.js';
+import { reports } from './reports.js';
+import { shifts } from './shifts.js';
+import { storage } from './storage.js';
+import { time } from './time.js';
+
+const i18n = createInstance();
+
+i18n.init({
+  lng: 'en',
+  resources: {
+    en: { translation: { common, notes, patients, privacy, reports, shifts, storage, time } },
+  },
+  // The text is not HTML; escaping would turn "120/80" into "120&#x2F;80".
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18n.getFixedT('en');

@@ -1,0 +1,15 @@
+export const notes = {
+  quickNote: 'Quick note',
+  send: 'Save note',
+  saved: 'Saved note',
+  savedWithVitals: 'Saved note + {{vitals}}',
+  vitals: 'Vitals',
+  urgentVitals: 'Urgent vitals',
+  urgentNote: 'Urgent: {{reason}}',
+  dictated: 'Dictated',
+  emptyTitle: 'Nothing logged yet',
+  emptyMessage: 'Type a note below. Vitals like “BP 120/80” are picked up for you.',
+  readingAt: '{{reading}} at {{time}}',
+  criticalReading: '{{reading}}, critical',
+  measureNotRecorded: '{{label}} not recorded',
+};

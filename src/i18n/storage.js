@@ -1,0 +1,4 @@
+export const storage = {
+  recoveryTitle: 'Can’t open your records',
+  recoveryMessage: 'Nothing has been changed or erased. Try again, or restart your phone.',
+};

@@ -1,0 +1,38 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+
+import { FirstRunScreen } from '../screens/FirstRun/FirstRunScreen.js';
+import { PatientEditScreen } from '../screens/PatientEdit/PatientEditScreen.js';
+import { PatientListScreen } from '../screens/PatientList/PatientListScreen.js';
+import { ReportScreen } from '../screens/Report/ReportScreen.js';
+import { ShiftsScreen } from '../screens/Shifts/ShiftsScreen.js';
+import { selectSettings } from '../store/selectors/settingsSelectors.js';
+import { PatientTabs } from './PatientTabs.js';
+
+const Stack = createStackNavigator();
+
+export function RootStack() {
+  const { onboardingSeen } = useSelector(selectSettings);
+  const animation = useReducedMotion() ? 'none' : undefined;
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation, cardStyle: styles.card }}>
+      {onboardingSeen ? (
+        <>
+          <Stack.Screen name="Shifts" component={ShiftsScreen} />
+          <Stack.Screen name="PatientList" component={PatientListScreen} />
+          <Stack.Screen name="PatientEdit" component={PatientEditScreen} />
+          <Stack.Screen name="PatientDetail" component={PatientTabs} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="FirstRun" component={FirstRunScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useTheme } from 'react-native-paper';
+
+import { BottomBar } from '../../components/BottomBar.js';
+import { Icon } from '../../components/Icon.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { t } from '../../i18n/index.js';
+import { QuickNoteBar } from './QuickNoteBar.js';
+
+const TAB_ICONS = {
+  Timeline: { selected: 'timeline-text', unselected: 'timeline-text-outline' },
+  Vitals: { selected: 'heart', unselected: 'heart-outline' },
+  Meds: { selected: 'medication', unselected: 'medication-outline' },
+  Tasks: { selected: 'checkbox-marked-circle', unselected: 'checkbox-marked-circle-outline' },
+  Reports: { selected: 'file-document', unselected: 'file-document-outline' },
+};
+
+// Five labels share one row, as in the platforms' own tab bars, which also limit their scaling.
+const MAX_LABEL_FONT_SCALE = 1.3;
+
+function TabButton({ name, isSelected, onPress }) {
+  const { colors } = useTheme();
+  const label = t(`patients.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View
+        style={[
+          styles.indicator,
+          { backgroundColor: isSelected ? colors.primaryContainer : colors.surface },
+        ]}
+      >
+        <Icon
+          name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']}
+          color={isSelected ? colors.onPrimaryContainer : colors.onSurfaceVariant}
+        />
+      </View>
+      <Text
+        variant="labelMedium"
+        tone={isSelected ? 'action' : 'neutral'}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The quick-note row, and under it the tabs, which give way to the keyboard. */
+export function PatientBottomBar({ patientId, tabState, onSelectTab }) {
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  return (
+    <BottomBar bottomPadding={SPACING.sm} style={styles.bar}>
+      <QuickNoteBar patientId={patientId} />
+      {!isKeyboardVisible && (
+        <View role="tablist" style={styles.tabs}>
+          {tabState.routes.map(({ name }, tabIndex) => (
+            <TabButton
+              key={name}
+              name={name}
+              isSelected={tabIndex === tabState.index}
+              onPress={() => onSelectTab(name)}
+            />
+          ))}
+        </View>
+      )}
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: SPACING.sm, paddingHorizontal: 0, paddingTop: SPACING.sm },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 2 },
+  indicator: { paddingHorizontal: 17, paddingVertical: SPACING.xs, borderRadius: RADIUS.card },
+});

@@ -1,0 +1,100 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { FieldRow } from '../../components/fields/FieldRow.js';
+import { QuickChoices } from '../../components/fields/QuickChoices.js';
+import { FormSegmentedControl } from '../../components/fields/SegmentedControl.js';
+import { FormTextField } from '../../components/fields/TextField.js';
+import { FormScreen } from '../../components/FormScreen.js';
+import { formatPatientTitle } from '../../components/displayText.js';
+import { Text } from '../../components/Text.js';
+import { SPACING } from '../../constants/tokens.js';
+import { hasRecordedAllergy } from '../../domain/patients/patientAlerts.js';
+import { usePatient } from '../../hooks/usePatientRecord.js';
+import { t } from '../../i18n/index.js';
+import { patientSaved } from '../../store/slices/patientsSlice.js';
+import { addPatient } from '../../store/thunks/patientThunks.js';
+import { AdmitDateField } from './AdmitDateField.js';
+import { buildFormValues, parseFormValues, PATIENT_RULES } from './patientForm.js';
+
+const SEX_OPTIONS = ['F', 'M', 'X', 'unknown'].map((value) => ({
+  value,
+  label: t(`patients.form.sexes.${value}`),
+}));
+
+function PatientTextField({ name, ...fieldProps }) {
+  return (
+    <FormTextField
+      name={name}
+      rules={PATIENT_RULES[name]}
+      label={t(`patients.form.${name}`)}
+      {...fieldProps}
+    />
+  );
+}
+
+/** Hidden once an allergy is typed, so that a stray tap cannot replace it. */
+function AllergyChoices() {
+  const allergies = useWatch({ name: 'allergies' });
+  if (hasRecordedAllergy({ allergies })) return null;
+  return <QuickChoices name="allergies" choices={[t('patients.form.noKnownAllergies')]} />;
+}
+
+export function PatientEditScreen({ route }) {
+  const dispatch = useDispatch();
+  const patient = usePatient(route.params?.patientId);
+  const form = useForm({ defaultValues: buildFormValues(patient) });
+
+  function savePatient(values) {
+    const details = parseFormValues(values);
+    dispatch(patient ? patientSaved({ ...patient, ...details }) : addPatient(details));
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(patient ? 'patients.edit' : 'patients.add')}
+      subtitle={patient && formatPatientTitle(patient)}
+      onSave={savePatient}
+    >
+      <FieldRow>
+        <PatientTextField
+          name="bed"
+          label={t('patients.bed')}
+          isRequired
+          autoCapitalize="characters"
+          nextFieldName="alias"
+        />
+        <PatientTextField
+          name="alias"
+          isRequired
+          hint={t('patients.form.aliasHint')}
+          autoCapitalize="characters"
+          nextFieldName="age"
+        />
+      </FieldRow>
+      <FieldRow flexWeights={[1, 2.8]}>
+        <PatientTextField name="age" inputMode="numeric" nextFieldName="diagnosis" />
+        <FormSegmentedControl name="sex" label={t('patients.form.sex')} options={SEX_OPTIONS} />
+      </FieldRow>
+      <Text role="heading" variant="titleMedium" style={styles.heading}>
+        {t('patients.form.clinicalDetails')}
+      </Text>
+      <PatientTextField name="diagnosis" nextFieldName="allergies" />
+      <PatientTextField name="allergies" nextFieldName="codeStatus" />
+      <AllergyChoices />
+      <PatientTextField name="codeStatus" nextFieldName="history" />
+      <QuickChoices
+        name="codeStatus"
+        choices={t('patients.form.codeStatuses', { returnObjects: true })}
+      />
+      <AdmitDateField />
+      <PatientTextField name="history" multiline />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: SPACING.md },
+});

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { BedAvatar } from '../../components/BedAvatar.js';
+import { Card } from '../../components/Card.js';
+import { Chip } from '../../components/Chip.js';
+import {
+  applySubscripts,
+  formatAgeAndSex,
+  formatPatientTitle,
+  joinParts,
+} from '../../components/displayText.js';
+import { Text, TextSpan } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { UrgentBadge } from '../../components/UrgentBadge.js';
+import { SPACING } from '../../constants/tokens.js';
+import { hasCodeLimitation } from '../../domain/patients/patientAlerts.js';
+import { formatEventTime } from '../../domain/time/formatTime.js';
+import { useNow } from '../../hooks/useNow.js';
+import { t } from '../../i18n/index.js';
+
+function UrgentFlagLine({ flag }) {
+  const now = useNow();
+  return (
+    <>
+      <Divider bold />
+      <Text variant="bodySmall" tone="urgent" style={styles.flag}>
+        <TextSpan weight="semibold">{applySubscripts(flag.summary)}</TextSpan>
+        {flag.time && ` · ${formatEventTime(flag.time, now)}`}
+      </Text>
+    </>
+  );
+}
+
+export function PatientRow({ summary }) {
+  const navigation = useNavigation();
+  const { patient, urgentCount, firstUrgentFlag, openTaskCount } = summary;
+  const taskCountText = t('patients.taskCount', { count: openTaskCount });
+  const accessibilityLabel = joinParts(
+    formatPatientTitle(patient),
+    formatAgeAndSex(patient),
+    hasCodeLimitation(patient) && patient.codeStatus,
+    urgentCount > 0 && t('patients.urgentCount', { count: urgentCount }),
+    firstUrgentFlag?.summary,
+    taskCountText,
+  );
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => navigation.navigate('PatientDetail', { patientId: patient.id })}
+    >
+      <Card style={styles.card}>
+        <View style={styles.row}>
+          <BedAvatar isLarge bed={patient.bed} isUrgent={urgentCount > 0} />
+          <View style={styles.details}>
+            <View style={styles.identity}>
+              <Text variant="titleMedium" style={styles.alias}>
+                {patient.alias}
+              </Text>
+              <Text tone="neutral">{formatAgeAndSex(patient)}</Text>
+              {hasCodeLimitation(patient) && <Chip label={patient.codeStatus} />}
+            </View>
+            {Boolean(patient.diagnosis) && (
+              <Text variant="bodySmall" tone="neutral" numberOfLines={2}>
+                {patient.diagnosis}
+              </Text>
+            )}
+          </View>
+          <View style={styles.counts}>
+            {urgentCount > 0 && <UrgentBadge count={urgentCount} />}
+            <Text variant="bodySmall" tone="neutral">
+              {taskCountText}
+            </Text>
+          </View>
+        </View>
+        {firstUrgentFlag && <UrgentFlagLine flag={firstUrgentFlag} />}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  details: { flex: 1 },
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  alias: { maxWidth: '100%' },
+  counts: { alignItems: 'flex-end', gap: SPACING.xs },
+  flag: { paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { Card } from '../../components/Card.js';
+import { Text } from '../../components/Text.js';
+import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { t } from '../../i18n/index.js';
+
+export function SectionCard({ sectionKey, children }) {
+  const { colors } = useTheme();
+  const title = t(`reports.sections.${sectionKey}`);
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View aria-hidden style={[styles.letter, { backgroundColor: colors.primary }]}>
+          <Text variant="labelLarge" weight="bold" color={colors.onPrimary}>
+            {title[0]}
+          </Text>
+        </View>
+        <Text role="heading" variant="titleMedium" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  letter: { minWidth: 26, alignItems: 'center', padding: 3, borderRadius: RADIUS.chip },
+  title: { flex: 1 },
+});

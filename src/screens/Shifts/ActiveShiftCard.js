@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import sumBy from 'lodash/sumBy.js';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { formatShiftCounts } from '../../components/displayText.js';
+import { Icon } from '../../components/Icon.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { formatDuration, formatEventTime } from '../../domain/time/formatTime.js';
+import { truncateToMinute } from '../../domain/time/truncateToMinute.js';
+import { useNow } from '../../hooks/useNow.js';
+import { usePatientSummaries } from '../../hooks/usePatientSummaries.js';
+import { t } from '../../i18n/index.js';
+
+function formatStatus({ startedAt }, now) {
+  const time = formatEventTime(startedAt, now);
+  const elapsedMs = now - truncateToMinute(startedAt);
+  return elapsedMs < 0
+    ? t('shifts.startsAt', { time })
+    : t('shifts.activeSince', { time, duration: formatDuration(elapsedMs) });
+}
+
+function StatTile({ value, label, isUrgent }) {
+  const { colors } = useTheme();
+  const color = isUrgent ? colors.onErrorContainer : colors.onGradient;
+  const backgroundColor = isUrgent ? colors.errorContainer : colors.gradientTile;
+  return (
+    <View style={[styles.tile, { backgroundColor }]}>
+      <Text variant="titleLarge" color={color}>
+        {value}
+      </Text>
+      <Text variant="bodySmall" color={color}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function ActiveShiftCard({ shift }) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const now = useNow();
+  const summaries = usePatientSummaries();
+  const patientCount = summaries.length;
+  const urgentCount = sumBy(summaries, 'urgentCount');
+  const summary = formatShiftCounts({ patientCount, urgentCount });
+  return (
+    <Touchable
+      aria-label={t('shifts.open', { label: shift.label, summary })}
+      onPress={() => navigation.navigate('PatientList', { shiftId: shift.id })}
+    >
+      <LinearGradient
+        colors={[colors.gradientStart, colors.gradientEnd]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.card}
+      >
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text variant="bodySmall" color={colors.onGradient}>
+              {formatStatus(shift, now)}
+            </Text>
+            <Text variant="titleLarge" color={colors.onGradient}>
+              {shift.label}
+            </Text>
+          </View>
+          <Icon name="chevron-right" color={colors.onGradient} />
+        </View>
+        <View style={styles.tiles}>
+          <StatTile
+            value={patientCount}
+            label={t('shifts.patientsTile', { count: patientCount })}
+          />
+          <StatTile value={urgentCount} label={t('shifts.urgentTile')} isUrgent={urgentCount > 0} />
+        </View>
+      </LinearGradient>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg, padding: 20, borderRadius: RADIUS.button },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, gap: 2 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: 88,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: RADIUS.input,
+  },
+});

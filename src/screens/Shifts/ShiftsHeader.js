@@ -1,0 +1,35 @@
+import { format } from 'date-fns/format';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/Text.js';
+import { SPACING } from '../../constants/tokens.js';
+import { useNow } from '../../hooks/useNow.js';
+import { t } from '../../i18n/index.js';
+
+export function ShiftsHeader() {
+  const now = useNow();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text variant="bodySmall" tone="neutral">
+          {format(now, 'EEEE, MMM d')}
+        </Text>
+        <Text role="heading" variant="headlineMedium">
+          {t('shifts.title')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 20,
+    paddingRight: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+export function createReportService(backendClient) {
+  return {
+    generate: (payload, { signal } = {}) => backendClient.post('/sbar', payload, { signal }),
+  };
+}

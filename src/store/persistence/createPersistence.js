@@ -1,0 +1,42 @@
+import { getStoredState, persistReducer, persistStore } from 'redux-persist';
+
+const STORAGE_VERSION = 1;
+
+/**
+ * Keeps slices in `storage`, one row for each.
+ *
+ * redux-persist writes the initial state over a row that it fails to read. So `load` reads every
+ * row first and starts redux-persist only when all reads succeed; after a failure nothing can be
+ * written, and `load` can be called again.
+ */
+export function createPersistence(storage) {
+  const storedStates = new Map();
+  let persistor = null;
+
+  function persistSlice(key, reducer) {
+    storedStates.set(key, undefined);
+    const config = {
+      key,
+      storage,
+      version: STORAGE_VERSION,
+      timeout: 0,
+      getStoredState: async () => storedStates.get(key),
+    };
+    return persistReducer(config, reducer);
+  }
+
+  async function load(store) {
+    for (const key of storedStates.keys()) {
+      storedStates.set(key, await getStoredState({ key, storage }));
+    }
+    await new Promise((resolve) => {
+      persistor = persistStore(store, null, resolve);
+    });
+  }
+
+  async function flush() {
+    await persistor?.flush();
+  }
+
+  return { persistSlice, load, flush };
+}

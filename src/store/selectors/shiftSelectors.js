@@ -1,0 +1,1 @@
+export const selectActiveShift = (state) => state.activeShift.shift;

@@ -1,0 +1,1 @@
+export const selectLoadStatus = (state) => state.storage.loadStatus;

@@ -1,0 +1,22 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { medicationsSlice } from './medicationsSlice.js';
+import { noteDraftsSlice } from './noteDraftsSlice.js';
+import { notesSlice } from './notesSlice.js';
+import { patientsSlice } from './patientsSlice.js';
+import { reportsSlice } from './reportsSlice.js';
+import { shiftSlice } from './shiftSlice.js';
+import { tasksSlice } from './tasksSlice.js';
+import { vitalsSlice } from './vitalsSlice.js';
+
+/** The active shift and its records. They share one storage row, so each action is atomic. */
+export const activeShiftReducer = combineSlices(
+  shiftSlice,
+  patientsSlice,
+  notesSlice,
+  noteDraftsSlice,
+  vitalsSlice,
+  medicationsSlice,
+  tasksSlice,
+  reportsSlice,
+);

@@ -1,0 +1,16 @@
+import { createPatientDataSlice } from './createPatientDataSlice.js';
+
+/** Each patient's unsent quick note. */
+export const noteDraftsSlice = createPatientDataSlice({
+  name: 'noteDrafts',
+  reducers: {
+    noteDraftChanged(state, { payload: { patientId, draft } }) {
+      state[patientId] = draft;
+    },
+    noteDraftCleared(state, { payload: patientId }) {
+      delete state[patientId];
+    },
+  },
+});
+
+export const { noteDraftChanged, noteDraftCleared } = noteDraftsSlice.actions;

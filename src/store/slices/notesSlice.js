@@ -1,0 +1,16 @@
+import { createPatientDataSlice, removeEntities, upsertEntity } from './createPatientDataSlice.js';
+
+export const notesSlice = createPatientDataSlice({
+  name: 'notes',
+  reducers: {
+    /** Payload: `{ note, vitals }`. The vitals slice handles the same action. */
+    noteSaved(state, { payload }) {
+      upsertEntity(state, payload.note);
+    },
+    noteDeleted(state, { payload: note }) {
+      removeEntities(state, note.patientId, ({ id }) => id === note.id);
+    },
+  },
+});
+
+export const { noteSaved, noteDeleted } = notesSlice.actions;

@@ -1,0 +1,11 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: { tempUnit: 'C', onboardingSeen: false },
+  reducers: {
+    settingsChanged: (state, { payload: changes }) => ({ ...state, ...changes }),
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;

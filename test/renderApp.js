@@ -1,0 +1,57 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { createApp } from '../src/App.js';
+import { NativeDateTimePicker } from '../src/services/NativeDateTimePicker.js';
+import { selectPatientRecord, selectReports } from '../src/store/selectors/patientSelectors.js';
+import { flushStoredData } from '../src/store/thunks/storageThunks.js';
+import { createLoadedStore, createTestServices, seedActiveShift } from './createTestStore.js';
+import { buildPatient } from './factories.js';
+import { advanceTime, pressButton } from './userActions.js';
+
+const DEFAULT_NOW = new Date('2027-01-09T06:40');
+
+/**
+ * Renders the whole app over fakes, on a fake clock. With `activeShift` (see `seedActiveShift`) it
+ * opens on home; without it, the app is a fresh install.
+ */
+export async function renderApp({ now = DEFAULT_NOW, activeShift, services: overrides } = {}) {
+  jest.useFakeTimers({ now });
+  const services = createTestServices({
+    shareText: jest.fn(),
+    DateTimePicker: NativeDateTimePicker,
+    ...overrides,
+  });
+  const store = await createLoadedStore(services);
+  if (activeShift) seedActiveShift(store, activeShift);
+
+  const App = createApp(services, store);
+  render(<App />);
+  await advanceTime(0);
+
+  function getRecord(patientId = buildPatient().id) {
+    const state = store.getState();
+    return { ...selectPatientRecord(state, patientId), reports: selectReports(state, patientId) };
+  }
+
+  return { store, services, getRecord };
+}
+
+export async function renderPatientList(options) {
+  const app = await renderApp({ activeShift: {}, ...options });
+  await pressButton(/^Open shift/);
+  return app;
+}
+
+/** Opens the default patient, "Bed 2 · R.M.". */
+export async function renderPatientDetail(options) {
+  const app = await renderPatientList(options);
+  await pressButton(/^Bed 2 · R\.M\./);
+  return app;
+}
+
+/** Closes the app and opens it again over the same services. */
+export async function restartApp({ store, services }) {
+  await act(() => store.dispatch(flushStoredData()));
+  screen.unmount();
+  return renderApp({ now: new Date(), services });
+}
