@@ -14,6 +14,11 @@ body {
   box-shadow: 0 0 40px rgb(0 0 0 / 15%);
 }
 
+/* Unlike hidden, clip stops a focused input from scrolling the whole app. */
+[data-testid='app-area'] {
+  overflow: clip !important;
+}
+
 input:focus,
 textarea:focus {
   outline: none;

@@ -14,7 +14,9 @@ export function DevLayout({ store, onServiceModeChange, children }) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   return (
     <SafeAreaProvider>
-      <View style={styles.app}>{children}</View>
+      <View testID="app-area" style={styles.app}>
+        {children}
+      </View>
       <Provider store={store}>
         <ThemeProvider theme={theme}>
           <DevMenu onServiceModeChange={onServiceModeChange} />
