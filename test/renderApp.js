@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, render, screen } from '@testing-library/react-native';
 
 import { createApp } from '../src/App.js';
@@ -9,13 +10,22 @@ import { buildPatient } from './factories.js';
 import { advanceTime, pressButton } from './userActions.js';
 
 const DEFAULT_NOW = new Date('2027-01-09T06:40');
+const FRAME_INTERVAL_MS = 50;
+
+function installFakeClock(now) {
+  jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask'] });
+  // The preset's frames take 0 ms, so on a fake clock an animation would never end.
+  globalThis.requestAnimationFrame = (callback) =>
+    setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
+}
 
 /**
  * Renders the whole app over fakes, on a fake clock. With `activeShift` (see `seedActiveShift`) it
  * opens on home; without it, the app is a fresh install.
  */
 export async function renderApp({ now = DEFAULT_NOW, activeShift, services: overrides } = {}) {
-  jest.useFakeTimers({ now });
+  installFakeClock(now);
+  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
   const services = createTestServices({
     shareText: jest.fn(),
     DateTimePicker: NativeDateTimePicker,

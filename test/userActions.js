@@ -1,4 +1,8 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { parse } from 'date-fns/parse';
+import escapeRegExp from 'lodash/escapeRegExp.js';
+import { Platform } from 'react-native';
 
 // Longer than a sheet's or a screen's transition.
 const TRANSITION_MS = 600;
@@ -9,7 +13,9 @@ export function advanceTime(durationMs) {
 
 export async function pressControl(role, name) {
   const control = screen.getByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => {
+    fireEvent.press(control);
+  });
   await advanceTime(TRANSITION_MS);
 }
 
@@ -25,4 +31,22 @@ export async function fillField(label, text) {
 export async function sendQuickNote(text) {
   await fillField('Quick note', text);
   await pressButton('Save note');
+}
+
+/** Chooses `date` in the native picker that the field `label` has open. */
+export async function pickDate(label, date) {
+  await act(async () => {
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date);
+    } else {
+      const nativeEvent = { timestamp: date.getTime() };
+      fireEvent(screen.getByLabelText(`${label} picker`), 'change', { nativeEvent });
+    }
+  });
+}
+
+/** Opens the time field `label` and picks `clockTime`, such as "23:50". */
+export async function pickClockTime(label, clockTime) {
+  await pressButton(new RegExp(`^${escapeRegExp(label)}: `));
+  await pickDate(label, parse(clockTime, 'HH:mm', new Date()));
 }
