@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, render, screen } from '@testing-library/react-native';
 
 import { createApp } from '../src/App.js';
-import { NativeDateTimePicker } from '../src/services/NativeDateTimePicker.js';
+import { DateTimeWheel } from '../src/services/DateTimeWheel.js';
 import { selectPatientRecord, selectReports } from '../src/store/selectors/patientSelectors.js';
 import { flushStoredData } from '../src/store/thunks/storageThunks.js';
 import { createLoadedStore, createTestServices, seedActiveShift } from './createTestStore.js';
@@ -28,7 +28,7 @@ export async function renderApp({ now = DEFAULT_NOW, activeShift, services: over
   jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
   const services = createTestServices({
     shareText: jest.fn(),
-    DateTimePicker: NativeDateTimePicker,
+    DateTimePicker: DateTimeWheel,
     ...overrides,
   });
   const store = await createLoadedStore(services);

@@ -35,14 +35,17 @@ export async function sendQuickNote(text) {
 
 /** Chooses `date` in the native picker that the field `label` has open. */
 export async function pickDate(label, date) {
-  await act(async () => {
-    if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date);
-    } else {
-      const nativeEvent = { timestamp: date.getTime() };
-      fireEvent(screen.getByLabelText(`${label} picker`), 'change', { nativeEvent });
-    }
-  });
+  if (Platform.OS === 'android') {
+    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+    return;
+  }
+  const nativeEvent = { timestamp: date.getTime() };
+  fireEvent(screen.getByLabelText(`${label} picker`), 'change', { nativeEvent });
+  await pressButton('Done');
+}
+
+export function openTab(name) {
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 /** Opens the time field `label` and picks `clockTime`, such as "23:50". */

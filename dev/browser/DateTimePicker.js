@@ -5,14 +5,7 @@ import { parse } from 'date-fns/parse';
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** Stands in for the native picker, which renders nothing in a browser. */
-export function DateTimePicker({
-  mode,
-  value,
-  maximumDate,
-  accessibilityLabel,
-  onChange,
-  onClose,
-}) {
+export function DateTimePicker({ mode, value, maximumDate, accessibilityLabel, onChange }) {
   const inputValues = {
     date: format(value, INPUT_FORMATS.date),
     time: format(value, INPUT_FORMATS.time),
@@ -37,7 +30,6 @@ export function DateTimePicker({
       max={mode === 'date' && maximumDate ? format(maximumDate, INPUT_FORMATS.date) : undefined}
       autoFocus
       onChange={handleChange}
-      onKeyDown={({ key }) => key === 'Enter' && onClose()}
     />
   );
 }

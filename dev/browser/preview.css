@@ -24,6 +24,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .date-time-input {
   box-sizing: border-box;
   width: 100%;

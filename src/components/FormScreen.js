@@ -2,7 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants/tokens.js';
 import { t } from '../i18n/index.js';
@@ -23,6 +24,7 @@ const FOCUSED_FIELD_OFFSET = 112;
  */
 export function FormScreen({ form, title, subtitle, onSave, deletion, children }) {
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const confirmDiscard = useDiscardConfirmation();
   const [isFinished, setIsFinished] = useState(false);
   const { isDirty, isSubmitting } = form.formState;
@@ -46,7 +48,7 @@ export function FormScreen({ form, title, subtitle, onSave, deletion, children }
   }
 
   return (
-    <Screen background="surface">
+    <Screen background="surface" avoidsKeyboard={false}>
       <ScreenHeader isForm title={title} subtitle={subtitle}>
         {deletion && (
           <IconButton
@@ -64,13 +66,15 @@ export function FormScreen({ form, title, subtitle, onSave, deletion, children }
       >
         <FormProvider {...form}>{children}</FormProvider>
       </KeyboardAwareScrollView>
-      <BottomBar>
-        <Button
-          label={t('common.save')}
-          disabled={isSubmitting || isFinished}
-          onPress={form.handleSubmit(saveValues)}
-        />
-      </BottomBar>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <BottomBar>
+          <Button
+            label={t('common.save')}
+            disabled={isSubmitting || isFinished}
+            onPress={form.handleSubmit(saveValues)}
+          />
+        </BottomBar>
+      </KeyboardStickyView>
     </Screen>
   );
 }

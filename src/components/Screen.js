@@ -6,12 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/tokens.js';
 
 /** A screen's frame: clear of the status bar, and shortened while the keyboard is open. */
-export function Screen({ background = 'background', children }) {
+export function Screen({ background = 'background', avoidsKeyboard = true, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={avoidsKeyboard}
       // The keyboard covers the bottom inset, which the bottom bar has already added.
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { backgroundColor: colors[background], paddingTop: insets.top }]}

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { Text as PaperText, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import { FONT_FAMILIES } from '../constants/tokens.js';
 
@@ -12,7 +12,13 @@ function useTextStyle({ tone, color, weight }) {
 /** `tone` names one of the theme's tones; `color` sets a colour value directly. */
 export function Text({ variant = 'bodyMedium', tone, color, weight, style, ...textProps }) {
   const textStyle = useTextStyle({ tone, color, weight });
-  return <PaperText variant={variant} style={[textStyle, style]} {...textProps} />;
+  const { colors, fonts } = useTheme();
+  return (
+    <NativeText
+      style={[fonts[variant], { color: colors.onSurface }, textStyle, style]}
+      {...textProps}
+    />
+  );
 }
 
 /** A run inside a Text. It inherits whatever it does not set. */

@@ -10,6 +10,11 @@ export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Keeps a value on one line with its label and unit. */
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function formatPatientTitle({ bed, alias }) {
   return t('patients.title', { bed, alias });
 }

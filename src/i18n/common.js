@@ -13,6 +13,7 @@ export const common = {
   copyFailed: 'Couldn’t copy. Try again, or use Share.',
   share: 'Share',
   shareFailed: 'Couldn’t open sharing. Use Copy instead.',
+  required: 'Required',
   tooLong: 'Use {{maxLength}} characters or fewer',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered here hasn’t been saved.',

@@ -1,4 +1,5 @@
 export const storage = {
   recoveryTitle: 'Can’t open your records',
-  recoveryMessage: 'Nothing has been changed or erased. Try again, or restart your phone.',
+  recoveryMessage:
+    'Nothing has been changed or erased. Try again, or close Wardbrief and open it again.',
 };

@@ -4,7 +4,7 @@ import uuid from 'react-native-uuid';
 
 import { createBackendClient } from './createBackendClient.js';
 import { createReportService } from './createReportService.js';
-import { NativeDateTimePicker } from './NativeDateTimePicker.js';
+import { DateTimeWheel } from './DateTimeWheel.js';
 
 /** Builds the phone's real services. */
 export function createServices({ apiUrl }) {
@@ -14,6 +14,6 @@ export function createServices({ apiUrl }) {
     createId: () => uuid.v4(),
     reportService: createReportService(backendClient),
     shareText: (message) => Share.share({ message }),
-    DateTimePicker: NativeDateTimePicker,
+    DateTimePicker: DateTimeWheel,
   };
 }

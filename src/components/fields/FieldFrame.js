@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Text } from '../Text.js';
 
 export const FIELD_PADDING = 14;
@@ -17,6 +18,7 @@ export function FieldFrame({ label, error, warning, hint, isActive, style, child
   const { colors, tones } = useTheme();
   const tone = getTone({ error, warning, isActive });
   const message = error || warning || hint;
+  useAnnouncement(error || warning);
   const outlineStyle =
     tone === 'neutral'
       ? { borderColor: colors.outline, borderWidth: 1, padding: 1 }
@@ -36,7 +38,6 @@ export function FieldFrame({ label, error, warning, hint, isActive, style, child
       {Boolean(message) && (
         <Text
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           variant="bodySmall"
           tone={getTone({ error, warning })}
           style={styles.message}

@@ -1,17 +1,15 @@
-import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
-import { useServices } from '../../hooks/useServices.js';
 import { t } from '../../i18n/index.js';
-import { Button, IconButton } from '../Button.js';
+import { IconButton } from '../Button.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 import { FIELD_PADDING, FieldFrame } from './FieldFrame.js';
+import { useDateTimePicker } from './useDateTimePicker.js';
 
 /**
  * A field that opens the platform's picker: its text opens `mode`, and its calendar button opens
- * the date. `onPick(date, pickerMode)` receives each choice.
+ * the date. `onPick(date, pickerMode)` receives the choice.
  */
 export function PickerField({
   label,
@@ -23,62 +21,45 @@ export function PickerField({
   onPick,
   onClear,
 }) {
-  const { DateTimePicker } = useServices();
-  const { dark } = useTheme();
-  const [openMode, setOpenMode] = useState(null);
+  const pickDateTime = useDateTimePicker();
   const displayText = text ?? t('time.notSet');
 
-  function togglePicker(pickerMode) {
-    Keyboard.dismiss();
-    const isClosing = openMode === pickerMode;
-    // A wheel reports only changes, so closing it untouched accepts the value that it shows.
-    if (isClosing && !text) onPick(pickerValue, pickerMode);
-    setOpenMode(isClosing ? null : pickerMode);
+  async function openPicker(pickerMode) {
+    const date = await pickDateTime({
+      label,
+      mode: pickerMode,
+      value: pickerValue,
+      maximumDate: pickerMode === 'date' ? maximumDate : undefined,
+    });
+    if (date) onPick(date, pickerMode);
   }
 
   return (
-    <View>
-      <FieldFrame label={label} error={error} isActive={Boolean(openMode)}>
-        <Touchable
-          aria-label={`${label}: ${displayText}`}
-          onPress={() => togglePicker(mode)}
-          style={styles.value}
-        >
-          <Text variant="titleMedium" weight="regular" tone={text ? undefined : 'neutral'}>
-            {displayText}
-          </Text>
-        </Touchable>
-        {openMode && (
-          <Button variant="text" label={t('common.done')} onPress={() => togglePicker(openMode)} />
-        )}
-        {onClear && Boolean(text) && !openMode && (
-          <IconButton
-            icon="close"
-            tone="neutral"
-            label={t('time.clear', { label })}
-            onPress={onClear}
-          />
-        )}
+    <FieldFrame label={label} error={error}>
+      <Touchable
+        aria-label={`${label}: ${displayText}`}
+        onPress={() => openPicker(mode)}
+        style={styles.value}
+      >
+        <Text variant="titleMedium" weight="regular" tone={text ? undefined : 'neutral'}>
+          {displayText}
+        </Text>
+      </Touchable>
+      {onClear && Boolean(text) && (
         <IconButton
-          icon="calendar-blank-outline"
+          icon="close"
           tone="neutral"
-          label={t('time.chooseDay', { label })}
-          onPress={() => togglePicker('date')}
-        />
-      </FieldFrame>
-      {openMode && (
-        <DateTimePicker
-          key={openMode}
-          accessibilityLabel={t('time.picker', { label })}
-          isDark={dark}
-          maximumDate={openMode === 'date' ? maximumDate : undefined}
-          mode={openMode}
-          value={pickerValue}
-          onChange={(date) => onPick(date, openMode)}
-          onClose={() => setOpenMode(null)}
+          label={t('time.clear', { label })}
+          onPress={onClear}
         />
       )}
-    </View>
+      <IconButton
+        icon="calendar-blank-outline"
+        tone="neutral"
+        label={t('time.chooseDay', { label })}
+        onPress={() => openPicker('date')}
+      />
+    </FieldFrame>
   );
 }
 

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { t } from '../../i18n/index.js';
+import { joinParts } from '../displayText.js';
 import { Text } from '../Text.js';
 import { FIELD_PADDING, FieldFrame } from './FieldFrame.js';
 import { TextInput } from './TextInput.js';
@@ -36,6 +38,11 @@ export function TextField({
     >
       <TextInput
         aria-label={label}
+        accessibilityHint={joinParts(
+          isRequired && t('common.required'),
+          error || warning || hint,
+          suffix,
+        )}
         onBlur={handleBlur}
         onFocus={() => setIsFocused(true)}
         style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}

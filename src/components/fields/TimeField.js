@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens.js';
 import { formatDayAndTime, formatDuration } from '../../domain/time/formatTime.js';
-import { resolveClockTime } from '../../domain/time/resolveClockTime.js';
+import { resolveEnteredTime } from '../../domain/time/resolveClockTime.js';
 import { truncateToMinute } from '../../domain/time/truncateToMinute.js';
 import { useNow } from '../../hooks/useNow.js';
 import { t } from '../../i18n/index.js';
@@ -50,7 +50,7 @@ export function TimeField({ name, label, direction, isOptional }) {
   const { field, fieldState } = useController({ name, rules });
   const { value, onChange } = field;
   const time = value ? new Date(value) : now;
-  const resolveDay = (date) => resolveClockTime(getClockTime(date), now, direction);
+  const resolveDay = (date) => resolveEnteredTime(getClockTime(date), now, direction);
   const [isDayFixed, setIsDayFixed] = useState(() => Math.abs(time - now) >= millisecondsInDay);
 
   function handlePick(date, pickerMode) {

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -19,15 +19,21 @@ function ConfirmationDialog({
 }) {
   const { colors } = useTheme();
   const { closeOverlay } = useCurrentOverlay();
+  const titleRef = useRef(null);
   return (
-    <OverlayModal animationIn="fadeIn" animationOut="fadeOut" onDismiss={() => closeOverlay(false)}>
+    <OverlayModal
+      titleRef={titleRef}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      onDismiss={() => closeOverlay(false)}
+    >
       <View
         role="alertdialog"
         aria-label={title}
         style={[styles.dialog, { backgroundColor: colors.surface }]}
       >
         <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="titleLarge">
+          <Text ref={titleRef} role="heading" variant="titleLarge">
             {title}
           </Text>
           <Text tone="neutral">{message}</Text>

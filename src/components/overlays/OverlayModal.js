@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -8,8 +9,11 @@ import { useCurrentOverlay } from '../../hooks/useOverlay.js';
 // react-native-animatable replaces a duration of 0 with its 1000 ms default.
 const REDUCED_MOTION_DURATION_MS = 1;
 
-/** The backdrop and animation of an overlay. A backdrop tap or Android back calls `onDismiss`. */
-export function OverlayModal({ onDismiss, ...modalProps }) {
+/**
+ * The backdrop and animation of an overlay. A backdrop tap or Android back calls `onDismiss`.
+ * Screen-reader focus moves to `titleRef`.
+ */
+export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
   const { isOpen, unmountOverlay } = useCurrentOverlay();
   const frame = useSafeAreaFrame();
   const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : MOTION_DURATION_MS;
@@ -27,9 +31,16 @@ export function OverlayModal({ onDismiss, ...modalProps }) {
       useNativeDriver
       onAccessibilityEscape={onDismiss}
       onBackButtonPress={onDismiss}
-      onBackdropPress={onDismiss}
+      customBackdrop={
+        <Pressable aria-hidden accessible={false} onPress={onDismiss} style={styles.backdrop} />
+      }
+      onModalShow={() => AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, 'focus')}
       onModalHide={unmountOverlay}
       {...modalProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: '#0A1018' },
+});

@@ -1,8 +1,9 @@
 import uniqueId from 'lodash/uniqueId.js';
-import { useCallback, useState } from 'react';
+import { useCallback, useContext, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CurrentOverlayContext, OpenOverlayContext } from '../../hooks/useOverlay.js';
+import { ToastContext } from '../../hooks/useToast.js';
 
 /**
  * Stacks sheets and dialogs above `children` in the same view tree. Native modals are avoided
@@ -10,6 +11,7 @@ import { CurrentOverlayContext, OpenOverlayContext } from '../../hooks/useOverla
  */
 export function OverlayProvider({ children }) {
   const [overlays, setOverlays] = useState([]);
+  const { hideToast, setIsOverlayOpen } = useContext(ToastContext);
 
   const openOverlay = useCallback((element) => {
     Keyboard.dismiss();
@@ -31,9 +33,17 @@ export function OverlayProvider({ children }) {
   }, []);
 
   const topOverlay = overlays.filter(({ isOpen }) => isOpen).at(-1);
+  const isOverlayOpen = Boolean(topOverlay);
+
+  useLayoutEffect(() => {
+    setIsOverlayOpen(isOverlayOpen);
+    // The overlay may change the record that the toast's Undo would restore.
+    if (isOverlayOpen) hideToast();
+  }, [isOverlayOpen, setIsOverlayOpen, hideToast]);
+
   return (
     <OpenOverlayContext value={openOverlay}>
-      <View aria-hidden={Boolean(topOverlay)} collapsable={false} style={styles.screens}>
+      <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.screens}>
         {children}
       </View>
       {overlays.map((overlay) => (

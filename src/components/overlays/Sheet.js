@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -12,7 +13,7 @@ import { Text } from '../Text.js';
 import { useDiscardConfirmation } from './ConfirmationDialog.js';
 import { OverlayModal } from './OverlayModal.js';
 
-function SheetHeader({ title, subtitle, onDismiss }) {
+function SheetHeader({ titleRef, title, subtitle, onDismiss }) {
   const { colors } = useTheme();
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onDismiss);
   return (
@@ -21,7 +22,7 @@ function SheetHeader({ title, subtitle, onDismiss }) {
         <View style={[styles.handle, { backgroundColor: colors.outline }]} />
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text role="heading" variant="titleLarge">
+            <Text ref={titleRef} role="heading" variant="titleLarge">
               {title}
             </Text>
             {Boolean(subtitle) && (
@@ -39,12 +40,14 @@ function SheetHeader({ title, subtitle, onDismiss }) {
 
 /**
  * A bottom sheet, shown with `openOverlay`. `children` scroll and `footer` stays in view.
+ * Put a text field first, where the keyboard cannot hide it; longer forms use FormScreen.
  * Dismissing it asks first when `hasUnsavedChanges` is set.
  */
 export function Sheet({ title, subtitle, footer, hasUnsavedChanges, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { closeOverlay } = useCurrentOverlay();
+  const titleRef = useRef(null);
   const confirmDiscard = useDiscardConfirmation();
 
   async function dismissSheet() {
@@ -52,7 +55,7 @@ export function Sheet({ title, subtitle, footer, hasUnsavedChanges, children }) 
   }
 
   return (
-    <OverlayModal onDismiss={dismissSheet} style={styles.modal}>
+    <OverlayModal titleRef={titleRef} onDismiss={dismissSheet} style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -64,7 +67,12 @@ export function Sheet({ title, subtitle, footer, hasUnsavedChanges, children }) 
           aria-label={title}
           style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
         >
-          <SheetHeader title={title} subtitle={subtitle} onDismiss={dismissSheet} />
+          <SheetHeader
+            titleRef={titleRef}
+            title={title}
+            subtitle={subtitle}
+            onDismiss={dismissSheet}
+          />
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>

@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, RADIUS, SPACING } from '../../constants/tokens.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { t } from '../../i18n/index.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
@@ -13,9 +14,13 @@ import { Touchable } from '../Touchable.js';
 const DURATION_MS = 3500;
 const DURATION_WITH_UNDO_MS = 7000;
 
-export function Toast({ message, bottomOffset, onUndo, onHide }) {
+export function Toast({ message, isAtTop, bottomOffset, onUndo, onHide }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const position = isAtTop
+    ? { top: insets.top + SPACING.md }
+    : { bottom: Math.max(bottomOffset, insets.bottom) + SPACING.md };
+  useAnnouncement(message);
 
   useEffect(() => {
     const timeoutId = setTimeout(onHide, onUndo ? DURATION_WITH_UNDO_MS : DURATION_MS);
@@ -29,8 +34,9 @@ export function Toast({ message, bottomOffset, onUndo, onHide }) {
 
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       offset={{ opened: insets.bottom }}
-      style={[styles.anchor, { bottom: Math.max(bottomOffset, insets.bottom) + SPACING.md }]}
+      style={[styles.anchor, position, !onUndo && styles.passive]}
     >
       <Animated.View
         entering={FadeIn.duration(MOTION_DURATION_MS)}
@@ -38,6 +44,7 @@ export function Toast({ message, bottomOffset, onUndo, onHide }) {
         style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
       >
         <Text
+          numberOfLines={5}
           variant="labelLarge"
           weight="regular"
           color={colors.inverseOnSurface}
@@ -59,6 +66,7 @@ export function Toast({ message, bottomOffset, onUndo, onHide }) {
 
 const styles = StyleSheet.create({
   anchor: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+  passive: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

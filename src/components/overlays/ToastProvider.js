@@ -1,29 +1,28 @@
 import uniqueId from 'lodash/uniqueId.js';
 import { useCallback, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { ToastContext } from '../../hooks/useToast.js';
 import { Toast } from './Toast.js';
 
-/** Shows one toast at a time, above screens and overlays. */
+/** Shows one toast at a time: above the bottom bar, or at the top while an overlay is open. */
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [bottomBar, setBottomBar] = useState(null);
+  const [isOverlayOpen, setIsOverlayOpen] = useState(false);
   const hideToast = useCallback(() => setToast(null), []);
 
   const context = useMemo(
     () => ({
-      showToast(message, { onUndo } = {}) {
-        setToast({ id: uniqueId(), message, onUndo });
-        AccessibilityInfo.announceForAccessibility(message);
-      },
+      hideToast,
+      setIsOverlayOpen,
+      showToast: (message, { onUndo } = {}) => setToast({ id: uniqueId(), message, onUndo }),
       registerBottomOffset(height) {
         const registration = { height };
         setBottomBar(registration);
         return () => setBottomBar((current) => (current === registration ? null : current));
       },
     }),
-    [],
+    [hideToast],
   );
 
   return (
@@ -33,6 +32,7 @@ export function ToastProvider({ children }) {
         <Toast
           key={toast.id}
           message={toast.message}
+          isAtTop={isOverlayOpen}
           bottomOffset={bottomBar?.height ?? 0}
           onUndo={toast.onUndo}
           onHide={hideToast}

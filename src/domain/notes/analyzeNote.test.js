@@ -1,4 +1,4 @@
-import { analyzeNote } from './analyzeNote.js';
+import { analyzeNote, getToggledUrgencyOverride } from './analyzeNote.js';
 
 test('states each urgent reason once', () => {
   expect(analyzeNote({ text: 'Fall at 02:00, bleeding since the fall' })).toMatchObject({
@@ -14,4 +14,24 @@ test('a critical reading does not flag the note', () => {
     isUrgent: false,
     urgentReason: null,
   });
+});
+
+test.each([
+  ['HR 130-140', true],
+  ['HR 80-90', false],
+])('the range in %j flags the note: %s', (text, expected) => {
+  expect(analyzeNote({ text }).isUrgent).toBe(expected);
+});
+
+test('an excluded reading stays excluded when text is typed before it', () => {
+  const [{ key }] = analyzeNote({ text: 'HR 72' }).readings;
+  const { readings } = analyzeNote({ text: 'Awake, RR 16, HR 72', excludedReadingKeys: [key] });
+  expect(readings).toMatchObject([{ measure: 'respiratoryRate' }]);
+});
+
+test('a finding still flags a note whose manual mark was removed before it was typed', () => {
+  const urgencyOverride = getToggledUrgencyOverride(
+    analyzeNote({ text: 'Awake', urgencyOverride: true }),
+  );
+  expect(analyzeNote({ text: 'Awake, then a seizure', urgencyOverride }).isUrgent).toBe(true);
 });

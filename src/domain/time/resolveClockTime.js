@@ -38,3 +38,14 @@ export function resolveClockTime({ hours, minutes }, now, direction) {
   const candidates = occurrences.filter((occurrence) => isInDirection(occurrence, currentMinute));
   return closestTo(currentMinute, candidates);
 }
+
+// "0400" entered at 03:45 is not yesterday, and a due time of 06:00 entered at 06:40 is overdue.
+const TOLERANCE_MINUTES = { past: 60, future: -180, nearest: 0 };
+
+/**
+ * Resolves a clock time that a nurse entered. A time slightly on the wrong side of `now` stays
+ * there, so the caller must check the result if it has to be in the past.
+ */
+export function resolveEnteredTime(clockTime, now, direction) {
+  return resolveClockTime(clockTime, addMinutes(now, TOLERANCE_MINUTES[direction]), direction);
+}

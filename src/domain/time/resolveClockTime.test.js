@@ -1,4 +1,4 @@
-import { resolveClockTime } from './resolveClockTime.js';
+import { resolveClockTime, resolveEnteredTime } from './resolveClockTime.js';
 
 test.each([
   [23, 50, 'past', '2027-01-09T00:10', '2027-01-08T23:50'],
@@ -36,4 +36,13 @@ describeInNewYork('across a clock change', () => {
     const resolvedTime = resolveClockTime({ hours, minutes }, new Date(now), direction);
     expect(resolvedTime).toEqual(new Date(expected));
   });
+});
+
+test.each([
+  ['past', '2027-01-09T00:10', { hours: 23, minutes: 50 }, '2027-01-08T23:50'],
+  ['past', '2027-01-09T14:10', { hours: 14, minutes: 11 }, '2027-01-09T14:11'],
+  ['future', '2027-01-08T22:00', { hours: 6, minutes: 0 }, '2027-01-09T06:00'],
+  ['future', '2027-01-09T06:40', { hours: 6, minutes: 0 }, '2027-01-09T06:00'],
+])('a %s time entered at %s as %j is %s', (direction, now, clockTime, expectedTime) => {
+  expect(resolveEnteredTime(clockTime, new Date(now), direction)).toEqual(new Date(expectedTime));
 });

@@ -1,19 +1,22 @@
 import { isBefore } from 'date-fns/isBefore';
 import { subHours } from 'date-fns/subHours';
+import truncate from 'lodash/truncate.js';
+import { MANUAL_URGENT_REASON } from '../notes/analyzeNote.js';
 import { isUrgentTask, listOpenTasks } from '../tasks/listOpenTasks.js';
 import { sortNewestFirst } from '../time/sortByTime.js';
 import { formatCriticalReadings } from '../vitals/vitalEntries.js';
 
 const URGENT_WINDOW_HOURS = 12;
+const NOTE_EXCERPT_OPTIONS = { length: 80, separator: ' ', omission: '…' };
 
 function buildVitalsFlag(entry, tempUnit) {
   const summary = formatCriticalReadings(entry, tempUnit);
   return { id: entry.id, kind: 'vitals', time: entry.recordedAt, summary };
 }
 
-// A note that was marked urgent manually may have no urgentReason.
 function buildNoteFlag(note) {
-  const summary = note.urgentReason ?? note.text;
+  const hasFinding = note.urgentReason && note.urgentReason !== MANUAL_URGENT_REASON;
+  const summary = hasFinding ? note.urgentReason : truncate(note.text, NOTE_EXCERPT_OPTIONS);
   return { id: note.id, kind: 'note', time: note.createdAt, summary };
 }
 

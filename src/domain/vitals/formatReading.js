@@ -42,3 +42,8 @@ export function formatReading(reading, tempUnit) {
 export function formatReadings(readings, tempUnit) {
   return readings.map((reading) => formatReading(reading, tempUnit)).join(', ');
 }
+
+/** Returns a rejected reading's label and its value as typed: "Temp 387", "HR 80s-90s". */
+export function formatRejectedReading({ measure, valueText }) {
+  return `${MEASURES[measure].label} ${valueText}`;
+}

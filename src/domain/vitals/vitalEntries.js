@@ -68,24 +68,6 @@ export function buildVitalValues(readings) {
   return { ...values, isUrgent: urgentReasons.length > 0, urgentReasons };
 }
 
-/**
- * Returns VitalEntries without `id`, `patientId` and `noteId`, recorded at `noteTime`. A repeated
- * measure starts another entry.
- */
-export function groupReadingsIntoEntries(readings, noteTime) {
-  const groups = [];
-  for (const reading of readings) {
-    const currentGroup = groups[groups.length - 1];
-    if (!currentGroup || currentGroup.some(({ measure }) => measure === reading.measure)) {
-      groups.push([reading]);
-    } else {
-      currentGroup.push(reading);
-    }
-  }
-  const recordedAt = new Date(noteTime).toISOString();
-  return groups.map((group) => ({ recordedAt, ...buildVitalValues(group) }));
-}
-
 /** Returns only the critical readings of a VitalEntry: "BP 86/50, HR 124". */
 export function formatCriticalReadings(entry, tempUnit) {
   return formatReadings(getEntryReadings(entry).filter(isCriticalReading), tempUnit);

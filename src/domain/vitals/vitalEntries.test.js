@@ -1,10 +1,5 @@
 import { buildVitalEntry } from '../../../test/factories.js';
-import {
-  buildVitalValues,
-  getEntryReadings,
-  getLatestReadings,
-  groupReadingsIntoEntries,
-} from './vitalEntries.js';
+import { buildVitalValues, getEntryReadings, getLatestReadings } from './vitalEntries.js';
 
 const EARLIER_TIME = '2027-01-09T03:10:00.000Z';
 const LATER_TIME = '2027-01-09T06:15:00.000Z';
@@ -57,21 +52,4 @@ test('each measure has its own latest reading', () => {
 test('on equal times the later entry is the latest', () => {
   const entries = [buildVitalEntry({ heartRate: 124 }), buildVitalEntry({ heartRate: 98 })];
   expect(getLatestReadings(entries).heartRate.value).toBe(98);
-});
-
-test('a repeated measure starts another entry', () => {
-  const readings = [
-    { measure: 'heartRate', value: 124 },
-    { measure: 'pain', value: 7 },
-    { measure: 'heartRate', value: 98 },
-    { measure: 'spo2', value: 96 },
-  ];
-  expect(groupReadingsIntoEntries(readings, new Date(LATER_TIME))).toMatchObject([
-    { recordedAt: LATER_TIME, heartRate: 124, pain: 7, spo2: null, isUrgent: true },
-    { recordedAt: LATER_TIME, heartRate: 98, pain: null, spo2: 96, isUrgent: false },
-  ]);
-});
-
-test('no readings give no entries', () => {
-  expect(groupReadingsIntoEntries([], LATER_TIME)).toEqual([]);
 });

@@ -20,9 +20,7 @@ export function FirstRunScreen() {
   const insets = useSafeAreaInsets();
   return (
     <Screen>
-      <ScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-      >
+      <ScrollView contentContainerStyle={styles.content}>
         <Logo size={64} />
         <View style={styles.introduction}>
           <Text role="heading" variant="headlineMedium">
@@ -43,19 +41,19 @@ export function FirstRunScreen() {
             />
           ))}
         </ListCard>
-        <Button
-          label={t('privacy.getStarted')}
-          onPress={() => dispatch(settingsChanged({ onboardingSeen: true }))}
-          style={styles.button}
-        />
       </ScrollView>
+      <Button
+        label={t('privacy.getStarted')}
+        onPress={() => dispatch(settingsChanged({ onboardingSeen: true }))}
+        style={[styles.button, { marginBottom: insets.bottom + SPACING.lg }]}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 20, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xxl },
+  content: { gap: 20, padding: SPACING.xl },
   introduction: { gap: SPACING.sm },
   point: { alignItems: 'flex-start' },
-  button: { marginTop: 'auto' },
+  button: { marginHorizontal: SPACING.xl, marginTop: SPACING.sm },
 });

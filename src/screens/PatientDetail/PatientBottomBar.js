@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 
@@ -18,6 +18,9 @@ const TAB_ICONS = {
   Reports: { selected: 'file-document', unselected: 'file-document-outline' },
 };
 
+// iOS has no accessibility trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 // Five labels share one row, as in the platforms' own tab bars, which also limit their scaling.
 const MAX_LABEL_FONT_SCALE = 1.3;
 
@@ -26,7 +29,7 @@ function TabButton({ name, isSelected, onPress }) {
   const label = t(`patients.tabs.${name}`);
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}

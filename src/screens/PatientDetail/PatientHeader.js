@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { IconButton } from '../../components/Button.js';
@@ -12,10 +11,9 @@ import { LatestVitals } from './LatestVitals.js';
 import { SafetyChips } from './SafetyChips.js';
 import { UrgentBanner } from './UrgentBanner.js';
 
-export function PatientHeader({ record }) {
+export function PatientHeader({ record, isCollapsed }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const isCollapsed = useKeyboardState((keyboard) => keyboard.isVisible);
   const { patient } = record;
   return (
     <View style={[styles.header, { borderBottomColor: colors.outlineVariant }]}>
@@ -30,17 +28,18 @@ export function PatientHeader({ record }) {
         />
       </ScreenHeader>
       {!isCollapsed && (
-        <View style={styles.details}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
           <SafetyChips patient={patient} />
           <LatestVitals vitals={record.vitals} />
           <UrgentBanner record={record} />
-        </View>
+        </ScrollView>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { borderBottomWidth: 1 },
+  // With large text or long allergies the details scroll, so the tabs keep half of the screen.
+  header: { maxHeight: '48%', borderBottomWidth: 1 },
   details: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

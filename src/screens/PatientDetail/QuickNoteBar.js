@@ -1,20 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, IconButton } from '../../components/Button.js';
-import { applySubscripts } from '../../components/displayText.js';
 import { TextInput } from '../../components/fields/TextInput.js';
+import { formatSavedMessage } from '../../components/notes/noteDisplay.js';
+import { NotePreview } from '../../components/notes/NotePreview.js';
 import { playHaptic } from '../../components/playHaptic.js';
 import { RADIUS, SPACING } from '../../constants/tokens.js';
-import { formatReadings } from '../../domain/vitals/formatReading.js';
+import { isNoteTooLong } from '../../domain/notes/analyzeNote.js';
 import { useGenerateReport } from '../../hooks/useGenerateReport.js';
 import { useToast } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
 import { selectNoteDraft } from '../../store/selectors/patientSelectors.js';
 import { selectTempUnit } from '../../store/selectors/settingsSelectors.js';
 import { noteDraftChanged } from '../../store/slices/noteDraftsSlice.js';
-import { sendNoteDraft } from '../../store/thunks/noteThunks.js';
+import { revertNoteToDraft, sendNoteDraft } from '../../store/thunks/noteThunks.js';
+
+// Generate takes Send's position, so it waits until a double tap on Send is over.
+const SEND_CONFIRMATION_MS = 400;
 
 export function QuickNoteBar({ patientId }) {
   const { colors } = useTheme();
@@ -23,43 +28,73 @@ export function QuickNoteBar({ patientId }) {
   const generateReport = useGenerateReport(patientId);
   const tempUnit = useSelector(selectTempUnit);
   const draft = useSelector((state) => selectNoteDraft(state, patientId));
+  const [isJustSent, setIsJustSent] = useState(false);
   const hasText = draft.text.trim() !== '';
 
+  useEffect(() => {
+    if (!isJustSent) return undefined;
+    const timeoutId = setTimeout(() => setIsJustSent(false), SEND_CONFIRMATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isJustSent]);
+
+  function changeDraft(changedDraft) {
+    dispatch(noteDraftChanged({ patientId, draft: changedDraft }));
+  }
+
   function sendNote() {
-    const { readings } = dispatch(sendNoteDraft(patientId)).analysis;
-    const vitals = applySubscripts(formatReadings(readings, tempUnit));
+    const { note, analysis } = dispatch(sendNoteDraft(patientId));
+    setIsJustSent(true);
+    Keyboard.dismiss();
     playHaptic();
-    showToast(vitals ? t('notes.savedWithVitals', { vitals }) : t('notes.saved'));
+    showToast(formatSavedMessage(analysis, tempUnit), {
+      onUndo: () => dispatch(revertNoteToDraft(note)),
+    });
   }
 
   return (
-    <View style={styles.row}>
-      <TextInput
-        multiline
-        rows={hasText ? undefined : 1}
-        aria-label={t('notes.quickNote')}
-        placeholder={t('notes.quickNote')}
-        value={draft.text}
-        onChangeText={(text) =>
-          dispatch(noteDraftChanged({ patientId, draft: { ...draft, text } }))
-        }
-        style={[styles.input, { backgroundColor: colors.surfaceVariant }]}
-      />
-      {hasText ? (
-        <IconButton variant="filled" icon="arrow-up" label={t('notes.send')} onPress={sendNote} />
-      ) : (
-        <Button label={t('reports.generate')} onPress={generateReport} />
+    <View>
+      {hasText && (
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          style={styles.preview}
+          contentContainerStyle={styles.previewContent}
+        >
+          <NotePreview draft={draft} onChange={changeDraft} />
+        </ScrollView>
       )}
+      <View style={styles.row}>
+        <TextInput
+          multiline
+          aria-label={t('notes.quickNote')}
+          placeholder={t('notes.quickNote')}
+          value={draft.text}
+          onChangeText={(text) => changeDraft({ ...draft, text })}
+          style={[styles.input, { backgroundColor: colors.surfaceVariant }]}
+        />
+        {hasText || isJustSent ? (
+          <IconButton
+            variant="filled"
+            icon="arrow-up"
+            label={t('notes.send')}
+            disabled={!hasText || isNoteTooLong(draft.text)}
+            onPress={sendNote}
+          />
+        ) : (
+          <Button label={t('reports.generate')} onPress={generateReport} />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  preview: { maxHeight: 136 },
+  previewContent: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  input: { flex: 1, maxHeight: 140, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.button },
+  input: { flex: 1, maxHeight: 110, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.button },
 });

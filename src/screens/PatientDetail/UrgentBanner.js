@@ -1,17 +1,64 @@
 import { Banner } from '../../components/Banner.js';
-import { applySubscripts } from '../../components/displayText.js';
-import { TextSpan } from '../../components/Text.js';
+import { ListCard } from '../../components/Card.js';
+import { applySubscripts, formatPatientTitle, joinParts } from '../../components/displayText.js';
+import { IconTile } from '../../components/IconTile.js';
+import { ListRow } from '../../components/ListRow.js';
+import { Sheet } from '../../components/overlays/Sheet.js';
+import { Text, TextSpan } from '../../components/Text.js';
+import { formatEventTime } from '../../domain/time/formatTime.js';
 import { listUrgentFlags } from '../../domain/urgency/listUrgentFlags.js';
 import { useDisplayOptions } from '../../hooks/useDisplayOptions.js';
+import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
 
-export function UrgentBanner({ record }) {
-  const flags = listUrgentFlags(record, useDisplayOptions());
-  if (flags.length === 0) return null;
+const FLAG_ICONS = {
+  vitals: 'heart-pulse',
+  note: 'note-text-outline',
+  task: 'checkbox-marked-circle-outline',
+};
+
+function UrgentFlagsSheet({ patient, flags, now }) {
   return (
-    <Banner tone="urgent" icon="alert" numberOfLines={2}>
+    <Sheet title={t('notes.flagsTitle')} subtitle={formatPatientTitle(patient)}>
+      <ListCard>
+        {flags.map(({ id, kind, summary, time }) => (
+          <ListRow
+            key={id}
+            accessible
+            leading={<IconTile icon={FLAG_ICONS[kind]} tone="urgent" />}
+            title={applySubscripts(summary)}
+            subtitle={joinParts(t(`notes.flagKinds.${kind}`), time && formatEventTime(time, now))}
+          />
+        ))}
+      </ListCard>
+      <Text variant="bodySmall" tone="neutral">
+        {t('notes.flagsFootnote')}
+      </Text>
+    </Sheet>
+  );
+}
+
+export function UrgentBanner({ record }) {
+  const openOverlay = useOpenOverlay();
+  const options = useDisplayOptions();
+  const flags = listUrgentFlags(record, options);
+  if (flags.length === 0) return null;
+
+  const [{ time, summary }] = flags;
+  return (
+    <Banner
+      tone="urgent"
+      icon="alert"
+      trailingIcon="chevron-down"
+      numberOfLines={2}
+      onPress={() =>
+        openOverlay(<UrgentFlagsSheet patient={record.patient} flags={flags} now={options.now} />)
+      }
+    >
       <TextSpan weight="semibold">{t('patients.urgentCount', { count: flags.length })}</TextSpan>
-      {` · ${applySubscripts(flags[0].summary)}`}
+      {' · '}
+      {time && `${formatEventTime(time, options.now)} `}
+      {applySubscripts(summary)}
     </Banner>
   );
 }

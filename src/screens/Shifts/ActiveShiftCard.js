@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy.js';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { formatShiftCounts } from '../../components/displayText.js';
+import { formatShiftCounts, preventLineBreaks } from '../../components/displayText.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -20,7 +20,7 @@ function formatStatus({ startedAt }, now) {
   const elapsedMs = now - truncateToMinute(startedAt);
   return elapsedMs < 0
     ? t('shifts.startsAt', { time })
-    : t('shifts.activeSince', { time, duration: formatDuration(elapsedMs) });
+    : t('shifts.activeSince', { time, duration: preventLineBreaks(formatDuration(elapsedMs)) });
 }
 
 function StatTile({ value, label, isUrgent }) {

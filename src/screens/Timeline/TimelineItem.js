@@ -1,68 +1,64 @@
+import isEqual from 'lodash/isEqual.js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Card } from '../../components/Card.js';
-import { ChipRow } from '../../components/Chip.js';
 import { formatCompactTime } from '../../components/displayText.js';
-import { Icon } from '../../components/Icon.js';
-import { ReadingChip } from '../../components/ReadingChip.js';
 import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/tokens.js';
-import { getEntryReadings } from '../../domain/vitals/vitalEntries.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useDisplayOptions } from '../../hooks/useDisplayOptions.js';
+import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
+import { NoteActionsSheet } from './NoteActionsSheet.js';
+import { TimelineCaptions } from './TimelineCaptions.js';
+import { TimelineReadings } from './TimelineReadings.js';
+import { VitalEntryActionsSheet } from './VitalEntryActionsSheet.js';
 
-function getCaption({ note, vitals }) {
-  if (note?.isUrgent) {
-    return {
-      tone: 'urgent',
-      icon: 'alert',
-      text: t('notes.urgentNote', { reason: note.urgentReason }),
-    };
-  }
-  if (vitals.some((entry) => entry.isUrgent)) {
-    return { tone: 'urgent', icon: 'alert', text: t('notes.urgentVitals') };
-  }
-  if (!note) return { tone: 'neutral', icon: 'heart-pulse', text: t('notes.vitals') };
-  if (note.source === 'voice')
-    return { tone: 'neutral', icon: 'microphone', text: t('notes.dictated') };
-  return null;
-}
+function TimelineItemCard({ item }) {
+  const openOverlay = useOpenOverlay();
+  const options = useDisplayOptions();
+  const { note, vitals } = item;
+  const tone = note?.isUrgent || vitals.some((entry) => entry.isUrgent) ? 'urgent' : undefined;
 
-export function TimelineItem({ item }) {
-  const now = useNow();
-  const caption = getCaption(item);
-  const isUrgent = caption?.tone === 'urgent';
-  const readings = item.vitals.flatMap(getEntryReadings);
+  function openActions() {
+    openOverlay(
+      note ? <NoteActionsSheet note={note} /> : <VitalEntryActionsSheet entry={vitals[0]} />,
+    );
+  }
+
   return (
     <View style={styles.row}>
-      <Text variant="labelMedium" tone={isUrgent ? 'urgent' : 'neutral'} style={styles.time}>
-        {formatCompactTime(item.time, now)}
+      <Text variant="labelMedium" tone={tone ?? 'neutral'} style={styles.time}>
+        {formatCompactTime(item.time, options.now)}
       </Text>
-      <Card tone={isUrgent ? 'urgent' : undefined} style={styles.card}>
-        {caption && (
-          <View style={styles.caption}>
-            <Icon name={caption.icon} size={15} tone={caption.tone} />
-            <Text variant="labelMedium" tone={caption.tone}>
-              {caption.text}
-            </Text>
-          </View>
-        )}
-        {item.note && <Text>{item.note.text}</Text>}
-        {readings.length > 0 && (
-          <ChipRow>
-            {readings.map((reading, readingIndex) => (
-              <ReadingChip key={readingIndex} reading={reading} />
-            ))}
-          </ChipRow>
-        )}
-      </Card>
+      <GestureDetector
+        gesture={Gesture.LongPress().runOnJS(true).onStart(openActions)}
+        touchAction="pan-y"
+      >
+        <Card collapsable={false} tone={tone} style={styles.card}>
+          <Touchable
+            accessibilityHint={t('notes.itemHint')}
+            onPress={openActions}
+            style={styles.content}
+          >
+            <TimelineCaptions item={item} />
+            {note && <Text>{note.text}</Text>}
+            <TimelineReadings item={item} options={options} />
+          </Touchable>
+        </Card>
+      </GestureDetector>
     </View>
   );
 }
 
+// Items are rebuilt on each save, but their notes and entries keep their identity.
+export const TimelineItem = memo(TimelineItemCard, isEqual);
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs },
   time: { minWidth: 42, paddingTop: 14 },
-  card: { flex: 1, gap: 6, padding: SPACING.md },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  card: { flex: 1, gap: 0, padding: 0 },
+  content: { gap: 6, padding: SPACING.md },
 });

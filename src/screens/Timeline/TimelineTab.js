@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';
 import { useContentStyle } from '../../components/Screen.js';
 import { buildTimeline } from '../../domain/notes/buildTimeline.js';
+import { useHeaderCollapse } from '../../hooks/useHeaderCollapse.js';
 import { t } from '../../i18n/index.js';
 import { selectNotes, selectVitals } from '../../store/selectors/patientSelectors.js';
 import { TimelineItem } from './TimelineItem.js';
@@ -18,6 +19,7 @@ export function TimelineTab({ patientId }) {
   const vitals = useSelector((state) => selectVitals(state, patientId));
   const items = useMemo(() => buildTimeline({ notes, vitals }), [notes, vitals]);
   const contentStyle = useContentStyle();
+  const scrollProps = useHeaderCollapse();
 
   if (items.length === 0) {
     return (
@@ -29,5 +31,14 @@ export function TimelineTab({ patientId }) {
       />
     );
   }
-  return <FlatList data={items} renderItem={renderItem} contentContainerStyle={contentStyle} />;
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderItem}
+      initialNumToRender={6}
+      windowSize={7}
+      contentContainerStyle={contentStyle}
+      {...scrollProps}
+    />
+  );
 }

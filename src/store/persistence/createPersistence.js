@@ -11,6 +11,7 @@ const STORAGE_VERSION = 1;
  */
 export function createPersistence(storage) {
   const storedStates = new Map();
+  const unreadableKeys = new Set();
   let persistor = null;
 
   function persistSlice(key, reducer) {
@@ -25,9 +26,19 @@ export function createPersistence(storage) {
     return persistReducer(config, reducer);
   }
 
+  // After a failed read, iOS reports the row as absent until the app restarts.
+  async function readRow(key) {
+    const hasFailedBefore = unreadableKeys.has(key);
+    unreadableKeys.add(key);
+    const state = await getStoredState({ key, storage });
+    if (!state && hasFailedBefore) throw new Error(`Row "${key}" is absent after a failed read`);
+    unreadableKeys.delete(key);
+    return state;
+  }
+
   async function load(store) {
     for (const key of storedStates.keys()) {
-      storedStates.set(key, await getStoredState({ key, storage }));
+      storedStates.set(key, await readRow(key));
     }
     await new Promise((resolve) => {
       persistor = persistStore(store, null, resolve);

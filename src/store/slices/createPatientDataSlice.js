@@ -28,3 +28,8 @@ export function upsertEntity(state, entity) {
 export function removeEntities(state, patientId, isMatch) {
   state[patientId] &&= state[patientId].filter((entity) => !isMatch(entity));
 }
+
+/** A case reducer whose payload is the entity to delete. */
+export function deleteEntity(state, { payload: entity }) {
+  removeEntities(state, entity.patientId, ({ id }) => id === entity.id);
+}

@@ -5,7 +5,9 @@ export const noteDraftsSlice = createPatientDataSlice({
   name: 'noteDrafts',
   reducers: {
     noteDraftChanged(state, { payload: { patientId, draft } }) {
-      state[patientId] = draft;
+      // Emptying the field also resets the urgency choice, which belonged to the deleted text.
+      if (draft.text === '') delete state[patientId];
+      else state[patientId] = draft;
     },
     noteDraftCleared(state, { payload: patientId }) {
       delete state[patientId];

@@ -1,4 +1,4 @@
-import { createPatientDataSlice, removeEntities, upsertEntity } from './createPatientDataSlice.js';
+import { createPatientDataSlice, deleteEntity, upsertEntity } from './createPatientDataSlice.js';
 
 export const notesSlice = createPatientDataSlice({
   name: 'notes',
@@ -7,9 +7,7 @@ export const notesSlice = createPatientDataSlice({
     noteSaved(state, { payload }) {
       upsertEntity(state, payload.note);
     },
-    noteDeleted(state, { payload: note }) {
-      removeEntities(state, note.patientId, ({ id }) => id === note.id);
-    },
+    noteDeleted: deleteEntity,
   },
 });
 

@@ -1,4 +1,9 @@
-import { createPatientDataSlice, removeEntities, upsertEntity } from './createPatientDataSlice.js';
+import {
+  createPatientDataSlice,
+  deleteEntity,
+  removeEntities,
+  upsertEntity,
+} from './createPatientDataSlice.js';
 import { noteDeleted, noteSaved } from './notesSlice.js';
 
 function removeNoteVitals(state, note) {
@@ -11,6 +16,7 @@ export const vitalsSlice = createPatientDataSlice({
     vitalEntrySaved(state, { payload: entry }) {
       upsertEntity(state, entry);
     },
+    vitalEntryDeleted: deleteEntity,
   },
   extraReducers(builder) {
     builder.addCase(noteSaved, (state, { payload: { note, vitals } }) => {
@@ -21,4 +27,4 @@ export const vitalsSlice = createPatientDataSlice({
   },
 });
 
-export const { vitalEntrySaved } = vitalsSlice.actions;
+export const { vitalEntrySaved, vitalEntryDeleted } = vitalsSlice.actions;

@@ -1,22 +1,20 @@
-import { analyzeNote } from '../../domain/notes/analyzeNote.js';
-import { groupReadingsIntoEntries } from '../../domain/vitals/vitalEntries.js';
+import { analyzeNote, getToggledUrgencyOverride } from '../../domain/notes/analyzeNote.js';
+import { groupReadingsIntoEntries } from '../../domain/vitals/groupReadingsIntoEntries.js';
 import { selectNoteDraft } from '../selectors/patientSelectors.js';
-import { noteDraftCleared } from '../slices/noteDraftsSlice.js';
-import { noteSaved } from '../slices/notesSlice.js';
+import { noteDraftChanged, noteDraftCleared } from '../slices/noteDraftsSlice.js';
+import { noteDeleted, noteSaved } from '../slices/notesSlice.js';
 
-/** Saves a new note with the vitals in its text. Returns `{ note, analysis }`. */
-export function addNote(fields) {
+/**
+ * Stores a new or changed note, with its urgency and vitals derived again from its text.
+ * Returns `{ note, analysis }`.
+ */
+export function saveNote(fields) {
   return (dispatch, getState, { createId }) => {
-    const savedAt = new Date().toISOString();
-    const analysis = analyzeNote(fields);
+    const text = fields.text.trim();
+    const analysis = analyzeNote({ ...fields, text });
     const note = {
-      id: createId(),
-      source: 'typed',
-      audioUri: null,
-      transcriptStatus: 'done',
-      createdAt: savedAt,
-      updatedAt: savedAt,
       ...fields,
+      text,
       isUrgent: analysis.isUrgent,
       urgentReason: analysis.urgentReason,
     };
@@ -31,11 +29,57 @@ export function addNote(fields) {
   };
 }
 
+export function addNote(fields) {
+  return (dispatch, getState, { createId }) => {
+    const savedAt = new Date().toISOString();
+    return dispatch(
+      saveNote({
+        id: createId(),
+        source: 'typed',
+        audioUri: null,
+        transcriptStatus: 'done',
+        excludedReadingKeys: [],
+        urgencyOverride: null,
+        createdAt: savedAt,
+        updatedAt: savedAt,
+        ...fields,
+      }),
+    );
+  };
+}
+
+export function updateNote(note, changes) {
+  return saveNote({ ...note, ...changes, updatedAt: new Date().toISOString() });
+}
+
+export function toggleNoteUrgency(note) {
+  return updateNote(note, { urgencyOverride: getToggledUrgencyOverride(analyzeNote(note)) });
+}
+
+export function moveNote(note, patientId) {
+  return (dispatch) => {
+    const result = dispatch(updateNote(note, { patientId }));
+    dispatch(noteDeleted(note));
+    return result;
+  };
+}
+
 export function sendNoteDraft(patientId) {
   return (dispatch, getState) => {
-    const draft = selectNoteDraft(getState(), patientId);
-    const result = dispatch(addNote({ ...draft, patientId, text: draft.text.trim() }));
+    const result = dispatch(addNote({ ...selectNoteDraft(getState(), patientId), patientId }));
     dispatch(noteDraftCleared(patientId));
     return result;
+  };
+}
+
+/** Undoes `sendNoteDraft`. Text typed since then stays, after the note's text. */
+export function revertNoteToDraft(note) {
+  return (dispatch, getState) => {
+    const { patientId, excludedReadingKeys, urgencyOverride } = note;
+    const text = `${note.text}\n${selectNoteDraft(getState(), patientId).text}`.trim();
+    dispatch(
+      noteDraftChanged({ patientId, draft: { text, excludedReadingKeys, urgencyOverride } }),
+    );
+    dispatch(noteDeleted(note));
   };
 }

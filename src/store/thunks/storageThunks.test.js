@@ -45,3 +45,13 @@ test('loading again after a transient read failure restores the shift', async ()
 
   expect(selectActiveShift(store.getState())).toMatchObject({ label: 'Jan 8 Night' });
 });
+
+test('a row that reads as absent after a failed read is not taken for a fresh install', async () => {
+  const services = createTestServices();
+  jest.spyOn(services.storage, 'getItem').mockRejectedValueOnce(new Error('Failed to read file'));
+  const store = await createLoadedStore(services);
+
+  await store.dispatch(loadStoredData());
+
+  expect(selectLoadStatus(store.getState())).toBe('failed');
+});
