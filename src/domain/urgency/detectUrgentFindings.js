@@ -1,22 +1,11 @@
-import sortBy from 'lodash/sortBy.js';
+import { listEventMentions } from './listEventMentions.js';
 
-const URGENT_EVENTS = [
-  { reason: 'Fall', pattern: /\bfalls?\b/gi },
-  { reason: 'Chest pain', pattern: /\bchest\s+pains?\b/gi },
-  { reason: 'Unresponsive', pattern: /\bunresponsive\b/gi },
-  { reason: 'Bleeding', pattern: /\bbleeding\b/gi },
-  { reason: 'Rapid response', pattern: /\brapid\s+response\b/gi },
-  { reason: 'Seizure', pattern: /\bseizures?\b/gi },
-];
-
-/** Returns each urgent keyword in `text`, in text order, whatever its context. */
+/**
+ * Returns `{ reason, startIndex, endIndex }` for each affirmed urgent event in `text`, in text
+ * order. `reason` is display text. Vital sign values are not considered.
+ */
 export function detectUrgentFindings(text) {
-  const findings = URGENT_EVENTS.flatMap(({ reason, pattern }) =>
-    Array.from(text.matchAll(pattern), (match) => ({
-      reason,
-      startIndex: match.index,
-      endIndex: match.index + match[0].length,
-    })),
-  );
-  return sortBy(findings, 'startIndex');
+  return listEventMentions(text)
+    .filter(({ isAffirmed }) => isAffirmed)
+    .map(({ reason, startIndex, endIndex }) => ({ reason, startIndex, endIndex }));
 }

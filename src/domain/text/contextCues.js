@@ -1,0 +1,71 @@
+import { createVocabulary, createWordSet } from './vocabulary.js';
+
+const NOT = 'not|nt|never|didnt|doesnt|dont|hasnt|havent|hadnt|isnt|wasnt|werent|arent|wont';
+const MONTHS =
+  'january|february|march|april|may|june|july|august|september|october|november|december|' +
+  'jan|feb|apr|jun|jul|aug|sept|oct|nov|dec';
+const WEEKDAYS = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday';
+const OTHER_PEOPLE =
+  'wife|husband|spouse|partner|mother|mom|mum|father|dad|parents|son|daughter|brother|sister|' +
+  'sibling|siblings|aunt|uncle|cousin|niece|nephew|grandmother|grandfather|grandma|grandpa|' +
+  'grandson|granddaughter|friend|neighbor|neighbour|roommate|visitor|relative|coworker';
+const WITNESS_VERBS =
+  'saw|found|witnessed|noticed|noted|notes|heard|reports|reported|says|said|states|stated|' +
+  'called|rang|alerted|thinks|describes|caught|aware|notified|updated|informed|present|' +
+  'visiting|shouted|yelled|pressed|came|ran|concerned|told';
+
+/** Phrases that change how the words around them are read. `inert` masks a cue inside it. */
+export const CONTEXT_CUES = createVocabulary({
+  inert: `no|without|${NOT} any|much|significant? improvement|change|relief|response|warning|better,
+    ${NOT} been|yet|fully|being? relieved|responding|responded|improving|improved|resolved,
+    ${NOT} been|yet|fully|being? resolving|settling|settled|controlled|easing|eased|holding,
+    ${NOT} stop|stopping|stopped|help|helping|helped|relieve|relieving|touch|touching|ease|control,
+    ${NOT} only|witnessed|remember|recall|slowing, no one|1|witness|witnesses|effect|memory,
+    ${NOT} sure|certain|clear|know if|whether?, unsure|unclear|unknown if|whether,
+    cannot|cant|${NOT} be|been|yet? rule|ruled|exclude|excluded out?, could|can|would not,
+    could|may|might be|have|indicate|suggest|represent|reflect, as if, can|could see|hear|feel,
+    day|days|hour|hours|hr|week|min|minute history|hx, history of present|presenting,
+    ${OTHER_PEOPLE} ${WITNESS_VERBS}, ${OTHER_PEOPLE} at|in the? bedside|room,
+    per|by|with|to|called|updated|notified|told his|her|their|the? ${OTHER_PEOPLE},
+    fall|falls|bleeding|seizure|aspiration risk, prior to`,
+  negated: `no|nil|without|w/o|neither|nor|${NOT}, deny|denies|denied|denying,
+    negative|neg for, free|absence of|from, ruled out`,
+  conditional: `if|unless|whenever, in case, in the event, should he|she|they|pt|patient|you|the`,
+  hypothetical: `risk|risks|chance|possibility|potential|fear of|for, at risk, risks, prone to,
+    monitor|monitoring|monitored|watch|watching|observe|observing|observed * for,
+    check|checked|checking|checks|assess|assessed|screen|screened|look|alert|lookout out? for,
+    eye out|on, prevent|prevents|preventing|prevention|avoid|avoiding|minimize|minimise,
+    might|may|could|would, can cause|lead|increase|occur|happen, afraid|scared|fearful,
+    worried|anxious|nervous about, prn|needed for, to report|watch|notify, report any,
+    call|notify|page|return|seek * for|with, taught|teach|teaching|educated|education|instructed,
+    counseled|counselled|warned|explained|advised|reminded, side effect|effects, asked|asking about,
+    precautions|protocol|prophylaxis|plan|criteria for|against, complications include|including,
+    reviewed|discussed * signs|symptoms|s/s, warning signs, return precautions, safety net|netting`,
+  history: `history|hx|h/o|pmh|pmhx|phx|psh|background|previous|prior|known|remote|old|chronic,
+    used to, admitted|adm with|for|after|following|post|w|s/p, s/p, status post, recovering from`,
+  otherPerson: `${OTHER_PEOPLE}, family history|hx|member, fhx|fh|maternal|paternal,
+    another|other patient|pt|resident|player`,
+  remoteTime: `days|week|weeks|wk|wks|month|months|year|years|yr|yrs ago|back|earlier|prior,
+    last week|wk|month|year|yr|spring|summer|fall|autumn|winter|admission|visit|stay|${MONTHS},
+    in ${MONTHS}|childhood|infancy|college, as a child|kid|teen|teenager|baby, back then,
+    in the past, previous|prior admission|visit|stay, at the? age of? #, in his|her|their #,
+    with|after|during her? first|second|last|previous baby|pregnancy|delivery|child`,
+  earlierDay: `yesterday|yday|yest, on|last ${WEEKDAYS}, the other day, on|at admission|admit,
+    pre op|admission, preop`,
+  present: `now|today|tonight|currently|overnight|again|new|sudden|suddenly|still|actively,
+    this morning|afternoon|evening|shift|am|pm, min|mins|minutes|hour|hours|hr|hrs ago,
+    in the past #? hour|hours|hr|hrs|minutes|min`,
+  exception: `except|besides|despite|until|yet, other than, apart|aside from`,
+});
+
+/** Words that begin a new statement, and so end a negation that has no punctuation after it. */
+export const STATEMENT_OPENERS = createWordSet(`he she they i we pt patient found started began
+  developed became woke c/o complains complaining endorses reports after before when while
+  following from since which who just -`);
+
+/** Words that mark a clause as a statement of its own and not an item of a list. */
+export const STATEMENT_MARKERS = createWordSet(`he she they i we pt patient it there is was are were
+  has had having found started began developed became woke c/o complains complained complaining
+  endorses reports reported states says noted seen present persists persisting continues ongoing
+  worse worsening called activated given aware notified paged fell seized seizing collapsed bled
+  fainted went got radiating positive + large heavy heavily profuse witnessed unwitnessed`);

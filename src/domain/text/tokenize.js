@@ -1,0 +1,79 @@
+import { mergeNumberWords } from './numberWords.js';
+import { createWordSet } from './vocabulary.js';
+
+const CHARACTER_VARIANTS = [
+  [/[‘’ʼ`´′]/g, "'"],
+  [/[‐‑‒–—−]/g, '-'],
+  [/[⁄∕\\]/g, '/'],
+  [/[º˚]/g, '°'],
+  [/(?<=\d)·(?=\d)/g, '.'],
+  [/\r(?!\n)|[\u2028\u2029]/g, '\n'],
+];
+
+const WORD_PATTERNS = [
+  /s[pa][o0]2|(?:fi|pa?c?|etc|c)?o2(?!\d)/, // gas formulas keep their digit
+  /[a-z][/&][a-z](?![a-z])/, // b/p, h/o, i&o
+  /[ap]\.m\b/,
+  /[a-zà-öø-ÿ]+(?:'[a-z]+)?/,
+];
+const NUMBER_PATTERNS = [
+  /\d,\d{3}(?![\d/])/, // thousands separator
+  /(?<!\/)\d+,\d(?![\d/])/, // decimal comma
+  /\d+(?:\.\d+|'?s\b)?/, // 38.5, 80s
+];
+const SYMBOL_PATTERNS = [/\.{2,}|[-=]{1,2}>|\n|[^\s"'“”*_\u00ad\u200b-\u200f\u2060]/];
+const TOKEN_PATTERN = new RegExp(
+  [WORD_PATTERNS, NUMBER_PATTERNS, SYMBOL_PATTERNS]
+    .map((patterns) => `(${patterns.map(({ source }) => source).join('|')})`)
+    .join('|'),
+  'g',
+);
+
+const HESITATIONS = createWordSet('uh uhh uhm um umm erm hm hmm ah eh yeah … .. ... ....');
+const ABBREVIATIONS = createWordSet('dr mr mrs ms approx hx resp');
+
+// Every replacement keeps the length, so that token indices address the original text.
+function normalizeText(text) {
+  return CHARACTER_VARIANTS.reduce((result, variant) => result.replace(...variant), text)
+    .replace(/[A-Z]+|[^ -~]/g, (characters) => {
+      const normalized = characters.normalize('NFKC').toLowerCase();
+      return normalized.length === characters.length ? normalized : characters;
+    })
+    .replace(/(?<=[a-z])-(?=[a-z])/g, ' ');
+}
+
+function createToken({ 0: source, 1: word, 2: number, index: startIndex }) {
+  const endIndex = startIndex + source.length;
+  if (word) {
+    return { kind: 'word', text: word.replace(/'s$|'(?=t$)|\./, ''), startIndex, endIndex };
+  }
+  if (!number) {
+    return { kind: 'symbol', text: source.replace(/.+>/, '→'), startIndex, endIndex };
+  }
+  const text = number.replace(/,(?=\d{3})/, '').replace(',', '.');
+  const value = parseFloat(text);
+  return { kind: 'number', text, startIndex, endIndex, value, isDecade: text.endsWith('s') };
+}
+
+function removeHesitations(tokens) {
+  const isHesitation = (index) => HESITATIONS.has(tokens[index]?.text);
+  return tokens.filter(({ text }, index) =>
+    text === ',' ? !isHesitation(index - 1) && !isHesitation(index + 1) : !isHesitation(index),
+  );
+}
+
+/**
+ * Returns `{ kind, text, startIndex, endIndex }` for each word, number and symbol. `text` is
+ * normalised: lower case, no "'s", "didnt" for "didn't". The indices address the original text.
+ * A number, typed or spoken, also has `value` and `isDecade` ("80s"). Hesitations are removed
+ * with their commas.
+ */
+export function tokenize(text) {
+  const tokens = Array.from(normalizeText(text).matchAll(TOKEN_PATTERN), createToken);
+  return mergeNumberWords(removeHesitations(tokens));
+}
+
+/** Converts a `{ start, end }` token span to indices in the original text. */
+export function getTextRange(tokens, { start, end }) {
+  return { startIndex: tokens[start].startIndex, endIndex: tokens[end - 1].endIndex };
+}

@@ -1,0 +1,80 @@
+const ANY_NUMBER = '#';
+const WORD_GAP = '*';
+const MAX_GAP_WORD_COUNT = 3;
+
+/** Returns the whitespace-separated words of `source` as a Set. */
+export function createWordSet(source) {
+  return new Set(source.trim().split(/\s+/));
+}
+
+function parseSlots(phrase) {
+  return phrase.split(/\s+/).flatMap((slot) => {
+    if (slot === WORD_GAP) return Array(MAX_GAP_WORD_COUNT).fill({ words: null, isOptional: true });
+    return { words: new Set(slot.replace(/\?$/, '').split('|')), isOptional: slot.endsWith('?') };
+  });
+}
+
+/**
+ * Compiles `{ tag: 'phrase, phrase' }` for `matchPhrase` and `findPhrases`. A phrase has one slot
+ * for each token: `a|b` matches either word, `a?` is optional, `#` matches any number and `*`
+ * matches up to three words. The first slot must be literal and required.
+ */
+export function createVocabulary(phrasesByTag) {
+  const patternsByFirstWord = new Map();
+  for (const [tag, phrases] of Object.entries(phrasesByTag)) {
+    for (const phrase of phrases.split(',')) {
+      const [firstSlot, ...slots] = parseSlots(phrase.trim());
+      for (const word of firstSlot.words) {
+        patternsByFirstWord.set(word, [...(patternsByFirstWord.get(word) ?? []), { tag, slots }]);
+      }
+    }
+  }
+  return patternsByFirstWord;
+}
+
+function isSlotMatch({ words }, token) {
+  if (!words) return token.kind === 'word';
+  return words.has(token.text) || (token.kind === 'number' && words.has(ANY_NUMBER));
+}
+
+// Returns the exclusive end of the longest match, or -1.
+function matchSlots(slots, slotIndex, tokens, index) {
+  const slot = slots[slotIndex];
+  if (!slot) return index;
+  const isMatch = index < tokens.length && isSlotMatch(slot, tokens[index]);
+  return Math.max(
+    isMatch ? matchSlots(slots, slotIndex + 1, tokens, index + 1) : -1,
+    slot.isOptional ? matchSlots(slots, slotIndex + 1, tokens, index) : -1,
+  );
+}
+
+/**
+ * Returns the longest phrase at token index `start` as `{ tag, start, end }`, or null. `end` is
+ * exclusive. On equal lengths the tag declared first wins.
+ */
+export function matchPhrase(vocabulary, tokens, start) {
+  const patterns = vocabulary.get(tokens[start]?.text);
+  if (!patterns) return null;
+  let longestMatch = null;
+  for (const { tag, slots } of patterns) {
+    const end = matchSlots(slots, 0, tokens, start + 1);
+    if (end > (longestMatch?.end ?? start)) longestMatch = { tag, start, end };
+  }
+  return longestMatch;
+}
+
+/** Returns the non-overlapping `{ end }` spans that `matchAt(index)` finds, left to right. */
+export function scanTokens(tokens, matchAt) {
+  const matches = [];
+  for (let index = 0; index < tokens.length;) {
+    const match = matchAt(index);
+    if (match) matches.push(match);
+    index = match ? match.end : index + 1;
+  }
+  return matches;
+}
+
+/** Returns every phrase of `vocabulary` in `tokens`. A longer phrase masks those inside it. */
+export function findPhrases(vocabulary, tokens) {
+  return scanTokens(tokens, (index) => matchPhrase(vocabulary, tokens, index));
+}

@@ -1,0 +1,103 @@
+import {
+  getTokensBefore,
+  getTokensFrom,
+  isClauseSeparator,
+  isSentenceSeparator,
+} from '../text/clauses.js';
+import { listTimeCues, resolveContexts } from '../text/context.js';
+import { getTextRange, tokenize } from '../text/tokenize.js';
+import { createVocabulary, createWordSet, findPhrases, matchPhrase } from '../text/vocabulary.js';
+import { EVENT_SUFFIXES, OTHER_SENSE, URGENT_EVENTS } from './urgentEvents.js';
+
+const MAX_TIME_CUE_DISTANCE = 24;
+const MAX_VERB_CUE_DISTANCE = 2;
+const PAST_TENSE_VERBS = createWordSet(`fell found slid slipped tripped collapsed fainted passed
+  seized bled coded arrested choked stopped`);
+const VERB_PREFIXES = createWordSet('he she they pt patient that been ever yet had has have think');
+const ANSWER_SEPARATORS = createWordSet(': - ? = , (');
+const NEGATIVE_ANSWERS = createVocabulary({
+  negative: `no|none|nil|denies|denied|negative|neg|absent|0 seen|noted|reported|overnight|today?,
+    none|nil this shift`,
+});
+const ONSET_WORDS = createWordSet('since started began starting onset');
+
+function isCancelledByScope(tokens, contexts, { start }) {
+  const isPastTense = PAST_TENSE_VERBS.has(tokens[start].text);
+  return contexts[start].scopes.some(({ tag, end }) => {
+    if (!isPastTense || tag === 'otherPerson' || tag === 'conditional') return true;
+    // A past-tense verb is its own statement: "never fell", but not "no socks on fell".
+    const gap = tokens.slice(end, Math.min(start, end + MAX_VERB_CUE_DISTANCE + 1));
+    return gap.length <= MAX_VERB_CUE_DISTANCE && gap.every(({ text }) => VERB_PREFIXES.has(text));
+  });
+}
+
+// "Bleeding: none", "Chest pain? No."
+function hasNegativeAnswer(tokens, { end }) {
+  if (!ANSWER_SEPARATORS.has(tokens[end]?.text)) return false;
+  const answer = matchPhrase(NEGATIVE_ANSWERS, tokens, end + 1);
+  return answer !== null && (tokens[answer.end]?.kind ?? 'symbol') === 'symbol';
+}
+
+function isMinusPrefix(tokens, index) {
+  const sign = tokens[index];
+  return (
+    sign?.text === '-' &&
+    sign.endIndex === tokens[index + 1]?.startIndex &&
+    sign.startIndex !== tokens[index - 1]?.endIndex
+  );
+}
+
+// "-CP -SOB". A single hyphen that starts a line is a bullet.
+function hasMinusSign(tokens, { start, end }) {
+  if (!isMinusPrefix(tokens, start - 1)) return false;
+  const isLineStart = start === 1 || tokens[start - 2].text === '\n';
+  return !isLineStart || isMinusPrefix(tokens, tokens[end]?.text === ',' ? end + 1 : end);
+}
+
+// The clause's own time cues decide. Without any, those earlier in the sentence apply, unless the
+// clause could be a separate item of a terse note ("surgery 3 days ago, wound bleeding").
+function isRemoteEvent(tokens, contexts, { start, end }) {
+  const isNarrative = PAST_TENSE_VERBS.has(tokens[start].text);
+  const clauseBefore = getTokensBefore(tokens, start, MAX_TIME_CUE_DISTANCE);
+  const clauseAfter = getTokensFrom(tokens, end, MAX_TIME_CUE_DISTANCE);
+  if (!isNarrative && clauseAfter.some(({ text }) => ONSET_WORDS.has(text))) return false;
+
+  const hasSubject = clauseBefore.some(({ text }) => VERB_PREFIXES.has(text));
+  const boundaries =
+    isNarrative && hasSubject ? [isClauseSeparator, isSentenceSeparator] : [isClauseSeparator];
+  for (const isBoundary of boundaries) {
+    const before = getTokensBefore(tokens, start, MAX_TIME_CUE_DISTANCE, isBoundary);
+    const cues = listTimeCues(contexts, start - before.length, end + clauseAfter.length).filter(
+      (cue) => tokens[cue.start].text !== 'again' || cue.start >= end,
+    );
+    if (cues.length > 0) return cues.every(({ tag }) => tag === 'remoteTime');
+  }
+  return false;
+}
+
+function isAffirmedMention(tokens, contexts, mention) {
+  return !(
+    matchPhrase(EVENT_SUFFIXES, tokens, mention.end)?.tag === 'cancelled' ||
+    hasNegativeAnswer(tokens, mention) ||
+    hasMinusSign(tokens, mention) ||
+    isCancelledByScope(tokens, contexts, mention) ||
+    isRemoteEvent(tokens, contexts, mention)
+  );
+}
+
+/**
+ * Returns `{ reason, isAffirmed, startIndex, endIndex }` for each urgent event that `text` names,
+ * in text order. `isAffirmed` is false when the event is negated, history, hypothetical, a
+ * precaution or about another person. Other senses of a word ("fell asleep") are not mentions.
+ */
+export function listEventMentions(text) {
+  const tokens = tokenize(text);
+  const mentions = findPhrases(URGENT_EVENTS, tokens).filter(({ tag }) => tag !== OTHER_SENSE);
+  if (mentions.length === 0) return [];
+  const contexts = resolveContexts(tokens);
+  return mentions.map((mention) => ({
+    reason: mention.tag,
+    isAffirmed: isAffirmedMention(tokens, contexts, mention),
+    ...getTextRange(tokens, mention),
+  }));
+}

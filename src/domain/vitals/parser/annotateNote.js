@@ -1,0 +1,37 @@
+import { findClockTimes } from '../../text/clockTimes.js';
+import { tokenize } from '../../text/tokenize.js';
+import { findLabels } from './labels.js';
+import { findOxygenSupports } from './oxygenSupport.js';
+import { findQuantities } from './quantities.js';
+
+function indexSpans(tokens, spans) {
+  const spansByIndex = Array(tokens.length).fill(null);
+  for (const span of spans) spansByIndex.fill(span, span.start, span.end);
+  return spansByIndex;
+}
+
+/**
+ * Returns the tokens of `text` with its labels, quantities and clock times. `timeAt[index]` and
+ * `supportAt[index]` give the clock time or oxygen support that covers a token, and
+ * `isQualifier[index]` is true for both.
+ */
+export function annotateNote(text) {
+  const tokens = tokenize(text);
+  const allLabels = findLabels(tokens);
+  const labelAt = indexSpans(tokens, allLabels);
+  const clockTimes = findClockTimes(tokens);
+  const timeAt = indexSpans(tokens, clockTimes);
+  const supportAt = indexSpans(tokens, findOxygenSupports(tokens));
+  const isQualifier = tokens.map((_, index) => Boolean(timeAt[index] ?? supportAt[index]));
+  const isReserved = isQualifier.map((isSet, index) => isSet || labelAt[index] !== null);
+  return {
+    text,
+    tokens,
+    clockTimes,
+    timeAt,
+    supportAt,
+    isQualifier,
+    labels: allLabels.filter(({ start }) => !isQualifier[start]),
+    quantities: findQuantities(tokens, isReserved),
+  };
+}

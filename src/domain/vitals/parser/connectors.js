@@ -1,0 +1,55 @@
+import { getTokensBefore } from '../../text/clauses.js';
+import { createWordSet } from '../../text/vocabulary.js';
+
+/** Words that directly introduce a value: "sitting at 94". */
+export const INTRODUCERS = createWordSet(`is was are were at of to about around approximately approx
+  roughly like a an now currently reads reading read shows showing showed measured measuring
+  rated rates as only still just from : = @ ~ →`);
+
+/** Words that announce another measurement of the same measure. */
+export const REPEAT_WORDS = createWordSet(`repeat repeated rpt recheck rechecked retake retaken
+  retook reassessed reassessment manual manually standing lying sitting supine →`);
+
+/** Words that relate a value to the previous one. */
+export const SEQUENCE_WORDS = createWordSet(`now then was were from to earlier previously initially
+  later currently after post before arm again apical with on when`);
+
+/** Words that replace the previous value with the next. */
+export const CORRECTION_WORDS = createWordSet(
+  'sorry mean meant correction actually rather scratch make no wait oops',
+);
+
+const DESCRIPTORS = createWordSet(`has have had been be being it that this which the his her their
+  your my he she they pt patient i we got and in by via per for ( ) [ ] - er oh okay ok well you know
+  here there let me see say says said think maybe also back up down out off over all right left r l
+  bit little slightly quite very pretty really somewhat mildly significantly fairly
+  high low higher lower elevated raised soft stable steady normal good fine better worse side
+  regular irregular irreg reg weak thready strong fast slow rapid shallow labored laboured
+  remains remained remaining stays staying holding running hovering maintained maintaining sits
+  dropped dropping drops dipped dipping dips fell falling rose rising climbed climbing jumped crept
+  came come comes coming went gone going goes improved improving increased decreased reduced
+  settled recovered eased trending ranging ranges ranged between mid upper reached hit spiked
+  taken checked check recorded noted reported reports states rating level value score rate
+  today tonight overnight morning afternoon evening am pm time last latest current first second
+  oral orally axillary axilla rectal temporal core ear radial cuff monitor tele leg
+  rest resting walking ambulating exertion movement moving activity asleep sleeping awake
+  ra room air vs vitals obs observations signs vital`);
+
+export function isConnector({ text }) {
+  return (
+    INTRODUCERS.has(text) ||
+    DESCRIPTORS.has(text) ||
+    REPEAT_WORDS.has(text) ||
+    SEQUENCE_WORDS.has(text) ||
+    CORRECTION_WORDS.has(text)
+  );
+}
+
+export function hasWord(tokens, words) {
+  return tokens.some(({ text }) => words.has(text));
+}
+
+/** Returns the unbroken run of connectors that ends `tokens`. */
+export function getTrailingConnectors(tokens) {
+  return getTokensBefore(tokens, tokens.length, tokens.length, (token) => !isConnector(token));
+}

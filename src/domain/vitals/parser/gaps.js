@@ -1,0 +1,48 @@
+import { isClauseSeparator } from '../../text/clauses.js';
+import { createWordSet } from '../../text/vocabulary.js';
+import { getTrailingConnectors, hasWord, INTRODUCERS, isConnector } from './connectors.js';
+
+/** The maximum number of tokens between a value and the label or value that it depends on. */
+export const MAX_GAP_LENGTH = 24;
+
+const DATE_PREFIXES = createWordSet('on since until due dated appt appointment for by');
+const VALUE_FOLLOWERS = createWordSet('despite while during but so since following without or');
+const MODIFIER_OPENERS = createWordSet(
+  'in on after post before pre during while when with at to via',
+);
+const CONJUNCTIONS = createWordSet('and &');
+
+// Returns the tokens before `end`, without clock times and oxygen supports.
+export function getGap({ tokens, isQualifier }, start, end) {
+  const boundedStart = Math.max(start, end - MAX_GAP_LENGTH - 1);
+  return tokens.slice(boundedStart, end).filter((_, offset) => !isQualifier[boundedStart + offset]);
+}
+
+// True when no unknown noun directly precedes the value, as "ferritin" does in "ferritin was 90".
+export function hasNoSubject(gap) {
+  const subject = gap.at(-getTrailingConnectors(gap).length - 1);
+  return !subject || subject.kind === 'symbol' || isClauseSeparator(subject);
+}
+
+// True when no unknown noun directly follows the value, as "percocet" does in "2 percocet".
+export function hasNoObject({ tokens, isQualifier }, { quantity, nextLabel }) {
+  const next = tokens[quantity.end];
+  if (next?.kind !== 'word' || isQualifier[quantity.end]) return true;
+  return nextLabel?.start === quantity.end || isConnector(next) || VALUE_FOLLOWERS.has(next.text);
+}
+
+// Unknown words describe the label only inside a modifier ("after the walk") or as a verb
+// ("ticking along"). Otherwise they name something else: "HR stable ferritin is 90".
+export function hasNewSubject(gap) {
+  const unknownIndex = gap.findIndex((token) => token.kind === 'word' && !isConnector(token));
+  if (unknownIndex < 0 || hasNoSubject(gap)) return false;
+  if (hasWord(gap.slice(0, unknownIndex), CONJUNCTIONS)) return true;
+  const isModifier = hasWord(gap.slice(0, unknownIndex + 1), MODIFIER_OPENERS);
+  const isPredicate = hasWord(gap.slice(0, unknownIndex), INTRODUCERS);
+  return !isModifier && !isPredicate && !/(ing|ed|ly)$/.test(gap[unknownIndex].text);
+}
+
+// "since 3/10" is a date.
+export function hasDatePrefix({ tokens }, { start }) {
+  return DATE_PREFIXES.has(tokens[start - 1]?.text);
+}

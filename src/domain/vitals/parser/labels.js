@@ -1,0 +1,74 @@
+import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
+
+const SATURATION = 'sat|sats|saturation|saturations';
+const TEMPERATURE = 'temp|temps|temperature|temperatures';
+
+/** The tag of anything else that has a numeric value. Its values are never readings. */
+export const OTHER_QUANTITY = 'otherQuantity';
+
+const LABELS = createVocabulary({
+  bloodPressure: `bp|bps|b/p|nibp|nbp|abp|sbp|systolic|systolics|sys|pressure|pressures, b .? p,
+    blood pressure|pressures, systolic blood? bp|pressure, hypotensive|hypertensive|orthostatics`,
+  heartRate: `hr|pulse|heartrate|heartbeat|p|pr|apical, h r, heart|pulse|ventricular rate|rates|beat,
+    tachy|tachycardic|tachycardia|tach|brady|bradycardic|bradycardia|bradying,
+    sinus|nsr|sr|st|sb|af|afib|rvr|svt|paced rhythm|rate?, a fib`,
+  tempC: `${TEMPERATURE}|tmp|t|febrile|afebrile|fever|pyrexial|pyrexia|apyrexial|hypothermic,
+    spiked|spiking|thermometer|tympanic`,
+  spo2: `spo2|sp02|sao2|sa02|spo|${SATURATION}|satting|sating|saturating|oximetry|oximeter|pox,
+    o2|02|oxygen ${SATURATION}|level|levels|stat|stats, o2|oxygen|oxygenation, sp o2, s p o 2, sp o 2,
+    o 2 ${SATURATION}, pulse ox|oximetry|oximeter|oxygen|oxygenation,
+    desat|desats|desatted|desatting|desaturated|desaturating|desaturates|desaturation`,
+  respiratoryRate: `rr|resp|resps|respiration|respirations|r|breathing|tachypneic|tachypnoeic, r r,
+    tachypnea|tachypnoea, resp|respiratory|respiration|breathing|breath rate`,
+  pain: `pain|nrs|vas|nprs|painscore, pain score|level|scale|rating|severity|intensity,
+    cp|headache|ache|aching|discomfort|hurts|hurting|sore|soreness|cramping|painful|pains`,
+  [OTHER_QUANTITY]: `map|cvp|icp|dbp|diastolic|fio2|peep|etco2|co2|pco2|po2|pao2|ef|flow|tmax,
+    mean arterial blood? pressure, t|${TEMPERATURE} max, ejection fraction,
+    pulse|eye|cuff|venous|airway|peak|intraocular|intracranial|bladder|suction pressure|pressures,
+    pressure injury|ulcer|sore|area|areas|dressing|support|mattress, pulse deficit, pulses,
+    pedal|dp|tibial pulse, fetal|foetal|baby heart? rate|hr, fhr,
+    gcs|amts|mmse|moca|news|mews|ews|braden|morse|rass|ciwa|apgar|bmi|strength|power|grip|grade,
+    nausea|anxiety|mood|fatigue|dyspnea|dyspnoea|breathlessness|borg|itch|sedation|vision|murmur,
+    bg|bgl|bsl|bs|cbg|bm|glucose|sugar|sugars|hb|hgb|hct|wbc|k|potassium|sodium|lactate|inr|a1c,
+    creatinine|platelets|weight|wt|weighs|height|age|aged|stage|bay|ward|extension|ext|pod,
+    ate|eaten|eating|intake|output|i/o|i&o|voided|urine|drain|battery|hob|flexion|rom|angle|dose,
+    room|water|bath|fridge|warmer|blanket|ambient|outside|incubator|humidifier ${TEMPERATURE},
+    temp pacer|pacemaker|pacing|wire|wires|line|staff|nurse, transferrin|iron|venous ${SATURATION},
+    sat up|out|in|down|with|for|on, head of the? bed, vent|ventilator|backup|set|pacer rate|rr,
+    bp|pain|pressure med|meds|medication|medications|tablet|tablets|pill|pills|clinic|team|service,
+    blood pressure med|meds|medication|medications|tablet|tablets|pill|pills`,
+});
+
+// These words have other senses, so they label only a plausible value close to them.
+const WEAK_LABELS = createWordSet(`p pr t r sat pressure pressures apical sinus sr st sb af afib
+  paced fever spiked spiking tympanic breathing`);
+// These words label only a value that carries the measure's unit: "O2 96%", "headache 6/10".
+const UNIT_DEPENDENT_LABELS = createWordSet(`o2 oxygen cp headache ache aching discomfort hurts
+  hurting sore soreness cramping painful pains`);
+const RATE_PREFIXES = createWordSet('per an q every half');
+const RATE_NUMERATORS = createWordSet('ml mls cc mg mcg u unit units l kg meq mmol g');
+
+// "75 mL/hr 20g" and "1 hr 30 min" hold the unit of time.
+function isHourUnit(tokens, { start }) {
+  if (tokens[start].text !== 'hr') return false;
+  const previous = tokens[start - 1];
+  if (previous?.text === '/') {
+    const numerator = tokens[start - 2];
+    const isBareRate =
+      numerator?.kind === 'number' && ['at', '@'].includes(tokens[start - 3]?.text);
+    return isBareRate || RATE_NUMERATORS.has(numerator?.text);
+  }
+  const isCounted = previous?.kind === 'number' && tokens[start + 1]?.kind === 'word';
+  return RATE_PREFIXES.has(previous?.text) || (isCounted && previous.value < 10);
+}
+
+/** Returns `{ measure, start, end, isWeak, needsUnit }` for each label in `tokens`. */
+export function findLabels(tokens) {
+  return findPhrases(LABELS, tokens)
+    .filter((phrase) => !isHourUnit(tokens, phrase))
+    .map(({ tag, start, end }) => {
+      const word = end - start === 1 ? tokens[start].text : null;
+      const needsUnit = UNIT_DEPENDENT_LABELS.has(word);
+      return { measure: tag, start, end, needsUnit, isWeak: needsUnit || WEAK_LABELS.has(word) };
+    });
+}

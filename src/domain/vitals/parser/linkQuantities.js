@@ -1,0 +1,60 @@
+import { getGap, MAX_GAP_LENGTH } from './gaps.js';
+import { OTHER_QUANTITY } from './labels.js';
+import {
+  linkAdjacentLabel,
+  linkDistantLabel,
+  linkFollowingLabel,
+  linkPreviousMeasure,
+} from './linkRules.js';
+import { linkUnit } from './linkUnit.js';
+
+// The rules run from the strongest evidence to the weakest, and return `{ measure, label }` or null.
+// `position.openLabel` is the nearest earlier label that has no value yet. `position.gap` holds
+// the tokens since that label, or else since the previous link.
+function linkQuantity(note, position) {
+  return (
+    linkAdjacentLabel(note, position) ??
+    linkFollowingLabel(note, position) ??
+    linkDistantLabel(note, position) ??
+    linkPreviousMeasure(note, position) ??
+    linkUnit(note, position)
+  );
+}
+
+/**
+ * Assigns quantities to measures. Returns `{ measure, quantity, hasLabel, start, end }` in text
+ * order, where the token span covers the label and the value.
+ */
+export function linkQuantities(note) {
+  const { labels, quantities } = note;
+  const links = [];
+  let labelIndex = 0;
+  quantities.forEach((quantity, index) => {
+    while (labels[labelIndex]?.start < quantity.start) labelIndex += 1;
+    if (quantity.unit === 'other') return;
+    const previousLink = links.at(-1);
+    const lastLabel = labels[labelIndex - 1];
+    const isOpen =
+      lastLabel?.start >= (previousLink?.end ?? 0) &&
+      quantity.start - lastLabel.end <= MAX_GAP_LENGTH;
+    const openLabel = isOpen ? lastLabel : null;
+    const match = linkQuantity(note, {
+      quantity,
+      previousLink,
+      openLabel,
+      gap: getGap(note, openLabel?.end ?? previousLink?.end ?? 0, quantity.start),
+      nextLabel: labels[labelIndex]?.start >= quantity.end ? labels[labelIndex] : null,
+      nextQuantity: quantities[index + 1],
+    });
+    if (!match) return;
+    const { start, end } = match.label ?? quantity;
+    links.push({
+      measure: match.measure,
+      quantity,
+      hasLabel: Boolean(match.label),
+      start: Math.min(start, quantity.start),
+      end: Math.max(end, quantity.end),
+    });
+  });
+  return links.filter(({ measure }) => measure !== OTHER_QUANTITY);
+}

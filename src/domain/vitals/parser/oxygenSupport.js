@@ -1,0 +1,58 @@
+import { createVocabulary, createWordSet, matchPhrase, scanTokens } from '../../text/vocabulary.js';
+
+const DEVICES = createVocabulary({
+  'room air': 'ra|r/a|ora|oa, room air, on air',
+  NC: 'nc, nasal cannula|cannulae|canula|specs',
+  NP: 'np, nasal prongs',
+  NRB: 'nrb|nrbm|nrm|nonrebreather mask?, non rebreather|rebreathe mask?, reservoir mask',
+  HFNC: 'hfnc|hfnp|hfno|optiflow|airvo|vapotherm, high flow nasal? cannula|oxygen?',
+  Venturi: 'venturi|venti mask?',
+  mask: 'hm|fm|mask|facemask|oxymask, hudson|simple|face face? mask',
+  'trach collar': 'trach|trachy collar|mask',
+  CPAP: 'cpap',
+  BiPAP: 'bipap',
+  NIV: 'niv',
+});
+const FLOW_UNITS = createVocabulary({
+  litres: 'l|lpm|lt|liter|liters|litre|litres /|per|a? min|minute? of? o2|oxygen?',
+});
+const DEVICE_PREFIXES = createWordSet('via by through on');
+const MAX_FLOW_LITRES = 70;
+const MAX_VENTURI_PERCENT = 60;
+
+function matchSupport(tokens, start) {
+  const { kind, value } = tokens[start];
+  if (kind !== 'number') {
+    const device = matchPhrase(DEVICES, tokens, start);
+    return device && { description: device.tag, start, end: device.end };
+  }
+  if (tokens[start + 1]?.text === '%' && value <= MAX_VENTURI_PERCENT) {
+    const device = matchPhrase(DEVICES, tokens, start + 2);
+    if (device?.tag !== 'Venturi') return null;
+    return { description: `${value}% Venturi`, start, end: device.end };
+  }
+  if (value > MAX_FLOW_LITRES) return null;
+  if (tokens[start + 1]?.text === 'lnc')
+    return { description: `${value} L NC`, start, end: start + 2 };
+  const unit = matchPhrase(FLOW_UNITS, tokens, start + 1);
+  if (!unit || isSideAbbreviation(tokens, start + 1)) return null;
+  const deviceIndex = DEVICE_PREFIXES.has(tokens[unit.end]?.text) ? unit.end + 1 : unit.end;
+  const device = matchPhrase(DEVICES, tokens, deviceIndex);
+  if (!device) return { description: `${value} L`, start, end: unit.end };
+  return { description: `${value} L ${device.tag}`, start, end: device.end };
+}
+
+const BODY_PARTS = createWordSet(`arm leg hip knee side ear hand foot wrist shoulder flank calf
+  ankle radial chest upper lower forearm thigh finger`);
+
+/** Returns whether the token at `index` is "L" for left: "148/68 L arm", "pain 6 L hip". */
+export function isSideAbbreviation(tokens, index) {
+  if (tokens[index]?.text !== 'l') return false;
+  const isAfterPair = tokens[index - 2]?.text === '/' && tokens[index - 3]?.kind === 'number';
+  return isAfterPair || BODY_PARTS.has(tokens[index + 1]?.text);
+}
+
+/** Returns `{ description, start, end }` for each oxygen flow or device: "2 L NC", "room air". */
+export function findOxygenSupports(tokens) {
+  return scanTokens(tokens, (index) => matchSupport(tokens, index));
+}

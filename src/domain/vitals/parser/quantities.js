@@ -1,0 +1,123 @@
+import { getTokensBefore } from '../../text/clauses.js';
+import { matchQuantityUnit } from '../../text/units.js';
+import { createVocabulary, createWordSet, matchPhrase, scanTokens } from '../../text/vocabulary.js';
+import { hasWord } from './connectors.js';
+import { isSideAbbreviation } from './oxygenSupport.js';
+
+const UNITS = createVocabulary({
+  other: `%|percent of|fio2|burns|dextrose|better|improved, beats run|of, beat run,
+    being|means|meaning|equals the? no|none|worst|most|least|severe|highest|lowest|unbearable|mild,
+    is|as the? no|none|worst,
+    out of #, degree|degrees of|angle|flexion|head|outside|out`,
+  percent: '%|percent|pct, per cent',
+  mmHg: 'mmhg, mm hg, millimeters|millimetres of mercury',
+  beats: 'bpm, beats per|a|/? minute|min?',
+  breaths: 'breaths per|a|/ minute|min, respirations per|a minute, brpm',
+  perMinute: '/|per|a min|minute, times per|a minute',
+  celsius: '℃|c|celsius|centigrade, °|deg|degree|degrees c|celsius|centigrade',
+  fahrenheit: '℉|f|fahrenheit, °|deg|degree|degrees f|fahrenheit',
+  degrees: '°|deg|degree|degrees',
+});
+const SCORE_SUFFIXES = createVocabulary({
+  score: `/|of|over|outta 10, out .? of? .? a? 10, . out of 10, on a|the pain? scale of|from 0|1 to|- 10,
+    on a|the 0|1 to|- 10 pain? scale, on a|the pain scale, on a scale of 10`,
+});
+const PAIR_SEPARATORS = createVocabulary({ pair: '/ /? #, over|by|on .? about? #, .|- over #' });
+const RANGE_SEPARATORS = createWordSet('- to or ~');
+const RANGE_WORDS = createWordSet(
+  'ranging ranges ranged range between anywhere varies varying scale',
+);
+const IDENTIFIER_PREFIXES = createWordSet('x q # bed room rm number day type every times');
+// These units are also labels or abbreviations when a number follows: "RR 18 HR 72", "Mg 1.4".
+const LABEL_LIKE_UNITS = createWordSet('hr mg day d h');
+
+function isRangeSeparator(tokens, index) {
+  const [first, separator, second] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (second?.kind !== 'number') return false;
+  const leadIn = getTokensBefore(tokens, index - 1, 3);
+  if (separator.text === 'and') return hasWord(leadIn, RANGE_WORDS);
+  if (!RANGE_SEPARATORS.has(separator.text)) return false;
+  // In "HR 130 - 5 mg given" the dash is punctuation.
+  if (second.value < first.value && hasOtherUnit(tokens, index + 2)) return false;
+  if (separator.text !== 'to' || hasWord(leadIn, RANGE_WORDS)) return true;
+  // "from 88 to 120" and "120 to 88" describe a change, which is two values.
+  return tokens[index - 2]?.text !== 'from' && first.value < second.value;
+}
+
+function matchNumbers(tokens, start, isReserved) {
+  const hasSecondNumber = !isReserved[start + 2] && isRangeSeparator(tokens, start + 1);
+  const numberTokens = hasSecondNumber ? [tokens[start], tokens[start + 2]] : [tokens[start]];
+  return {
+    numbers: numberTokens.map(({ value }) => value),
+    isRange: hasSecondNumber || tokens[start].isDecade,
+    end: hasSecondNumber ? start + 3 : start + 1,
+  };
+}
+
+function hasOtherUnit(tokens, index) {
+  const token = tokens[index];
+  if (token?.text === '/') return hasOtherUnit(tokens, index + 1);
+  if (token?.text === '+') return tokens[index - 1].value <= 4;
+  if (!matchQuantityUnit(tokens, index) || isSideAbbreviation(tokens, index)) return false;
+  if (!LABEL_LIKE_UNITS.has(token.text)) return true;
+  const lookaheadCount = token.text === 'hr' ? 3 : 1;
+  return !tokens.slice(index + 1, index + 1 + lookaheadCount).some(({ kind }) => kind === 'number');
+}
+
+function matchUnit(tokens, index) {
+  const unit = matchPhrase(SCORE_SUFFIXES, tokens, index) ?? matchPhrase(UNITS, tokens, index);
+  if (unit) return { unit: unit.tag, end: unit.end };
+  return { unit: hasOtherUnit(tokens, index) ? 'other' : null, end: index };
+}
+
+function matchPair(tokens, first, isReserved) {
+  const separator = matchPhrase(PAIR_SEPARATORS, tokens, first.end);
+  if (!separator || isReserved[separator.end - 1]) return null;
+  const second = matchNumbers(tokens, separator.end - 1, isReserved);
+  const { unit, end } = matchUnit(tokens, second.end);
+  if (unit === 'percent') return null;
+  return {
+    denominators: second.numbers,
+    isRange: first.isRange || second.isRange,
+    unit: unit === 'other' || unit === 'mmHg' ? unit : 'pair',
+    end: unit === 'mmHg' ? end : second.end,
+  };
+}
+
+// "88%-92%" and "3/10 - 4/10" repeat the unit.
+function extendRange(tokens, quantity) {
+  const { start, end, unit, numbers } = quantity;
+  const second = tokens[end + 1];
+  const isAscending = RANGE_SEPARATORS.has(tokens[end]?.text) && second?.value > numbers[0];
+  if (!unit || !isAscending || tokens[start - 1]?.text === 'from') return quantity;
+  const secondUnit = matchUnit(tokens, end + 2);
+  if (secondUnit.unit !== unit) return quantity;
+  return { ...quantity, numbers: [numbers[0], second.value], isRange: true, end: secondUnit.end };
+}
+
+function matchQuantity(tokens, start, isReserved) {
+  if (tokens[start].kind !== 'number' || isReserved[start]) return null;
+  const first = matchNumbers(tokens, start, isReserved);
+  const suffix = matchUnit(tokens, first.end);
+  const pair = suffix.unit ? null : matchPair(tokens, first, isReserved);
+  const quantity = { start, denominators: null, ...first, ...(pair ?? suffix) };
+
+  const isDate = tokens[quantity.end]?.text === '/' && tokens[quantity.end + 1]?.kind === 'number';
+  if (isDate && first.numbers[0] <= 31)
+    return { ...quantity, unit: 'other', end: quantity.end + 2 };
+  const isIdentifier = IDENTIFIER_PREFIXES.has(tokens[start - 1]?.text) && !pair;
+  if (isIdentifier && suffix.unit !== 'score' && suffix.unit !== 'percent') {
+    return { ...quantity, unit: 'other' };
+  }
+  return extendRange(tokens, quantity);
+}
+
+/**
+ * Returns `{ numbers, denominators, unit, isRange, start, end }` for each numeric expression.
+ * `numbers` holds one value or both ends of a range; `denominators` is the same for the second
+ * half of a pair. `unit` is 'other' for a dose, duration, date or count. Tokens for which
+ * `isReserved[index]` is true are skipped.
+ */
+export function findQuantities(tokens, isReserved) {
+  return scanTokens(tokens, (index) => matchQuantity(tokens, index, isReserved));
+}
