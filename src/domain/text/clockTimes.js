@@ -12,7 +12,7 @@ const MERIDIEM_OFFSETS = new Map([
 ]);
 const TIME_PREFIXES = new Set([
   '\n',
-  ...createWordSet('at @ for from since by until around . , ; ( -'),
+  ...createWordSet('obs vitals vs at @ for from since by until around . , ; ( -'),
 ]);
 const TIME_SUFFIXES = createWordSet('h hrs hours');
 const TIMED_NOUNS = createWordSet('obs vitals vs round rounds check');

@@ -6,29 +6,49 @@ import { createWordSet, findPhrases } from './vocabulary.js';
 // The number of tokens that a cue governs within one clause. Dictation may have no punctuation.
 const SCOPE_LENGTHS = {
   negated: 9,
+  denied: 12,
+  negatedVerb: 2,
   conditional: 18,
   hypothetical: 16,
   history: 12,
+  historyModifier: 3,
   otherPerson: 10,
 };
 const MAX_BARE_ITEM_LENGTH = 3;
+// A list item may hold a type or stage ("stage 3 CKD") but no larger number.
+const MAX_STAGE_NUMBER = 4;
 const LIST_CONJUNCTIONS = createWordSet('or nor');
+const MIN_YEAR = 1920;
+const MAX_YEAR = 2059;
 const YEAR_PREFIXES = createWordSet('in of');
+const COMPLAINT_NOUNS = createWordSet('difficulty difficulties problem problems issues trouble');
+const PRESENTATION_WORDS =
+  createWordSet(`found c/o had having presents presented presenting comes came
+  complains complaining reports developed here brought`);
+const ACTUAL_EVENT_WORDS = createWordSet('now found after following post');
 const PATIENT_WORDS = createWordSet('pt patient him');
+
+// "in 2019" and "last seizure 2019" give a year, but "fell 2019" may give a clock time.
+function hasYearPrefix(tokens, index) {
+  const previousText = tokens[index - 1]?.text;
+  return (
+    YEAR_PREFIXES.has(previousText) || (tokens[index - 2]?.text === 'last' && previousText !== 'at')
+  );
+}
 
 function findCues(tokens, clockTimes) {
   const cues = Array(tokens.length);
   for (const { start, end } of clockTimes) cues[start] = { tag: 'present', start, end };
   for (const cue of findPhrases(CONTEXT_CUES, tokens)) cues[cue.start] = cue;
   tokens.forEach(({ value }, start) => {
-    const isYear = value >= 1920 && value < 2100 && YEAR_PREFIXES.has(tokens[start - 1]?.text);
+    const isYear = value >= MIN_YEAR && value <= MAX_YEAR && hasYearPrefix(tokens, start);
     if (isYear) cues[start] = { tag: 'remoteTime', start, end: start + 1 };
   });
   return cues;
 }
 
-// Sets `isListItem` on comma clauses that make no statement, and `isNegatable` on those items
-// that a negation reaches: bare terms, and members of a list that a conjunction closes.
+// Sets `isListItem` on comma clauses that make no statement, `isBareItem` on the short ones, and
+// `isInSeries` on those in a list that has a conjunction or at least three members.
 function markListItems(tokens, clauses) {
   let isListClosed = false;
   for (const clause of [...clauses].reverse()) {
@@ -37,12 +57,21 @@ function markListItems(tokens, clauses) {
     const itemTokens = conjunctionIndex < 0 ? items : items.slice(0, conjunctionIndex);
     clause.isListItem =
       separator.text === ',' &&
-      !itemTokens.some(({ text, value }) => STATEMENT_MARKERS.has(text) || value > 2);
+      items[0]?.text !== 'on' &&
+      !itemTokens.some(
+        ({ text, value }) => STATEMENT_MARKERS.has(text) || value > MAX_STAGE_NUMBER,
+      );
     isListClosed =
       clause.isListItem && (isListClosed || conjunctionIndex >= 0 || items[0]?.text === 'and');
-    clause.isNegatable =
-      clause.isListItem && (isListClosed || items.length <= MAX_BARE_ITEM_LENGTH);
+    clause.isInSeries = isListClosed;
+    clause.isBareItem = clause.isListItem && items.length <= MAX_BARE_ITEM_LENGTH;
   }
+  clauses.forEach((clause, index) => {
+    const hasBareNeighbor = clauses[index - 1]?.isBareItem || clauses[index + 1]?.isBareItem;
+    const isInterior =
+      clause.isListItem && clauses[index + 1]?.isBareItem && clauses[index + 2]?.isListItem;
+    clause.isInSeries ||= (clause.isBareItem && hasBareNeighbor) || isInterior;
+  });
   return clauses;
 }
 
@@ -53,25 +82,42 @@ function isScopeEnd(scope, tokens, index, cueTag) {
   if (index <= scope.end || previousText === 'that' || previousText === 'or') return false;
 
   const { text } = tokens[index];
-  const isNewStatement = previousText === 'and' && (STATEMENT_MARKERS.has(text) || text === 'the');
+  const isNewStatement =
+    previousText === 'and'
+      ? STATEMENT_MARKERS.has(text) || text === 'the'
+      : tokens[index].followsPause && STATEMENT_MARKERS.has(text);
   switch (scope.tag) {
     case 'conditional':
       return false;
     case 'hypothetical':
-      return isNewStatement || text === 'now' || text === 'found';
+      return isNewStatement || ACTUAL_EVENT_WORDS.has(text);
+    case 'negatedVerb':
+    case 'denied':
     case 'negated':
+      if (text === 'with') return !COMPLAINT_NOUNS.has(previousText);
       if (previousText === 'any' || previousText === 'think') return false;
-      return isNewStatement || cueTag === 'present' || STATEMENT_OPENERS.has(text);
+      return (
+        isNewStatement ||
+        STATEMENT_OPENERS.has(text) ||
+        (cueTag === 'present' && tokens[index + 1]?.text !== 'or')
+      );
     case 'otherPerson':
       return PATIENT_WORDS.has(text) || text === 'when';
     default:
-      return isNewStatement || cueTag === 'present' || text === 'found' || text === 'c/o';
+      return isNewStatement || cueTag === 'present' || PRESENTATION_WORDS.has(text);
   }
+}
+
+// "denies nausea, chest pain" is a list, but "no BM, bleeding PR" may be two statements.
+function reachesClause(tag, { isListItem, isBareItem, isInSeries }) {
+  if (tag === 'negatedVerb' || tag === 'historyModifier') return false;
+  if (tag === 'negated') return isInSeries;
+  return tag === 'denied' ? isInSeries || isBareItem : isListItem;
 }
 
 function carryScopes(scopes, clause) {
   return scopes
-    .filter(({ tag }) => (tag === 'negated' ? clause.isNegatable : clause.isListItem))
+    .filter(({ tag }) => reachesClause(tag, clause))
     .map((scope) => ({ ...scope, limit: clause.start + SCOPE_LENGTHS[scope.tag] }));
 }
 

@@ -43,8 +43,10 @@ function matchInteger(tokens, index) {
   if (first?.value !== 1 && first?.value !== 2) return first;
 
   // Speech omits "hundred": "one oh six", "one twenty four".
-  const units = ZERO_WORDS.has(nextText) ? getDigit(tokens[index + 2]) : null;
-  if (units !== null) return { value: first.value * 100 + units, end: index + 3 };
+  const [tens, units] = [tokens[index + 1], tokens[index + 2]].map(getDigit);
+  if (tens !== null && units !== null) {
+    return { value: first.value * 100 + tens * 10 + units, end: index + 3 };
+  }
   const rest = matchBelowHundred(tokens, index + 1);
   return rest?.value >= 10 ? { value: first.value * 100 + rest.value, end: rest.end } : first;
 }

@@ -1,5 +1,5 @@
 import { mergeNumberWords } from './numberWords.js';
-import { createWordSet } from './vocabulary.js';
+import { createVocabulary, createWordSet, matchPhrase } from './vocabulary.js';
 
 const CHARACTER_VARIANTS = [
   [/[‘’ʼ`´′]/g, "'"],
@@ -18,7 +18,9 @@ const WORD_PATTERNS = [
 ];
 const NUMBER_PATTERNS = [
   /\d,\d{3}(?![\d/])/, // thousands separator
+  /\d{2,3}(?=,\d ?l)/, // "94,2L" is a saturation and a flow
   /(?<!\/)\d+,\d(?![\d/])/, // decimal comma
+  /(?<= )\.\d+/, // no leading zero
   /\d+(?:\.\d+|'?s\b)?/, // 38.5, 80s
 ];
 const SYMBOL_PATTERNS = [/\.{2,}|[-=]{1,2}>|\n|[^\s"'“”*_\u00ad\u200b-\u200f\u2060]/];
@@ -30,7 +32,11 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 const HESITATIONS = createWordSet('uh uhh uhm um umm erm hm hmm ah eh yeah … .. ... ....');
-const ABBREVIATIONS = createWordSet('dr mr mrs ms approx hx resp');
+// A full stop after the first word of these is an abbreviation mark or a dictation error.
+const STRAY_STOPS = createVocabulary({
+  stray: `dr|mr|mrs|approx|resp ., heart|respiratory|pulse . rate|ox, blood . pressure,
+    o2|oxygen . sat|sats|saturation, point|over . #`,
+});
 
 // Every replacement keeps the length, so that token indices address the original text.
 function normalizeText(text) {
@@ -57,8 +63,19 @@ function createToken({ 0: source, 1: word, 2: number, index: startIndex }) {
 
 function removeHesitations(tokens) {
   const isHesitation = (index) => HESITATIONS.has(tokens[index]?.text);
-  return tokens.filter(({ text }, index) =>
-    text === ',' ? !isHesitation(index - 1) && !isHesitation(index + 1) : !isHesitation(index),
+  const isRemoved = tokens.map(({ text }, index) =>
+    text === ',' ? isHesitation(index - 1) || isHesitation(index + 1) : isHesitation(index),
+  );
+  return tokens
+    .map((token, index) => (isRemoved[index - 1] ? { ...token, followsPause: true } : token))
+    .filter((_, index) => !isRemoved[index]);
+}
+
+function removeStrayStops(tokens) {
+  return tokens.filter(
+    ({ text }, index) =>
+      text !== '.' ||
+      !(tokens[index + 1]?.text === 'point' || matchPhrase(STRAY_STOPS, tokens, index - 1)),
   );
 }
 
@@ -66,11 +83,11 @@ function removeHesitations(tokens) {
  * Returns `{ kind, text, startIndex, endIndex }` for each word, number and symbol. `text` is
  * normalised: lower case, no "'s", "didnt" for "didn't". The indices address the original text.
  * A number, typed or spoken, also has `value` and `isDecade` ("80s"). Hesitations are removed
- * with their commas.
+ * with their commas, and the next token has `followsPause`.
  */
 export function tokenize(text) {
   const tokens = Array.from(normalizeText(text).matchAll(TOKEN_PATTERN), createToken);
-  return mergeNumberWords(removeHesitations(tokens));
+  return mergeNumberWords(removeStrayStops(removeHesitations(tokens)));
 }
 
 /** Converts a `{ start, end }` token span to indices in the original text. */

@@ -6,8 +6,8 @@ const QUANTITY_UNITS = createVocabulary({
     kg|kgs|kilos|kilograms|lb|lbs|pounds|cm|mm|inches|ft|feet|meters|metres|fr|gauge|kcal|joules`,
   duration: `sec|secs|second|seconds|min|mins|minute|minutes|h|hr|hrs|hour|hours|hourly|hrly,
     d|day|days|nights|wk|wks|week|weeks|month|months|yr|yrs|year|years|yo|y/o|yom|yof, o'clock`,
-  count: `times|episode|episodes|tab|tabs|tablet|tablets|pills|puffs|dose|doses|laps|steps,
-    assist|person|people|staff|pillows|attempts|sets|sites|nd|rd|th|lead`,
+  count: `times|episode|episodes|tab|tabs|tablet|tablets|pills|puffs|doses|laps|steps,
+    assist|person|people|pillows|attempts|sets|sites|nd|rd|th|lead`,
 });
 
 /** Returns the unit of a dose, size, duration or count at token index `index`, or null. */

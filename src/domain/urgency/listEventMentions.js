@@ -10,6 +10,7 @@ import { createVocabulary, createWordSet, findPhrases, matchPhrase } from '../te
 import { EVENT_SUFFIXES, OTHER_SENSE, URGENT_EVENTS } from './urgentEvents.js';
 
 const MAX_TIME_CUE_DISTANCE = 24;
+const MAX_ONSET_DISTANCE = 3;
 const MAX_VERB_CUE_DISTANCE = 2;
 const PAST_TENSE_VERBS = createWordSet(`fell found slid slipped tripped collapsed fainted passed
   seized bled coded arrested choked stopped`);
@@ -19,11 +20,22 @@ const NEGATIVE_ANSWERS = createVocabulary({
   negative: `no|none|nil|denies|denied|negative|neg|absent|0 seen|noted|reported|overnight|today?,
     none|nil this shift`,
 });
+const HISTORY_TAGS = createWordSet('history historyModifier');
+const ORDER_WORDS = createWordSet('call activate initiate start for');
+const CONDITION_WORDS = createWordSet('if prn needed');
 const ONSET_WORDS = createWordSet('since started began starting onset');
 
-function isCancelledByScope(tokens, contexts, { start }) {
+// "known epileptic seizure at 0300"
+function hasPresentTime(tokens, contexts, { end }) {
+  const { length } = getTokensFrom(tokens, end, MAX_ONSET_DISTANCE);
+  return listTimeCues(contexts, end, end + length).some(({ tag }) => tag === 'present');
+}
+
+function isCancelledByScope(tokens, contexts, mention) {
+  const { start } = mention;
   const isPastTense = PAST_TENSE_VERBS.has(tokens[start].text);
   return contexts[start].scopes.some(({ tag, end }) => {
+    if (HISTORY_TAGS.has(tag) && hasPresentTime(tokens, contexts, mention)) return false;
     if (!isPastTense || tag === 'otherPerson' || tag === 'conditional') return true;
     // A past-tense verb is its own statement: "never fell", but not "no socks on fell".
     const gap = tokens.slice(end, Math.min(start, end + MAX_VERB_CUE_DISTANCE + 1));
@@ -33,9 +45,17 @@ function isCancelledByScope(tokens, contexts, { start }) {
 
 // "Bleeding: none", "Chest pain? No."
 function hasNegativeAnswer(tokens, { end }) {
-  if (!ANSWER_SEPARATORS.has(tokens[end]?.text)) return false;
-  const answer = matchPhrase(NEGATIVE_ANSWERS, tokens, end + 1);
+  const answerIndex = ANSWER_SEPARATORS.has(tokens[end]?.text) ? end + 1 : end;
+  const answer = matchPhrase(NEGATIVE_ANSWERS, tokens, answerIndex);
   return answer !== null && (tokens[answer.end]?.kind ?? 'symbol') === 'symbol';
+}
+
+// "call rapid response if worse", "nitro for chest pain PRN"
+function isStandingOrder(tokens, { start, end }) {
+  const hasOrderWord = getTokensBefore(tokens, start, 2).some(({ text }) => ORDER_WORDS.has(text));
+  return (
+    hasOrderWord && getTokensFrom(tokens, end, 2).some(({ text }) => CONDITION_WORDS.has(text))
+  );
 }
 
 function isMinusPrefix(tokens, index) {
@@ -57,10 +77,15 @@ function hasMinusSign(tokens, { start, end }) {
 // The clause's own time cues decide. Without any, those earlier in the sentence apply, unless the
 // clause could be a separate item of a terse note ("surgery 3 days ago, wound bleeding").
 function isRemoteEvent(tokens, contexts, { start, end }) {
-  const isNarrative = PAST_TENSE_VERBS.has(tokens[start].text);
   const clauseBefore = getTokensBefore(tokens, start, MAX_TIME_CUE_DISTANCE);
+  const isNarrative =
+    PAST_TENSE_VERBS.has(tokens[start].text) || clauseBefore.some(({ text }) => text === 'had');
   const clauseAfter = getTokensFrom(tokens, end, MAX_TIME_CUE_DISTANCE);
-  if (!isNarrative && clauseAfter.some(({ text }) => ONSET_WORDS.has(text))) return false;
+  if (
+    !isNarrative &&
+    clauseAfter.slice(0, MAX_ONSET_DISTANCE).some(({ text }) => ONSET_WORDS.has(text))
+  )
+    return false;
 
   const hasSubject = clauseBefore.some(({ text }) => VERB_PREFIXES.has(text));
   const boundaries =
@@ -80,6 +105,7 @@ function isAffirmedMention(tokens, contexts, mention) {
     matchPhrase(EVENT_SUFFIXES, tokens, mention.end)?.tag === 'cancelled' ||
     hasNegativeAnswer(tokens, mention) ||
     hasMinusSign(tokens, mention) ||
+    isStandingOrder(tokens, mention) ||
     isCancelledByScope(tokens, contexts, mention) ||
     isRemoteEvent(tokens, contexts, mention)
   );

@@ -9,7 +9,7 @@ const FALLING_SUBJECTS =
   'bp|sbp|map|pressure|hr|rate|pulse|sat|sats|spo2|saturation|saturations|temp|temperature|' +
   'fever|sugar|sugars|glucose|bg|bgl|bsl|hb|hgb|hemoglobin|haemoglobin|platelets|creatinine|' +
   'sodium|potassium|k|lactate|troponin|trop|crp|wbc|inr|count|level|levels|output|weight|score|' +
-  'dressing|probe|cannula|tube|lead|leads|mask|hair|glass|glasses|phone|tray|cup|pill|tablet|box';
+  'dressing|probe|cannula|tube|lead|leads|mask|hair|tears|glass|glasses|phone|tray|cup|pill|tablet|box';
 const NON_EVENT_NOUNS =
   'risk|risks|precaution|precautions|prec|precs|prevention|prophylaxis|ppx|education|teaching|' +
   'score|scale|screen|screening|assessment|bundle|band|bracelet|wristband|sign|signage|mat|mats|' +
@@ -22,7 +22,7 @@ export const OTHER_SENSE = 'otherSense';
 export const URGENT_EVENTS = createVocabulary({
   [OTHER_SENSE]: `${FALL} back|right? asleep|apart|behind|short|ill|within|under|below|pregnant|due,
     ${FALL} back? to sleep, ${FALL} in ${OWNER}? blood|urine? ${FALLING_SUBJECTS}, ${FALL} out with,
-    ${FALLING_SUBJECTS} ${BE}|continues|continued|started? to|still|slowly? ${FALL},
+    ${FALLING_SUBJECTS} ${BE}|continues|continued|started|tends? to|still|slowly? ${FALL},
     rise|rises|rising|spring|summer and|or? ${FALL}, in|next|this|until|early|late the? fall,
     planned|scheduled|booked for the? fall, fall allergies|season|semester|weather,
     fall and|or winter, seize|seized|seizes|seizing up, anti seizure,
@@ -38,17 +38,18 @@ export const URGENT_EVENTS = createVocabulary({
     choking hazard, subconjunctival|splinter hemorrhage|haemorrhage, menstrual bleeding,
     pill|pills|tablet|dentures|glasses|phone|aid|urine|water ${BE}? found on the? floor,
     found ${OWNER}|a? hearing? pill|pills|tablet|dentures|glasses|phone|aid on the? floor,
-    vt # ml, peep|fio2 # %? vt, blood in ${OWNER}? urine`,
+    no pulse ox|oximeter|deficit, is|was fitting well|poorly|properly, wants|declines|declined|discussed|about cpr, concern|concerns for|about falls|falling, vt # ml, peep|fio2 # %? vt, blood in ${OWNER}? urine`,
   Fall: `${FALL}, found|discovered * on the? bathroom|bedroom|shower? floor|ground,
     lying|laying|sitting|sat|landed|down|up|was|pt|patient on the? floor|ground, found down,
     slid|slipped|lowered|assisted|eased|dropped|slumped|went * to|onto the? floor|ground,
     slid|slipped|rolled|tumbled|toppled out|off|from of? ${OWNER}? bed|chair|wheelchair|commode|toilet,
     tripped on|over|and, slipped on|in|and, took|had a tumble, fof, head strike, headstrike,
     hit|struck|banged|bumped ${OWNER}? head`,
-  'Chest pain': `chest pain|pains|pressure|tightness|discomfort|heaviness|ache|hurts|hurting, cp|c/p,
-    chestpain, chest ${BE}? very|really? tight|heavy, unstable angina, clutching ${OWNER}? chest,
+  'Chest pain': `chest wall? pain|pains|pressure|tightness|discomfort|heaviness|ache|hurts|hurting, cp|c/p,
+    chestpain, chest is|was hurting|sore|painful, chest and|/ ${SIDE}? arm|jaw|back|neck|shoulder pain,
+    chest ${BE}? very|really? tight|heavy, unstable angina, clutching ${OWNER}? chest,
     pain|pressure|tightness|discomfort|heaviness in|across|to|on|over ${OWNER}? ${SIDE}|central|mid? chest,
-    pain|pressure in the? centre|center|middle of ${OWNER}? chest, sitting on ${OWNER} chest,
+    pain|pressure in the? ${SIDE}? side|centre|center|middle of ${OWNER}? chest, sitting on ${OWNER} chest,
     substernal|retrosternal|crushing|anginal|cardiac pain|pressure, c/o|having angina`,
   'Heart attack': `stemi|nstemi, heart attack, acute mi, myocardial infarction, st elevation|elevations`,
   Unresponsive: `unresponsive|unresponsiveness|unresp|nonresponsive|unconscious|obtunded|comatose,
@@ -63,13 +64,14 @@ export const URGENT_EVENTS = createVocabulary({
   Bleeding: `bleed|bleeds|bleeding|bled|rebleed|rebleeding|nosebleed|nosebleeds|epistaxis,
     hemorrhage|hemorrhages|hemorrhaging|hemorrhaged|haemorrhage|haemorrhaging|haemorrhaged,
     hematemesis|haematemesis|hemoptysis|haemoptysis|melena|melaena|malaena|hematochezia,
-    brbpr|pph|gib|ugib|lgib|mtp|exsanguinating, massive transfusion, coffee ground|grounds,
+    brbpr|pph|gib|ugib|lgib|mtp|exsanguinating, massive transfusion,
+    subdural|epidural|expanding hematoma|haematoma, coffee ground|grounds,
     vomited|vomiting|vomits|cough|coughed|coughing|coughs|spitting|threw|throwing up? some? blood,
     passed|passing|gushing|spurting|pouring|losing large? blood|clots, frank|fresh|bright red? blood,
     soaked|saturated|soaking|covered|filling through? with|in blood, blood soaked|everywhere,
     pool|lot|lots|amount|amounts of? blood, blood pouring|gushing|spurting|pooling,
     bloody|tarry|maroon stool|stools|emesis|vomit|bm|diarrhea|diarrhoea,
-    blood in ${OWNER}? stool|stools|vomit|emesis`,
+    blood in ${OWNER}? stool|stools|vomit|emesis|sputum`,
   Seizure: `seizure|seizures|seizing|seized|seize|siezure|sz|szs|gtc|gtcs|postictal, post ictal,
     convulsion|convulsions|convulsing|convulsed, tonic clonic, grand mal, status epilepticus,
     had|having|has a|another fit, started|is|was|still|found|pt|patient|began|now fitting,
@@ -110,10 +112,12 @@ export const URGENT_EVENTS = createVocabulary({
 
 /** Phrases that cancel the event directly before them. `inert` masks a cancelling phrase. */
 export const EVENT_SUFFIXES = createVocabulary({
-  inert: `ruled out? for, alarm sounding|sounded|went`,
+  inert: `alarm sounding|sounded|went, pads soaked|saturated, score 1|2|3|4|5|6|7|8|9|10,
+ med|meds|medication given`,
   cancelled: `${NON_EVENT_NOUNS}, and|or|/|& * precautions|risk|prevention|prophylaxis, free,
-    action|care|management|safety plan, like last, prone, team? not called|needed|required,
-    none|nil|denied|absent|negative|neg|unlikely|excluded, ruled out, was|is|been ruled out,
+    action|care|management plan, safety,
+    protocol|protocols|measures|interventions is|are? in place, like last, prone, not called|needed|required|indicated,
+    unlikely|excluded, ruled out, activity|episodes not|absent, was|is|been ruled out,
     has been ruled out, was|is|were denied|absent|excluded, not seen|noted|observed|present|reported,
     is|are a? common|possible|known side|risk|complication, was|were discussed|explained|reviewed`,
 });

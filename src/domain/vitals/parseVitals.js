@@ -1,6 +1,7 @@
 import { getTextRange } from '../text/tokenize.js';
 import { annotateNote } from './parser/annotateNote.js';
-import { removeCorrectedValues, removeNonReadings } from './parser/exclusions.js';
+import { applyCorrections } from './parser/corrections.js';
+import { removeNonReadings } from './parser/exclusions.js';
 import { linkQuantities } from './parser/linkQuantities.js';
 import { orderReadings } from './parser/orderReadings.js';
 import { addClockTimes, findOxygenSupport } from './parser/qualifiers.js';
@@ -13,7 +14,7 @@ const STEPS = [
   linkQuantities,
   joinSplitValues,
   addSurroundings,
-  removeCorrectedValues,
+  applyCorrections,
   removeNonReadings,
   addClockTimes,
 ];

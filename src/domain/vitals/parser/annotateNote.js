@@ -11,9 +11,9 @@ function indexSpans(tokens, spans) {
 }
 
 /**
- * Returns the tokens of `text` with its labels, quantities and clock times. `timeAt[index]` and
- * `supportAt[index]` give the clock time or oxygen support that covers a token, and
- * `isQualifier[index]` is true for both.
+ * Returns the tokens of `text` with its labels, quantities and clock times. `labelAt`, `timeAt`
+ * and `supportAt` map a token index to the label, clock time or oxygen support that covers it.
+ * `isQualifier[index]` is true for the last two.
  */
 export function annotateNote(text) {
   const tokens = tokenize(text);
@@ -28,6 +28,7 @@ export function annotateNote(text) {
     text,
     tokens,
     clockTimes,
+    labelAt,
     timeAt,
     supportAt,
     isQualifier,

@@ -11,7 +11,8 @@ export const REPEAT_WORDS = createWordSet(`repeat repeated rpt recheck rechecked
   retook reassessed reassessment manual manually standing lying sitting supine →`);
 
 /** Words that relate a value to the previous one. */
-export const SEQUENCE_WORDS = createWordSet(`now then was were from to earlier previously initially
+export const SEQUENCE_WORDS =
+  createWordSet(`now today then was were from to earlier previously initially
   later currently after post before arm again apical with on when`);
 
 /** Words that replace the previous value with the next. */
@@ -19,12 +20,17 @@ export const CORRECTION_WORDS = createWordSet(
   'sorry mean meant correction actually rather scratch make no wait oops',
 );
 
+/** Words that introduce a pain score. */
+export const RATING_WORDS = createWordSet(
+  'rates rated rating rate c/o reports states says scores scoring',
+);
+
 const DESCRIPTORS = createWordSet(`has have had been be being it that this which the his her their
   your my he she they pt patient i we got and in by via per for ( ) [ ] - er oh okay ok well you know
   here there let me see say says said think maybe also back up down out off over all right left r l
   bit little slightly quite very pretty really somewhat mildly significantly fairly
   high low higher lower elevated raised soft stable steady normal good fine better worse side
-  regular irregular irreg reg weak thready strong fast slow rapid shallow labored laboured
+  counting counted clocking we're we've seeing getting bounding even unlabored unlaboured nonlabored concerning great nice looks looking regular irregular irreg reg weak thready strong fast slow rapid shallow labored laboured
   remains remained remaining stays staying holding running hovering maintained maintaining sits
   dropped dropping drops dipped dipping dips fell falling rose rising climbed climbing jumped crept
   came come comes coming went gone going goes improved improving increased decreased reduced

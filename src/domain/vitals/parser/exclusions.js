@@ -1,4 +1,4 @@
-import { isClauseSeparator } from '../../text/clauses.js';
+import { getTokensFrom } from '../../text/clauses.js';
 import { listTimeCues, resolveContexts } from '../../text/context.js';
 import {
   createVocabulary,
@@ -6,75 +6,95 @@ import {
   findPhrases,
   matchPhrase,
 } from '../../text/vocabulary.js';
-import { CORRECTION_WORDS, hasWord, isConnector, REPEAT_WORDS } from './connectors.js';
+import { hasWord } from './connectors.js';
 
-const GOAL = 'goal|goals|target|targets|baseline|parameter|parameters|params|limit|limits';
+const GOAL = 'goal|goals|target|targets|parameter|parameters|params|limit|limits';
 
-// `reference` marks a value as a goal, limit, setting or usual value. `order` does so only before
-// the label. `inert` masks a cue inside it.
+// `goal` and `order` also cover a list of measures after them. `order` counts only before the
+// label. `inert` masks a cue inside it.
 const LEADING_CUES = createVocabulary({
-  inert: `at|within|above|below|to|meets|met|on|outside his|her|the|normal? ${GOAL}, call light|bell,
+  inert: `at|within|above|below|to|meets|met|on|outside his|her|the|normal? ${GOAL}|baseline,
     keep|keeping a|an close? eye|watch, met|rrt|code|crash call, on call|hold, max assist,
-    first|second|last|full|next|repeat|new|latest|a set, set of, keep monitoring|watching`,
-  reference: `${GOAL}|aim|aiming|aims|targeting|threshold|acceptable|ideally|usual|usually|normally,
-    typically|max|maximum|highest|peak|peaked|minimum|set|setting|settings, at its? worst,
-    should|must be|stay|remain, alarm|alarms at|to|for, tolerable level|pain, supposed to`,
-  order: `hold|withhold|call|notify|page|bleep|escalate|give|treat|report|prn|inform * for|when|at,
+    first|second|last|full|next|repeat|new|latest|a set, set of, keep monitoring|watching,
+    call light|bell, goals of care, as|than|from his|her? usual|baseline,
+    able|managing|managed|helping|helps to keep|maintain, want to note|mention|report|add,
+    give|giving a? report for, alarm is? set,
+    sepsis|news threshold`,
+  goal: `${GOAL}|aim|aiming|aims|targeting|threshold|ideally, should|must be|stay|remain,
+    acceptable|tolerable level, supposed to, set|setting|settings, alarm|alarms at|to|for`,
+  reference: `baseline|usual|usually|normally|typically|tmax|max|maximum|highest|peak|peaked,
+    minimum, at its? worst`,
+  order: `hold|withhold|call|notify|page|bleep|escalate|give|treat|report|prn|inform * for|when,
     keep|maintain|titrate|want|wants|until|notify, needed for`,
 });
+const GOAL_ADJECTIVES = createWordSet('acceptable tolerable desired ideal');
+const COMPLETED_ACTIONS = createWordSet('given gave administered held');
+const PRESENT_WORDS = createWordSet('now today currently is');
+const MAX_CUE_DISTANCE = 7;
+const MAX_MODIFIER_DISTANCE = 4;
 const TRAILING_CUES = createVocabulary({
   reference: `or|and more|less|above|below|higher|lower|greater|over|under,
-    is|as his|her|their|the? ${GOAL}|aim|usual|norm, at its? worst, max|maximum`,
+    is|as his|her|their|the? ${GOAL}|baseline|aim|usual|norm, at its? worst, max|maximum`,
 });
-const LIST_JOINERS = createWordSet(', or and / &');
+const LIST_JOINERS = createWordSet(', or and / & the his her their');
+const CONJUNCTIONS = createWordSet('and or');
 const COMPARISON_WORDS = createWordSet('since than from unlike');
-const TIME_SHIFT_WORDS = createWordSet('now then later was from after');
-const APOLOGIES = createWordSet('sorry correction scratch oops meant typo');
 
-function hasTag(phrases, expectedTag) {
-  return phrases.some(({ tag }) => tag === expectedTag);
+function listCueTags(tokens) {
+  return findPhrases(LEADING_CUES, tokens).map(({ tag }) => tag);
 }
 
-function isReferenceValue({ prefix, infix, suffix }, nextLink) {
-  const prefixCues = findPhrases(LEADING_CUES, prefix.slice(-7));
-  // In "HR 88 max 120" the cue leads the next value.
-  const trailingCue = matchPhrase(TRAILING_CUES, suffix, 0);
-  return (
-    hasTag(prefixCues, 'reference') ||
-    hasTag(prefixCues, 'order') ||
-    hasTag(findPhrases(LEADING_CUES, infix), 'reference') ||
-    (trailingCue !== null &&
-      suffix[trailingCue.end]?.kind !== 'number' &&
-      nextLink?.prefix[0] !== suffix[0])
+function isConditional(contexts, { start, prefix, quantity, hasLabel }) {
+  // In "if I move it's an 8 out of 10" the value is not part of the condition.
+  if (!hasLabel && quantity.unit === 'score' && prefix.length > MAX_MODIFIER_DISTANCE) return false;
+  return contexts[quantity.start].scopes.some(
+    (scope) => scope.tag === 'conditional' && scope.start >= start - prefix.length,
   );
 }
 
-function isConditional(contexts, { quantity }) {
-  const { scopes, clause } = contexts[quantity.start];
-  return scopes.some(({ tag, start }) => tag === 'conditional' && start >= clause.start);
+function isParameter({ prefix, infix, suffix }) {
+  const prefixTags = listCueTags(prefix.slice(-MAX_CUE_DISTANCE));
+  // "PRN given for pain 8" and "wants water, temp is 39" report a reading.
+  const isReport =
+    hasWord([...prefix, ...suffix], COMPLETED_ACTIONS) || hasWord(infix, PRESENT_WORDS);
+  return (
+    GOAL_ADJECTIVES.has(prefix.at(-1)?.text) ||
+    [...prefixTags, ...listCueTags(infix)].includes('goal') ||
+    (prefixTags.includes('order') && !isReport)
+  );
+}
+
+function isReferenceValue({ prefix, infix, suffix }, nextLink) {
+  if (listCueTags([...prefix.slice(-MAX_MODIFIER_DISTANCE), ...infix]).includes('reference'))
+    return true;
+  // In "HR 88 max 120" the cue leads the next value.
+  const cue = matchPhrase(TRAILING_CUES, suffix, 0);
+  return cue !== null && suffix[cue.end]?.kind !== 'number' && nextLink?.prefix[0] !== suffix[0];
 }
 
 // The last time cue before the value decides, or else one that closely follows it.
-function isFromEarlierDay({ tokens }, contexts, link) {
-  const { start, end, prefix, suffix, separation } = link;
+function isFromEarlierDay({ tokens }, contexts, { start, end, prefix, suffix, separation }) {
   // Without punctuation, a cue directly after the previous value belongs to that value.
   const sharedCount = separation?.length === prefix.length ? Math.min(prefix.length, 1) : 0;
-  const trailingCount = suffix.findIndex(({ text }) => text === 'and' || text === '(');
+  const ownSuffix = getTokensFrom(
+    suffix,
+    0,
+    MAX_MODIFIER_DISTANCE,
+    ({ text }) => text === 'and' || text === '(',
+  );
   const cue =
     listTimeCues(contexts, start - prefix.length + sharedCount, end).at(-1) ??
-    listTimeCues(
-      contexts,
-      end,
-      end + Math.min(trailingCount < 0 ? suffix.length : trailingCount, 4),
-    )[0];
+    listTimeCues(contexts, end, end + ownSuffix.length)[0];
   return (
     Boolean(cue) && cue.tag !== 'present' && !COMPARISON_WORDS.has(tokens[cue.start - 1]?.text)
   );
 }
 
 function continuesList({ separation, infix }) {
-  const isJoined = separation?.every(({ text }) => LIST_JOINERS.has(text)) ?? false;
-  return isJoined && !infix.some(({ text }) => ['now', 'today', 'currently', 'is'].includes(text));
+  if (!separation) return false;
+  const joiners = separation.slice(matchPhrase(TRAILING_CUES, separation, 0)?.end ?? 0);
+  const isStatement = hasWord(infix, PRESENT_WORDS) && !hasWord(joiners, CONJUNCTIONS);
+  return joiners.every(({ text }) => LIST_JOINERS.has(text)) && !isStatement;
 }
 
 /** Removes goals, call and hold parameters, settings, maximums and values from earlier days. */
@@ -82,38 +102,22 @@ export function removeNonReadings(note, links) {
   if (links.length === 0) return links;
   const contexts = resolveContexts(note.tokens, note.clockTimes);
   // A cue that heads a list covers each further measure: "goals: SBP 140, HR 80".
-  let excludedMeasures = [];
+  let listedMeasures = [];
   return links.filter((link, index) => {
     if (
-      excludedMeasures.length > 0 &&
+      listedMeasures.length > 0 &&
       continuesList(link) &&
-      !excludedMeasures.includes(link.measure)
+      !listedMeasures.includes(link.measure)
     ) {
-      excludedMeasures.push(link.measure);
+      listedMeasures.push(link.measure);
       return false;
     }
-    const isExcluded =
+    const isListHead = isConditional(contexts, link) || isParameter(link);
+    listedMeasures = isListHead && link.hasLabel && link.prefix.length > 0 ? [link.measure] : [];
+    return !(
+      isListHead ||
       isReferenceValue(link, links[index + 1]) ||
-      isConditional(contexts, link) ||
-      isFromEarlierDay(note, contexts, link);
-    excludedMeasures = isExcluded && link.hasLabel && link.prefix.length > 0 ? [link.measure] : [];
-    return !isExcluded;
+      isFromEarlierDay(note, contexts, link)
+    );
   });
-}
-
-function isCorrectionOf(link, nextLink) {
-  if (nextLink?.measure !== link.measure || !nextLink.separation) return false;
-  const gap = [...nextLink.separation, ...nextLink.infix.filter(isConnector)];
-  const isLaterValue =
-    hasWord(gap, REPEAT_WORDS) || (hasWord(gap, TIME_SHIFT_WORDS) && !hasWord(gap, APOLOGIES));
-  const isOnlyCue = gap.every((token) => isConnector(token) || isClauseSeparator(token));
-  return hasWord(gap, isOnlyCue ? CORRECTION_WORDS : APOLOGIES) && !isLaterValue;
-}
-
-/** Removes each value that the next one corrects ("76, sorry, 96") or that is denied ("not 76"). */
-export function removeCorrectedValues({ tokens }, links) {
-  return links.filter(
-    (link, index) =>
-      !isCorrectionOf(link, links[index + 1]) && tokens[link.quantity.start - 1]?.text !== 'not',
-  );
 }

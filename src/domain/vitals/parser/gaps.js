@@ -1,12 +1,23 @@
 import { isClauseSeparator } from '../../text/clauses.js';
-import { createWordSet } from '../../text/vocabulary.js';
+import { createVocabulary, createWordSet, matchPhrase } from '../../text/vocabulary.js';
 import { getTrailingConnectors, hasWord, INTRODUCERS, isConnector } from './connectors.js';
 
 /** The maximum number of tokens between a value and the label or value that it depends on. */
 export const MAX_GAP_LENGTH = 24;
 
 const DATE_PREFIXES = createWordSet('on since until due dated appt appointment for by');
-const VALUE_FOLLOWERS = createWordSet('despite while during but so since following without or');
+const AMOUNT_PREFIXES = createWordSet('in with after before got');
+const APPROXIMATORS = createWordSet('like about around approximately maybe');
+const AGE_PREFIXES = createVocabulary({
+  age: 'diagnosed|died at, when|since i|he|she|you was|were, and i|he|she|you am|is|are',
+});
+const HOUR_PREFIXES = createWordSet('at around about @');
+const TIMED_VERBS = createWordSet(
+  'started began woke due check recheck reassess again given night',
+);
+const VALUE_FOLLOWERS = createWordSet(
+  'despite while using suggesting indicating during but so since following without or',
+);
 const MODIFIER_OPENERS = createWordSet(
   'in on after post before pre during while when with at to via',
 );
@@ -21,7 +32,7 @@ export function getGap({ tokens, isQualifier }, start, end) {
 // True when no unknown noun directly precedes the value, as "ferritin" does in "ferritin was 90".
 export function hasNoSubject(gap) {
   const subject = gap.at(-getTrailingConnectors(gap).length - 1);
-  return !subject || subject.kind === 'symbol' || isClauseSeparator(subject);
+  return !subject || subject.kind !== 'word' || isClauseSeparator(subject);
 }
 
 // True when no unknown noun directly follows the value, as "percocet" does in "2 percocet".
@@ -42,7 +53,17 @@ export function hasNewSubject(gap) {
   return !isModifier && !isPredicate && !/(ing|ed|ly)$/.test(gap[unknownIndex].text);
 }
 
-// "since 3/10" is a date.
-export function hasDatePrefix({ tokens }, { start }) {
-  return DATE_PREFIXES.has(tokens[start - 1]?.text);
+// "since 3/10" is a date, "in 30" a duration, "with 5" a dose and "started at 3" a time.
+export function hasNonValuePrefix({ tokens }, { start, unit, isRange, numbers }) {
+  const isApproximate =
+    APPROXIMATORS.has(tokens[start - 1]?.text) && tokens[start - 2]?.text === 'for';
+  const previousText = tokens[start - (isApproximate ? 2 : 1)]?.text;
+  if (unit === 'score') return DATE_PREFIXES.has(previousText);
+  if (unit || isRange || !Number.isInteger(numbers[0])) return false;
+  const isHour =
+    numbers[0] <= 12 && HOUR_PREFIXES.has(previousText) && TIMED_VERBS.has(tokens[start - 2]?.text);
+  const isAge = [start - 2, start - 3].some(
+    (index) => matchPhrase(AGE_PREFIXES, tokens, index)?.end === start,
+  );
+  return isHour || isAge || DATE_PREFIXES.has(previousText) || AMOUNT_PREFIXES.has(previousText);
 }

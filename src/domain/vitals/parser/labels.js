@@ -13,7 +13,7 @@ const LABELS = createVocabulary({
     tachy|tachycardic|tachycardia|tach|brady|bradycardic|bradycardia|bradying,
     sinus|nsr|sr|st|sb|af|afib|rvr|svt|paced rhythm|rate?, a fib`,
   tempC: `${TEMPERATURE}|tmp|t|febrile|afebrile|fever|pyrexial|pyrexia|apyrexial|hypothermic,
-    spiked|spiking|thermometer|tympanic`,
+    tmax|tcurrent|tc|spiked|spiking|thermometer|tympanic`,
   spo2: `spo2|sp02|sao2|sa02|spo|${SATURATION}|satting|sating|saturating|oximetry|oximeter|pox,
     o2|02|oxygen ${SATURATION}|level|levels|stat|stats, o2|oxygen|oxygenation, sp o2, s p o 2, sp o 2,
     o 2 ${SATURATION}, pulse ox|oximetry|oximeter|oxygen|oxygenation,
@@ -22,9 +22,9 @@ const LABELS = createVocabulary({
     tachypnea|tachypnoea, resp|respiratory|respiration|breathing|breath rate`,
   pain: `pain|nrs|vas|nprs|painscore, pain score|level|scale|rating|severity|intensity,
     cp|headache|ache|aching|discomfort|hurts|hurting|sore|soreness|cramping|painful|pains`,
-  [OTHER_QUANTITY]: `map|cvp|icp|dbp|diastolic|fio2|peep|etco2|co2|pco2|po2|pao2|ef|flow|tmax,
-    mean arterial blood? pressure, t|${TEMPERATURE} max, ejection fraction,
-    pulse|eye|cuff|venous|airway|peak|intraocular|intracranial|bladder|suction pressure|pressures,
+  [OTHER_QUANTITY]: `map|cvp|icp|dbp|diastolic|fio2|peep|etco2|co2|pco2|po2|pao2|ef|flow|qrs|qt|qtc,
+    mean arterial blood? pressure, pr interval, pr # ,? qrs|ms|qt, deep breathing, ejection fraction,
+    pulse|eye|cuff|venous|airway|peak|intraocular|intracranial|bladder|suction|vac pressure|pressures,
     pressure injury|ulcer|sore|area|areas|dressing|support|mattress, pulse deficit, pulses,
     pedal|dp|tibial pulse, fetal|foetal|baby heart? rate|hr, fhr,
     gcs|amts|mmse|moca|news|mews|ews|braden|morse|rass|ciwa|apgar|bmi|strength|power|grip|grade,
@@ -33,7 +33,7 @@ const LABELS = createVocabulary({
     creatinine|platelets|weight|wt|weighs|height|age|aged|stage|bay|ward|extension|ext|pod,
     ate|eaten|eating|intake|output|i/o|i&o|voided|urine|drain|battery|hob|flexion|rom|angle|dose,
     room|water|bath|fridge|warmer|blanket|ambient|outside|incubator|humidifier ${TEMPERATURE},
-    temp pacer|pacemaker|pacing|wire|wires|line|staff|nurse, transferrin|iron|venous ${SATURATION},
+    warmer|compress|pack|thermostat|hugger|pacer|pacemaker, temp pacer|pacemaker|pacing|wire|wires|line|staff|nurse, transferrin|iron|venous ${SATURATION},
     sat up|out|in|down|with|for|on, head of the? bed, vent|ventilator|backup|set|pacer rate|rr,
     bp|pain|pressure med|meds|medication|medications|tablet|tablets|pill|pills|clinic|team|service,
     blood pressure med|meds|medication|medications|tablet|tablets|pill|pills`,
@@ -45,6 +45,8 @@ const WEAK_LABELS = createWordSet(`p pr t r sat pressure pressures apical sinus 
 // These words label only a value that carries the measure's unit: "O2 96%", "headache 6/10".
 const UNIT_DEPENDENT_LABELS = createWordSet(`o2 oxygen cp headache ache aching discomfort hurts
   hurting sore soreness cramping painful pains`);
+const MAX_DURATION_HOURS = 48;
+const DURATION_PREFIXES = createWordSet('in for q x every last past next first within after post');
 const RATE_PREFIXES = createWordSet('per an q every half');
 const RATE_NUMERATORS = createWordSet('ml mls cc mg mcg u unit units l kg meq mmol g');
 
@@ -58,8 +60,10 @@ function isHourUnit(tokens, { start }) {
       numerator?.kind === 'number' && ['at', '@'].includes(tokens[start - 3]?.text);
     return isBareRate || RATE_NUMERATORS.has(numerator?.text);
   }
-  const isCounted = previous?.kind === 'number' && tokens[start + 1]?.kind === 'word';
-  return RATE_PREFIXES.has(previous?.text) || (isCounted && previous.value < 10);
+  const isDuration =
+    previous?.value <= MAX_DURATION_HOURS &&
+    (start === 1 || DURATION_PREFIXES.has(tokens[start - 2].text));
+  return RATE_PREFIXES.has(previous?.text) || isDuration;
 }
 
 /** Returns `{ measure, start, end, isWeak, needsUnit }` for each label in `tokens`. */

@@ -6,13 +6,14 @@ import {
   linkFollowingLabel,
   linkPreviousMeasure,
 } from './linkRules.js';
-import { linkUnit } from './linkUnit.js';
+import { linkOxygenSupport, linkUnit } from './linkUnit.js';
 
 // The rules run from the strongest evidence to the weakest, and return `{ measure, label }` or null.
 // `position.openLabel` is the nearest earlier label that has no value yet. `position.gap` holds
 // the tokens since that label, or else since the previous link.
 function linkQuantity(note, position) {
   return (
+    linkOxygenSupport(note, position) ??
     linkAdjacentLabel(note, position) ??
     linkFollowingLabel(note, position) ??
     linkDistantLabel(note, position) ??

@@ -1,16 +1,17 @@
 import { getTokensFrom, isClauseSeparator, isSentenceSeparator } from '../../text/clauses.js';
+import { createWordSet } from '../../text/vocabulary.js';
 import {
   CORRECTION_WORDS,
   getTrailingConnectors,
   hasWord,
   INTRODUCERS,
   isConnector,
+  RATING_WORDS,
   REPEAT_WORDS,
   SEQUENCE_WORDS,
 } from './connectors.js';
 import {
-  getGap,
-  hasDatePrefix,
+  hasNonValuePrefix,
   hasNewSubject,
   hasNoObject,
   hasNoSubject,
@@ -19,7 +20,9 @@ import {
 import { OTHER_QUANTITY } from './labels.js';
 import { isCompatible, isPlausibleQuantity } from './values.js';
 
-const MAX_UNITLESS_GAP_LENGTH = 10;
+const QUALIFIER_OPENERS = createWordSet('at @ on with after before post pre when while');
+const MAX_MODIFIER_LENGTH = 4;
+const MAX_UNITLESS_GAP_LENGTH = 12;
 const MIN_UNITLESS_SPO2 = 70;
 // Numbers up to this are often counts or doses.
 const MAX_COUNT = 10;
@@ -35,6 +38,31 @@ function hasRequiredUnit({ needsUnit, measure }, { unit, numbers }) {
   return !needsUnit || (measure === 'spo2' ? numbers[0] >= MIN_UNITLESS_SPO2 : unit !== null);
 }
 
+// "R 20" is a respiratory rate, but "IV R 20" and "R arm 20" name a side.
+function isLetterLabelValid({ tokens }, { openLabel, previousLink, gap, quantity, nextLabel }) {
+  if (!gap.every(({ text }) => INTRODUCERS.has(text) || text === '-' || text === '.')) return false;
+  const previous = tokens[openLabel.start - 1];
+  const isInSet = previousLink?.end === openLabel.start || nextLabel?.start === quantity.end;
+  return (
+    openLabel.measure === 'tempC' || isInSet || previous?.kind !== 'word' || isConnector(previous)
+  );
+}
+
+// "oxygen at 100% via mask" and "on 100% oxygen" give the supply.
+function isOxygenSupply({ tokens }, label, quantity) {
+  if (label.measure !== 'spo2' || !label.needsUnit) return false;
+  const previousText = tokens[Math.min(label.start, quantity.start) - 1]?.text;
+  return previousText === 'on' || tokens[quantity.end]?.text === 'via';
+}
+
+function isLabelFor(note, label, quantity) {
+  return (
+    isCompatible(label.measure, quantity) &&
+    hasRequiredUnit(label, quantity) &&
+    !isOxygenSupply(note, label, quantity)
+  );
+}
+
 // "BP 120/80", "temp has crept up to 38.1", "heart rate. 88"
 export function linkAdjacentLabel(note, position) {
   const { quantity, openLabel: label, gap } = position;
@@ -42,59 +70,83 @@ export function linkAdjacentLabel(note, position) {
   const { measure } = label;
   const isSeparated = gap.some(isClauseSeparator);
   if (measure === OTHER_QUANTITY) return isSeparated ? null : { measure, label };
-  if (!isCompatible(measure, quantity) || !hasRequiredUnit(label, quantity)) return null;
-  if (measure === 'pain' && hasDatePrefix(note, quantity)) return null;
+  if (!isLabelFor(note, label, quantity) || hasNonValuePrefix(note, quantity)) return null;
+  const isLetter = label.isWeak && note.tokens[label.start].text.length === 1;
+  if (isLetter && !isLetterLabelValid(note, position)) return null;
 
-  const isLetter = note.tokens[label.end - 1].text.length === 1 && label.isWeak;
-  if (isLetter && !gap.every(({ text }) => INTRODUCERS.has(text) || text === '-')) return null;
-  const isDoubtful = isSeparated || (gap.length > 0 && !INTRODUCERS.has(gap.at(-1).text));
+  const labelPrefix = note.tokens[label.start - 1]?.text;
+  if (isSeparated && !quantity.unit && ['no', 'denies'].includes(labelPrefix)) return null;
+  if (gap.at(-1)?.text === 'and' && !quantity.unit) return null;
+  const isIntroduced = gap.length > 0 ? INTRODUCERS.has(gap.at(-1).text) : labelPrefix !== 'for';
   const isCount = !quantity.unit && !hasNoObject(note, position);
-  if (isCount && (isSeparated || (isDoubtful && quantity.numbers[0] <= MAX_COUNT))) return null;
+  if (isCount && (isSeparated || (!isIntroduced && quantity.numbers[0] <= MAX_COUNT))) return null;
   if ((label.isWeak || isSeparated) && !isPlausibleQuantity(measure, quantity)) return null;
   return { measure, label };
 }
 
 // "38.4 temp", "7/10 left hip pain"
-export function linkFollowingLabel({ tokens }, { quantity, gap, nextLabel, nextQuantity }) {
-  if (!nextLabel || nextQuantity?.start < nextLabel.start) return null;
-  const { measure } = nextLabel;
-  const distance = nextLabel.start - quantity.end;
-  const maxDistance = quantity.unit === 'score' && measure === 'pain' ? 4 : 0;
-  if (distance > getTokensFrom(tokens, quantity.end, maxDistance).length) return null;
-
-  const connectors = getTokensFrom(tokens, nextLabel.end, 4, (token) => !isConnector(token));
-  const hasOwnValue =
-    nextQuantity?.start === nextLabel.end + connectors.length && nextQuantity.unit !== 'other';
-  if (measure === OTHER_QUANTITY) return hasOwnValue ? null : { measure, label: nextLabel };
-  if (hasOwnValue && isValidFor(measure, nextQuantity) && !hasWord(connectors, SEQUENCE_WORDS)) {
+export function linkFollowingLabel(note, position) {
+  const { tokens, labelAt } = note;
+  const { quantity, gap, previousLink, nextLabel: label, nextQuantity } = position;
+  if (!label || nextQuantity?.start < label.start) return null;
+  const { measure } = label;
+  const maxDistance = quantity.unit === 'score' && measure === 'pain' ? MAX_MODIFIER_LENGTH : 0;
+  if (label.start - quantity.end > getTokensFrom(tokens, quantity.end, maxDistance).length)
     return null;
-  }
-  const isValue =
-    quantity.unit !== null ||
-    (!hasOwnValue && !nextLabel.isWeak && measure !== 'pain' && hasNoSubject(gap));
-  const isLinked = isValue && hasRequiredUnit(nextLabel, quantity) && isValidFor(measure, quantity);
-  return isLinked ? { measure, label: nextLabel } : null;
+
+  const connectors = getTokensFrom(
+    tokens,
+    label.end,
+    MAX_MODIFIER_LENGTH,
+    (token) => !isConnector(token),
+  );
+  const hasOwnValue =
+    nextQuantity?.start === label.end + connectors.length && nextQuantity.unit !== 'other';
+  if (measure === OTHER_QUANTITY) return hasOwnValue ? null : { measure, label };
+  if (!isLabelFor(note, label, quantity) || !isPlausibleQuantity(measure, quantity)) return null;
+
+  // In "120/80 BP 72 HR" every label follows its value.
+  const isValueFirstList =
+    previousLink?.end === quantity.start
+      ? previousLink.end > previousLink.quantity.end
+      : hasOwnValue &&
+        quantity.unit !== nextQuantity.unit &&
+        !nextQuantity.unit &&
+        labelAt[nextQuantity.end];
+  const isLinked = quantity.unit
+    ? !hasOwnValue || !isValidFor(measure, nextQuantity) || hasWord(connectors, SEQUENCE_WORDS)
+    : !hasOwnValue && !label.isWeak && measure !== 'pain' && hasNoSubject(gap);
+  return isLinked || isValueFirstList ? { measure, label } : null;
 }
 
 // "the pain in his stump is a 7"
 export function linkDistantLabel(note, position) {
-  const { quantity, openLabel: label } = position;
-  if (!label || !isValidFor(label.measure, quantity) || !hasRequiredUnit(label, quantity))
+  const { quantity, openLabel: label, gap } = position;
+  if (!label || !isValidFor(label.measure, quantity) || !isLabelFor(note, label, quantity))
     return null;
-  const gap = getGap(note, label.end, quantity.start);
-  if (gap.some(isSentenceSeparator) || hasDatePrefix(note, quantity)) return null;
   if (label.isWeak && label.measure !== 'pain' && label.measure !== 'tempC') return null;
+  const sentenceCount = gap.filter(isSentenceSeparator).length;
+  if (sentenceCount > (quantity.unit && hasNoSubject(gap) ? 1 : 0)) return null;
+  if (hasNonValuePrefix(note, quantity)) return null;
 
   const isIntroduced = INTRODUCERS.has(gap.at(-1)?.text);
-  const isSameClause = !gap.some(isClauseSeparator);
+  const isRated = label.measure === 'pain' && hasWord(getTrailingConnectors(gap), RATING_WORDS);
+  const isSameSubject =
+    isRated || hasNoSubject(gap) || (!gap.some(isClauseSeparator) && !hasNewSubject(gap));
   const isLinked = quantity.unit
-    ? quantity.unit !== 'percent' || isIntroduced || isSameClause || hasNoSubject(gap)
+    ? quantity.unit !== 'percent' || isIntroduced || isSameSubject
     : gap.length <= MAX_UNITLESS_GAP_LENGTH &&
-      (isSameClause || hasNoSubject(gap)) &&
+      isSameSubject &&
       (isIntroduced || quantity.numbers[0] > MAX_COUNT) &&
-      !hasNewSubject(gap) &&
       hasNoObject(note, position);
   return isLinked ? { measure: label.measure, label } : null;
+}
+
+// "HR 120 at 0100, 96 at 0200" and "pain 2 at rest, 7 with movement" qualify each value.
+function isParallelValue({ tokens, isQualifier }, { quantity, previousLink, gap }) {
+  const isQualified = (index) => isQualifier[index] || QUALIFIER_OPENERS.has(tokens[index]?.text);
+  const isJoined = gap.length === 0 || [',', 'and'].includes(gap.at(-1).text);
+  return isJoined && isQualified(previousLink.end) && isQualified(quantity.end);
 }
 
 // "HR 130, metoprolol given, now 98"
@@ -104,23 +156,20 @@ export function linkPreviousMeasure(note, position) {
   const { measure } = previousLink;
   if (openLabel && !openLabel.isWeak && !(quantity.unit && hasNoSubject(gap))) return null;
   if (measure === OTHER_QUANTITY || !isCompatible(measure, quantity)) return null;
+  if (hasNonValuePrefix(note, quantity) || !(quantity.unit || hasNoObject(note, position)))
+    return null;
 
   const connectors = getTrailingConnectors(gap.filter(({ text }) => text !== ','));
-  const isCorrection = hasWord(connectors, CORRECTION_WORDS) && hasNoSubject(gap);
-  if (!isCorrection && !isPlausibleQuantity(measure, quantity)) return null;
-  if (measure === 'bloodPressure' && previousLink.quantity.denominators && !quantity.denominators) {
-    if (!isCorrection) return null;
-  }
+  if (hasWord(connectors, CORRECTION_WORDS) && hasNoSubject(gap)) return { measure };
+  const lacksDiastolic = previousLink.quantity.denominators && !quantity.denominators;
+  if (lacksDiastolic || !isPlausibleQuantity(measure, quantity)) return null;
   const isAnnounced =
-    isCorrection ||
     hasWord(connectors, REPEAT_WORDS) ||
     (hasWord(connectors, SEQUENCE_WORDS) && hasNoSubject(gap)) ||
+    isParallelValue(note, position) ||
     (isDistinctive(measure, quantity) &&
       (hasWord(gap, SEQUENCE_WORDS) || hasWord(gap, REPEAT_WORDS)));
-  const isDate = hasDatePrefix(note, quantity);
-  return isAnnounced && !isDate && (quantity.unit || hasNoObject(note, position))
-    ? { measure }
-    : null;
+  return isAnnounced ? { measure } : null;
 }
 
 function isDistinctive(measure, { unit, numbers }) {

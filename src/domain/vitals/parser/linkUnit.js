@@ -1,20 +1,20 @@
+import { isClauseSeparator } from '../../text/clauses.js';
 import { createWordSet } from '../../text/vocabulary.js';
-import { hasWord } from './connectors.js';
-import { hasDatePrefix, hasNoObject, hasNoSubject } from './gaps.js';
+import { hasWord, RATING_WORDS } from './connectors.js';
+import { hasNonValuePrefix, hasNoObject, hasNoSubject } from './gaps.js';
 import { OTHER_QUANTITY } from './labels.js';
 import { isPlausibleQuantity, MEASURES_BY_UNIT } from './values.js';
 
-const SELF_EVIDENT_UNITS = createWordSet('beats breaths celsius fahrenheit');
-const RATING_WORDS = createWordSet(
-  'rates rated rating rate c/o reports states says scores scoring',
-);
+const SELF_EVIDENT_UNITS = createWordSet('beats breaths celsius');
 const MIN_RATE_IN_BEATS = 41;
 const MIN_UNLABELLED_DIASTOLIC = 30;
+const MIN_FEVER_F = 100;
 const MAX_COMMON_FIO2 = 60;
 
 function isImpliedByUnit(note, position) {
   const { quantity, gap, previousLink } = position;
   const { unit, numbers, denominators, start, end } = quantity;
+  const isInSet = start - previousLink?.end <= 1 && previousLink.measure !== OTHER_QUANTITY;
   switch (unit) {
     case 'mmHg':
       return denominators !== null;
@@ -24,13 +24,21 @@ function isImpliedByUnit(note, position) {
         denominators[0] >= MIN_UNLABELLED_DIASTOLIC &&
         hasNoObject(note, position)
       );
+    case 'fahrenheit':
+      // "98F" may be an age and a sex.
+      return (
+        !Number.isInteger(numbers[0]) ||
+        end - start > 2 ||
+        numbers[0] >= MIN_FEVER_F ||
+        note.tokens[end - 1].text !== 'f' ||
+        isInSet
+      );
     case 'degrees':
       // Angles are charted in multiples of 5.
       return numbers[0] % 5 !== 0;
     case 'percent': {
-      const isInSet = start - previousLink?.end <= 1 && previousLink.measure !== OTHER_QUANTITY;
       const isBesideSupport = [start - 1, start - 2, end, end + 1, end + 2].some(
-        (index) => note.supportAt[index],
+        (index) => note.supportAt[index] && note.tokens[index - 1]?.text !== 'via',
       );
       return (
         numbers[0] > MAX_COMMON_FIO2 &&
@@ -38,13 +46,21 @@ function isImpliedByUnit(note, position) {
       );
     }
     case 'score': {
-      if (hasDatePrefix(note, quantity)) return false;
+      if (hasNonValuePrefix(note, quantity)) return false;
       const isSpoken = note.tokens.slice(start, end).some(({ text }) => text === 'out');
       return isSpoken || hasNoSubject(gap) || hasWord(gap.slice(-4), RATING_WORDS);
     }
     default:
       return SELF_EVIDENT_UNITS.has(unit);
   }
+}
+
+// "95 on room air"
+export function linkOxygenSupport({ tokens, supportAt }, { quantity, openLabel, gap }) {
+  const supportIndex = tokens[quantity.end]?.text === 'on' ? quantity.end + 1 : quantity.end;
+  const hasLabel = openLabel && (openLabel.measure === 'spo2' || !gap.some(isClauseSeparator));
+  if (quantity.unit || hasLabel || !supportAt[supportIndex] || !hasNoSubject(gap)) return null;
+  return isPlausibleQuantity('spo2', quantity) ? { measure: 'spo2' } : null;
 }
 
 // "98.4F", "96% on RA", "52 beats per minute"

@@ -9,6 +9,8 @@ import { hasWord } from './connectors.js';
 const EARLIER_WORDS = createWordSet(
   'earlier previously previous prior initially initial before pre originally arrival',
 );
+const MAX_ASIDE_LENGTH = 4;
+const NARRATIVE_WORDS = createWordSet('and given gave manual standing');
 const PAST_TENSE_WORDS = createWordSet('was were been');
 const LATER_WORDS = createWordSet(
   'then later after post repeat repeated rpt recheck rechecked retaken',
@@ -30,7 +32,11 @@ function precedesPrevious(link, previousLink, nextLink) {
   if (leadIn.slice(-2).some(({ text }) => text === 'from')) return true;
   const isPastTense = hasWord(leadIn, PAST_TENSE_WORDS);
   const isBarePastTense =
-    isPastTense && !link.hasLabel && !hasWord(link.separation ?? [], LATER_WORDS);
+    isPastTense &&
+    !link.hasLabel &&
+    link.separation?.length <= MAX_ASIDE_LENGTH + previousLink.suffix.length &&
+    !hasWord(link.separation, LATER_WORDS) &&
+    !hasWord(leadIn, NARRATIVE_WORDS);
   const wasPreviousPast = hasWord(getLeadIn(previousLink), PAST_TENSE_WORDS);
   if (hasWord(ownWords, LATER_WORDS)) return false;
   if (isBarePastTense && !wasPreviousPast) return true;

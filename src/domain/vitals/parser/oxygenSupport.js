@@ -18,24 +18,36 @@ const FLOW_UNITS = createVocabulary({
 });
 const DEVICE_PREFIXES = createWordSet('via by through on');
 const MAX_FLOW_LITRES = 70;
-const MAX_VENTURI_PERCENT = 60;
+const MAX_LOW_FLOW_LITRES = 15;
+const FIO2_PREFIXES = createWordSet('on via with a %');
+
+function matchFlow(tokens, index) {
+  const isFlowValue =
+    tokens[index]?.value <= MAX_FLOW_LITRES && !isSideAbbreviation(tokens, index + 1);
+  return isFlowValue ? matchPhrase(FLOW_UNITS, tokens, index + 1) : null;
+}
 
 function matchSupport(tokens, start) {
   const { kind, value } = tokens[start];
   if (kind !== 'number') {
     const device = matchPhrase(DEVICES, tokens, start);
-    return device && { description: device.tag, start, end: device.end };
+    if (!device) return null;
+    const flowIndex = ['at', '@'].includes(tokens[device.end]?.text) ? device.end + 1 : device.end;
+    const flow = device.tag !== 'room air' && matchFlow(tokens, flowIndex);
+    if (!flow) return { description: device.tag, start, end: device.end };
+    return { description: `${tokens[flowIndex].value} L ${device.tag}`, start, end: flow.end };
   }
-  if (tokens[start + 1]?.text === '%' && value <= MAX_VENTURI_PERCENT) {
+  if (tokens[start + 1]?.text === '%') {
     const device = matchPhrase(DEVICES, tokens, start + 2);
-    if (device?.tag !== 'Venturi') return null;
-    return { description: `${value}% Venturi`, start, end: device.end };
+    if (!device || device.tag === 'room air' || !FIO2_PREFIXES.has(tokens[start - 1]?.text))
+      return null;
+    return { description: `${value}% ${device.tag}`, start, end: device.end };
   }
-  if (value > MAX_FLOW_LITRES) return null;
+
   if (tokens[start + 1]?.text === 'lnc')
     return { description: `${value} L NC`, start, end: start + 2 };
-  const unit = matchPhrase(FLOW_UNITS, tokens, start + 1);
-  if (!unit || isSideAbbreviation(tokens, start + 1)) return null;
+  const unit = matchFlow(tokens, start);
+  if (!unit) return null;
   const deviceIndex = DEVICE_PREFIXES.has(tokens[unit.end]?.text) ? unit.end + 1 : unit.end;
   const device = matchPhrase(DEVICES, tokens, deviceIndex);
   if (!device) return { description: `${value} L`, start, end: unit.end };
@@ -49,7 +61,10 @@ const BODY_PARTS = createWordSet(`arm leg hip knee side ear hand foot wrist shou
 export function isSideAbbreviation(tokens, index) {
   if (tokens[index]?.text !== 'l') return false;
   const isAfterPair = tokens[index - 2]?.text === '/' && tokens[index - 3]?.kind === 'number';
-  return isAfterPair || BODY_PARTS.has(tokens[index + 1]?.text);
+  const isHighFlow = tokens[index - 1].value > MAX_LOW_FLOW_LITRES;
+  const isOxygenContext =
+    FIO2_PREFIXES.has(tokens[index - 2]?.text) || matchPhrase(DEVICES, tokens, index + 1);
+  return isAfterPair || (isHighFlow && !isOxygenContext) || BODY_PARTS.has(tokens[index + 1]?.text);
 }
 
 /** Returns `{ description, start, end }` for each oxygen flow or device: "2 L NC", "room air". */

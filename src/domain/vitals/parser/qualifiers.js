@@ -7,7 +7,7 @@ const HEADING_WORDS = createWordSet('late entry round rounds set done routine as
 const FUTURE_WORDS = createWordSet(
   'recheck repeat rpt retake check again next due will by until since',
 );
-const PRESENT_WORDS = createWordSet('now currently then later');
+const PRESENT_WORDS = createWordSet('now currently then later after');
 const NEXT_VALUE_WORDS = createWordSet('recheck rechecked repeat repeated retaken reassessed');
 const ONSET_WORDS = createWordSet('since started began');
 const SUPPORT_PREFIXES = createWordSet(
@@ -60,18 +60,26 @@ function findHeadingTime(note, link, previousEnd) {
     Math.min(time.start - previousEnd, MAX_QUALIFIER_DISTANCE),
   );
   const isSameClause = time.start >= link.start - link.prefix.length;
-  if (hasWord(leadIn, FUTURE_WORDS) && !isSameClause) return null;
+  // "recheck at 0600" is a plan, unless it opens the clause that gives the result.
+  const opensClause =
+    previousEnd === 0 || time.start - leadIn.length > previousEnd || !link.hasLabel;
+  if (hasWord(leadIn, FUTURE_WORDS) && !(isSameClause && opensClause)) return null;
   return isNeutralSpan(note, time.start - leadIn.length, link.start) ? time : null;
 }
 
-// A set is a run of distinct measures with nothing but connectors between them.
+function hasUnrelatedTime(note, previousLink, link) {
+  const start = findTrailingTime(note, previousLink)?.end ?? previousLink.end;
+  return findSpan(note.timeAt, listIndices(start, link.start - start)) !== null;
+}
+
+// A set is a run of distinct measures, close together, with no change of time between them.
 function splitIntoSets(note, links) {
   const sets = [];
   links.forEach((link, index) => {
     const continuesSet =
       index > 0 &&
       link.start - links[index - 1].end <= MAX_QUALIFIER_DISTANCE &&
-      isNeutralSpan(note, links[index - 1].end, link.start) &&
+      !hasUnrelatedTime(note, links[index - 1], link) &&
       !hasWord([...link.separation, ...link.infix], PRESENT_WORDS) &&
       !hasWord(link.prefix, NEXT_VALUE_WORDS) &&
       !sets.at(-1).some(({ measure }) => measure === link.measure);
@@ -88,14 +96,20 @@ export function addClockTimes(note, links) {
   return splitIntoSets(note, links).flatMap((set) => {
     const closingTime = findTrailingTime(note, set.at(-1));
     let headingTime = null;
-    return set.map((link) => {
+    return set.map((link, index) => {
       const isPresent = hasWord([...link.prefix.slice(-1), ...link.infix], PRESENT_WORDS);
       const innerTime = findSpan(note.timeAt, listIndices(link.start, link.infix.length));
       const trailingTime = findTrailingTime(note, link);
       headingTime = findHeadingTime(note, link, previousEnd) ?? headingTime;
       previousEnd = trailingTime?.end ?? link.end;
       const isClosed =
-        closingTime && !note.tokens.slice(link.end, closingTime.start).some(isSentenceSeparator);
+        closingTime &&
+        set
+          .slice(index + 1)
+          .every(({ start, separation }) =>
+            isNeutralSpan(note, start - separation.length, start),
+          ) &&
+        !note.tokens.slice(link.end, closingTime.start).some(isSentenceSeparator);
       const setTime = isPresent
         ? null
         : (innerTime ?? headingTime ?? (isClosed ? closingTime : null));

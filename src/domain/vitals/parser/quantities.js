@@ -7,8 +7,10 @@ import { isSideAbbreviation } from './oxygenSupport.js';
 const UNITS = createVocabulary({
   other: `%|percent of|fio2|burns|dextrose|better|improved, beats run|of, beat run,
     being|means|meaning|equals the? no|none|worst|most|least|severe|highest|lowest|unbearable|mild,
-    is|as the? no|none|worst,
+    is|as the? no|none|worst, 
+ %|percent o2|oxygen via|by|through|delivered,
     out of #, degree|degrees of|angle|flexion|head|outside|out`,
+  inert: 'c diff|difficile|section|spine|collar',
   percent: '%|percent|pct, per cent',
   mmHg: 'mmhg, mm hg, millimeters|millimetres of mercury',
   beats: 'bpm, beats per|a|/? minute|min?',
@@ -19,10 +21,19 @@ const UNITS = createVocabulary({
   degrees: '°|deg|degree|degrees',
 });
 const SCORE_SUFFIXES = createVocabulary({
+  other: `/|out of? 10 questions|times|words|items|correct|reps|patients|people|days,
+ /|out of? 10 on the? amts|test|quiz`,
   score: `/|of|over|outta 10, out .? of? .? a? 10, . out of 10, on a|the pain? scale of|from 0|1 to|- 10,
     on a|the 0|1 to|- 10 pain? scale, on a|the pain scale, on a scale of 10`,
 });
-const PAIR_SEPARATORS = createVocabulary({ pair: '/ /? #, over|by|on .? about? #, .|- over #' });
+const PAIR_SEPARATORS = createVocabulary({
+  pair: `/ /? #, over|by|on about? #, .|- over #, systolic over|/ #,
+    diastolic|dbp|dia is|of|was|:? #, and|with|/ a|the? diastolic|dbp is|of|was? #`,
+});
+const DIASTOLIC_LABELS = createWordSet('diastolic dbp dia');
+const PRONOUN_PREFIXES = createWordSet('the this that which right left last first other no good');
+const MAX_GRADE = 4;
+const MAX_DAY_OF_MONTH = 31;
 const RANGE_SEPARATORS = createWordSet('- to or ~');
 const RANGE_WORDS = createWordSet(
   'ranging ranges ranged range between anywhere varies varying scale',
@@ -35,6 +46,9 @@ function isRangeSeparator(tokens, index) {
   const [first, separator, second] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (second?.kind !== 'number') return false;
   const leadIn = getTokensBefore(tokens, index - 1, 3);
+  // "eight, nine out of ten"
+  if (separator.text === ',')
+    return second.value === first.value + 1 && matchUnit(tokens, index + 2).unit === 'score';
   if (separator.text === 'and') return hasWord(leadIn, RANGE_WORDS);
   if (!RANGE_SEPARATORS.has(separator.text)) return false;
   // In "HR 130 - 5 mg given" the dash is punctuation.
@@ -56,8 +70,10 @@ function matchNumbers(tokens, start, isReserved) {
 
 function hasOtherUnit(tokens, index) {
   const token = tokens[index];
-  if (token?.text === '/') return hasOtherUnit(tokens, index + 1);
-  if (token?.text === '+') return tokens[index - 1].value <= 4;
+  if (token?.text === '/')
+    return tokens[index + 1]?.kind === 'word' && hasOtherUnit(tokens, index + 1);
+  if (token?.text === 'of') return true;
+  if (token?.text === '+') return tokens[index - 1].value <= MAX_GRADE;
   if (!matchQuantityUnit(tokens, index) || isSideAbbreviation(tokens, index)) return false;
   if (!LABEL_LIKE_UNITS.has(token.text)) return true;
   const lookaheadCount = token.text === 'hr' ? 3 : 1;
@@ -66,12 +82,14 @@ function hasOtherUnit(tokens, index) {
 
 function matchUnit(tokens, index) {
   const unit = matchPhrase(SCORE_SUFFIXES, tokens, index) ?? matchPhrase(UNITS, tokens, index);
-  if (unit) return { unit: unit.tag, end: unit.end };
+  if (unit && unit.tag !== 'inert') return { unit: unit.tag, end: unit.end };
   return { unit: hasOtherUnit(tokens, index) ? 'other' : null, end: index };
 }
 
 function matchPair(tokens, first, isReserved) {
-  const separator = matchPhrase(PAIR_SEPARATORS, tokens, first.end);
+  const hasComma =
+    tokens[first.end]?.text === ',' && DIASTOLIC_LABELS.has(tokens[first.end + 1]?.text);
+  const separator = matchPhrase(PAIR_SEPARATORS, tokens, hasComma ? first.end + 1 : first.end);
   if (!separator || isReserved[separator.end - 1]) return null;
   const second = matchNumbers(tokens, separator.end - 1, isReserved);
   const { unit, end } = matchUnit(tokens, second.end);
@@ -95,6 +113,31 @@ function extendRange(tokens, quantity) {
   return { ...quantity, numbers: [numbers[0], second.value], isRange: true, end: secondUnit.end };
 }
 
+// "bed 12", "x2", "L4", "the left one"
+function isIdentifier(tokens, { start, unit }, isReserved) {
+  const [previous, token] = [tokens[start - 1], tokens[start]];
+  if (!previous || ['pair', 'score', 'percent'].includes(unit)) return false;
+  const isAttached = previous.endIndex === token.startIndex && !isReserved[start - 1];
+  const isListNumber =
+    previous.text === '\n' &&
+    ['.', ')'].includes(tokens[start + 1]?.text) &&
+    tokens[start + 2]?.kind === 'word' &&
+    token.value < 10;
+  const isPronoun = token.isSpoken && token.value === 1 && PRONOUN_PREFIXES.has(previous.text);
+  return (
+    IDENTIFIER_PREFIXES.has(previous.text) ||
+    isPronoun ||
+    isListNumber ||
+    (isAttached && /^[a-z]$/.test(previous.text))
+  );
+}
+
+// "on a scale of 0 to 10", "how bad is it out of ten"
+function isScaleDefinition(tokens, { numbers, start }) {
+  const isDenominator = tokens[start - 2]?.text === 'out' && tokens[start - 1].text === 'of';
+  return isDenominator || (numbers[0] <= 1 && numbers[1] === 10);
+}
+
 function matchQuantity(tokens, start, isReserved) {
   if (tokens[start].kind !== 'number' || isReserved[start]) return null;
   const first = matchNumbers(tokens, start, isReserved);
@@ -102,11 +145,10 @@ function matchQuantity(tokens, start, isReserved) {
   const pair = suffix.unit ? null : matchPair(tokens, first, isReserved);
   const quantity = { start, denominators: null, ...first, ...(pair ?? suffix) };
 
-  const isDate = tokens[quantity.end]?.text === '/' && tokens[quantity.end + 1]?.kind === 'number';
-  if (isDate && first.numbers[0] <= 31)
+  const hasYear = tokens[quantity.end]?.text === '/' && tokens[quantity.end + 1]?.kind === 'number';
+  if (hasYear && first.numbers[0] <= MAX_DAY_OF_MONTH)
     return { ...quantity, unit: 'other', end: quantity.end + 2 };
-  const isIdentifier = IDENTIFIER_PREFIXES.has(tokens[start - 1]?.text) && !pair;
-  if (isIdentifier && suffix.unit !== 'score' && suffix.unit !== 'percent') {
+  if (isIdentifier(tokens, quantity, isReserved) || isScaleDefinition(tokens, quantity)) {
     return { ...quantity, unit: 'other' };
   }
   return extendRange(tokens, quantity);

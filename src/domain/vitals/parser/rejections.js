@@ -31,7 +31,8 @@ export function joinSplitValues({ tokens, quantities, labels }, links) {
 
     const isTenths =
       measure === 'tempC' && /^\d$/.test(tokens[rest.start].text) && !rest.denominators;
-    if (hasStop && !isTenths) return link;
+    const isAttached = tokens[rest.start].startIndex === tokens[quantity.end].endIndex;
+    if (hasStop && !isTenths && !isAttached) return link;
     const joined = isTenths
       ? { numbers: [quantity.numbers[0] + rest.numbers[0] / 10] }
       : { isAmbiguous: true };

@@ -1,8 +1,24 @@
 import { getTokensBefore, getTokensFrom } from '../../text/clauses.js';
+import { createWordSet } from '../../text/vocabulary.js';
+import { hasWord } from './connectors.js';
 
 const MAX_PREFIX_LENGTH = 10;
 const MAX_SUFFIX_LENGTH = 8;
 const MAX_SEPARATION_LENGTH = 30;
+
+const STATEMENT_VERBS = createWordSet('is are remains');
+const PHRASE_OPENERS = createWordSet('if when unless the his her their goal target baseline usual');
+
+// A reading with its own verb starts a new statement after "and" or a pause:
+// "surgery was yesterday and her pain is 6".
+function trimToStatement(tokens, { start }, prefix) {
+  const isStatementStart = (index) =>
+    tokens[index - 1].text === 'and' ||
+    (tokens[index].followsPause && !PHRASE_OPENERS.has(tokens[index - 1].text));
+  let length = 0;
+  while (length < prefix.length && !isStatementStart(start - length)) length += 1;
+  return prefix.slice(prefix.length - length);
+}
 
 /**
  * Adds the tokens around each link, never past a neighbouring link: `prefix` and `suffix` within
@@ -15,10 +31,12 @@ export function addSurroundings({ tokens }, links) {
     const nextStart = links[index + 1]?.start ?? tokens.length;
     const distance = link.start - previousEnd;
     const hasNeighbor = index > 0 && distance <= MAX_SEPARATION_LENGTH;
+    const prefix = getTokensBefore(tokens, link.start, Math.min(distance, MAX_PREFIX_LENGTH));
+    const infix = tokens.slice(link.start, link.quantity.start);
     return {
       ...link,
-      prefix: getTokensBefore(tokens, link.start, Math.min(distance, MAX_PREFIX_LENGTH)),
-      infix: tokens.slice(link.start, link.quantity.start),
+      prefix: hasWord(infix, STATEMENT_VERBS) ? trimToStatement(tokens, link, prefix) : prefix,
+      infix,
       suffix: getTokensFrom(tokens, link.end, Math.min(nextStart - link.end, MAX_SUFFIX_LENGTH)),
       separation: hasNeighbor ? tokens.slice(previousEnd, link.start) : null,
     };

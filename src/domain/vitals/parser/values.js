@@ -35,7 +35,13 @@ export function buildBoundReadings(measure, { numbers, denominators }) {
   return [0, -1].map((index) => buildReading(measure, numbers.at(index), denominators?.at(index)));
 }
 
+// "101 C" and "39 F" contradict their own unit.
+function contradictsUnit({ unit, numbers }) {
+  return unit === (numbers[0] < MIN_FAHRENHEIT ? 'fahrenheit' : 'celsius');
+}
+
 export function isPlausibleQuantity(measure, quantity) {
+  if (contradictsUnit(quantity)) return false;
   return buildBoundReadings(measure, quantity).every(
     (reading) =>
       isPlausibleReading(reading) &&
