@@ -1,3 +1,5 @@
+import takeWhile from 'lodash/takeWhile.js';
+
 import { splitClauses } from './clauses.js';
 import { findClockTimes } from './clockTimes.js';
 import { CONTEXT_CUES, STATEMENT_MARKERS, STATEMENT_OPENERS } from './contextCues.js';
@@ -64,13 +66,15 @@ function markListItems(tokens, clauses) {
     isListClosed =
       clause.isListItem && (isListClosed || conjunctionIndex >= 0 || items[0]?.text === 'and');
     clause.isInSeries = isListClosed;
-    clause.isBareItem = clause.isListItem && items.length <= MAX_BARE_ITEM_LENGTH;
+    const firstItem = takeWhile(items, ({ text }) => text !== 'and');
+    clause.isBareItem = clause.isListItem && firstItem.length <= MAX_BARE_ITEM_LENGTH;
   }
   clauses.forEach((clause, index) => {
     const hasBareNeighbor = clauses[index - 1]?.isBareItem || clauses[index + 1]?.isBareItem;
     const isInterior =
       clause.isListItem && clauses[index + 1]?.isBareItem && clauses[index + 2]?.isListItem;
-    clause.isInSeries ||= (clause.isBareItem && hasBareNeighbor) || isInterior;
+    clause.isInSeries ||=
+      (clause.isBareItem && (hasBareNeighbor || clauses[index - 1]?.isInSeries)) || isInterior;
   });
   return clauses;
 }
@@ -79,13 +83,12 @@ function isScopeEnd(scope, tokens, index, cueTag) {
   if (index >= scope.limit || cueTag === 'exception') return true;
   // The word after a cue belongs to it: "no new bleeding", "denies that she fell".
   const previousText = tokens[index - 1].text;
+  const startsStatement = tokens[index].followsPause && STATEMENT_MARKERS.has(tokens[index].text);
+  if (startsStatement && scope.tag !== 'conditional' && scope.tag !== 'otherPerson') return true;
   if (index <= scope.end || previousText === 'that' || previousText === 'or') return false;
 
   const { text } = tokens[index];
-  const isNewStatement =
-    previousText === 'and'
-      ? STATEMENT_MARKERS.has(text) || text === 'the'
-      : tokens[index].followsPause && STATEMENT_MARKERS.has(text);
+  const isNewStatement = previousText === 'and' && (STATEMENT_MARKERS.has(text) || text === 'the');
   switch (scope.tag) {
     case 'conditional':
       return false;
@@ -111,8 +114,8 @@ function isScopeEnd(scope, tokens, index, cueTag) {
 // "denies nausea, chest pain" is a list, but "no BM, bleeding PR" may be two statements.
 function reachesClause(tag, { isListItem, isBareItem, isInSeries }) {
   if (tag === 'negatedVerb' || tag === 'historyModifier') return false;
-  if (tag === 'negated') return isInSeries;
-  return tag === 'denied' ? isInSeries || isBareItem : isListItem;
+  if (tag === 'negated' || tag === 'otherPerson') return isInSeries;
+  return tag === 'conditional' || tag === 'hypothetical' ? isListItem : isInSeries || isBareItem;
 }
 
 function carryScopes(scopes, clause) {

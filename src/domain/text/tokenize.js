@@ -35,7 +35,7 @@ const HESITATIONS = createWordSet('uh uhh uhm um umm erm hm hmm ah eh yeah … .
 // A full stop after the first word of these is an abbreviation mark or a dictation error.
 const STRAY_STOPS = createVocabulary({
   stray: `dr|mr|mrs|approx|resp ., heart|respiratory|pulse . rate|ox, blood . pressure,
-    o2|oxygen . sat|sats|saturation, point|over . #`,
+    chest . pain, rapid . response, code . blue, o2|oxygen . sat|sats|saturation, point|over . #`,
 });
 
 // Every replacement keeps the length, so that token indices address the original text.

@@ -10,14 +10,18 @@ export function createWordSet(source) {
 function parseSlots(phrase) {
   return phrase.split(/\s+/).flatMap((slot) => {
     if (slot === WORD_GAP) return Array(MAX_GAP_WORD_COUNT).fill({ words: null, isOptional: true });
-    return { words: new Set(slot.replace(/\?$/, '').split('|')), isOptional: slot.endsWith('?') };
+    const words = slot
+      .replace(/\?$/, '')
+      .replace(/\bcomma\b/, ',')
+      .split('|');
+    return { words: new Set(words), isOptional: slot.endsWith('?') };
   });
 }
 
 /**
  * Compiles `{ tag: 'phrase, phrase' }` for `matchPhrase` and `findPhrases`. A phrase has one slot
- * for each token: `a|b` matches either word, `a?` is optional, `#` matches any number and `*`
- * matches up to three words. The first slot must be literal and required.
+ * for each token: `a|b` matches either word, `a?` is optional, `#` matches any number, `comma`
+ * matches "," and `*` matches up to three words. The first slot must be literal and required.
  */
 export function createVocabulary(phrasesByTag) {
   const patternsByFirstWord = new Map();

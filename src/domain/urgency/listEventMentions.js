@@ -11,18 +11,25 @@ import { EVENT_SUFFIXES, OTHER_SENSE, URGENT_EVENTS } from './urgentEvents.js';
 
 const MAX_TIME_CUE_DISTANCE = 24;
 const MAX_ONSET_DISTANCE = 3;
+const MAX_TAIL_LENGTH = 5;
 const MAX_VERB_CUE_DISTANCE = 2;
 const PAST_TENSE_VERBS = createWordSet(`fell found slid slipped tripped collapsed fainted passed
   seized bled coded arrested choked stopped`);
 const VERB_PREFIXES = createWordSet('he she they pt patient that been ever yet had has have think');
 const ANSWER_SEPARATORS = createWordSet(': - ? = , (');
 const NEGATIVE_ANSWERS = createVocabulary({
-  negative: `no|none|nil|denies|denied|negative|neg|absent|0 seen|noted|reported|overnight|today?,
-    none|nil this shift`,
+  negative: `no|none|nil|denies|denied|negative|neg|absent|0|ve seen|noted|reported|overnight|today?,
+    none|nil this shift, he|she|pt|patient says|said|states no, he|she|pt|patient denies`,
+});
+const REAFFIRMATIONS = createVocabulary({
+  affirmed: `but|comma but? he|she|pt? has|does|is|had|having it|some|1|another? now|today|tonight,
+    but|comma but? now he|she|pt? has|having it|some|1,
+    but|comma but? it? is|came|has? back now|again, but|comma but? it? has? recurred|restarted,
+    but|comma but? he|she|pt? had another 1? at|this|just`,
 });
 const HISTORY_TAGS = createWordSet('history historyModifier');
 const ORDER_WORDS = createWordSet('call activate initiate start for');
-const CONDITION_WORDS = createWordSet('if prn needed');
+const CONDITION_WORDS = createWordSet('if prn needed should');
 const ONSET_WORDS = createWordSet('since started began starting onset');
 
 // "known epileptic seizure at 0300"
@@ -45,7 +52,11 @@ function isCancelledByScope(tokens, contexts, mention) {
 
 // "Bleeding: none", "Chest pain? No."
 function hasNegativeAnswer(tokens, { end }) {
-  const answerIndex = ANSWER_SEPARATORS.has(tokens[end]?.text) ? end + 1 : end;
+  const questionEnd = end + getTokensFrom(tokens, end, MAX_TAIL_LENGTH).length;
+  const separatorIndex = tokens[questionEnd]?.text === '?' ? questionEnd : end;
+  const answerIndex = ANSWER_SEPARATORS.has(tokens[separatorIndex]?.text)
+    ? separatorIndex + 1
+    : end;
   const answer = matchPhrase(NEGATIVE_ANSWERS, tokens, answerIndex);
   return answer !== null && (tokens[answer.end]?.kind ?? 'symbol') === 'symbol';
 }
@@ -100,7 +111,14 @@ function isRemoteEvent(tokens, contexts, { start, end }) {
   return false;
 }
 
+// "never had chest pain before but has it now"
+function isReaffirmed(tokens, { end }) {
+  const clauseEnd = end + getTokensFrom(tokens, end, MAX_TAIL_LENGTH).length;
+  return matchPhrase(REAFFIRMATIONS, tokens, clauseEnd) !== null;
+}
+
 function isAffirmedMention(tokens, contexts, mention) {
+  if (isReaffirmed(tokens, mention)) return true;
   return !(
     matchPhrase(EVENT_SUFFIXES, tokens, mention.end)?.tag === 'cancelled' ||
     hasNegativeAnswer(tokens, mention) ||

@@ -18,8 +18,7 @@ const LEADING_CUES = createVocabulary({
     first|second|last|full|next|repeat|new|latest|a set, set of, keep monitoring|watching,
     call light|bell, goals of care, as|than|from his|her? usual|baseline,
     able|managing|managed|helping|helps to keep|maintain, want to note|mention|report|add,
-    give|giving a? report for, alarm is? set,
-    sepsis|news threshold`,
+    give|giving a? report for, alarm is? set, sepsis|news threshold`,
   goal: `${GOAL}|aim|aiming|aims|targeting|threshold|ideally, should|must be|stay|remain,
     acceptable|tolerable level, supposed to, set|setting|settings, alarm|alarms at|to|for`,
   reference: `baseline|usual|usually|normally|typically|tmax|max|maximum|highest|peak|peaked,
@@ -52,13 +51,24 @@ function isConditional(contexts, { start, prefix, quantity, hasLabel }) {
   );
 }
 
+// "acceptable pain level is 3" defines a value, but "neuro normal HR 80" reports one.
+function hasGoalAdjective(prefix, infix) {
+  const adjective = prefix.at(-1)?.text;
+  return (
+    GOAL_ADJECTIVES.has(adjective) ||
+    (adjective === 'normal' &&
+      prefix.every(({ text }) => text === adjective || text === 'a') &&
+      hasWord(infix, PRESENT_WORDS))
+  );
+}
+
 function isParameter({ prefix, infix, suffix }) {
   const prefixTags = listCueTags(prefix.slice(-MAX_CUE_DISTANCE));
   // "PRN given for pain 8" and "wants water, temp is 39" report a reading.
   const isReport =
     hasWord([...prefix, ...suffix], COMPLETED_ACTIONS) || hasWord(infix, PRESENT_WORDS);
   return (
-    GOAL_ADJECTIVES.has(prefix.at(-1)?.text) ||
+    hasGoalAdjective(prefix, infix) ||
     [...prefixTags, ...listCueTags(infix)].includes('goal') ||
     (prefixTags.includes('order') && !isReport)
   );

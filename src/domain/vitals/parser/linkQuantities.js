@@ -4,6 +4,7 @@ import {
   linkAdjacentLabel,
   linkDistantLabel,
   linkFollowingLabel,
+  linkMergedValue,
   linkPreviousMeasure,
 } from './linkRules.js';
 import { linkOxygenSupport, linkUnit } from './linkUnit.js';
@@ -12,6 +13,7 @@ import { linkOxygenSupport, linkUnit } from './linkUnit.js';
 // `position.openLabel` is the nearest earlier label that has no value yet. `position.gap` holds
 // the tokens since that label, or else since the previous link.
 function linkQuantity(note, position) {
+  if (position.quantity.unit === 'other') return linkMergedValue(note, position);
   return (
     linkOxygenSupport(note, position) ??
     linkAdjacentLabel(note, position) ??
@@ -32,7 +34,7 @@ export function linkQuantities(note) {
   let labelIndex = 0;
   quantities.forEach((quantity, index) => {
     while (labels[labelIndex]?.start < quantity.start) labelIndex += 1;
-    if (quantity.unit === 'other') return;
+
     const previousLink = links.at(-1);
     const lastLabel = labels[labelIndex - 1];
     const isOpen =

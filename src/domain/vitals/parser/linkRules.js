@@ -1,4 +1,9 @@
-import { getTokensFrom, isClauseSeparator, isSentenceSeparator } from '../../text/clauses.js';
+import {
+  getTokensBefore,
+  getTokensFrom,
+  isClauseSeparator,
+  isSentenceSeparator,
+} from '../../text/clauses.js';
 import { createWordSet } from '../../text/vocabulary.js';
 import {
   CORRECTION_WORDS,
@@ -21,6 +26,8 @@ import { OTHER_QUANTITY } from './labels.js';
 import { isCompatible, isPlausibleQuantity } from './values.js';
 
 const QUALIFIER_OPENERS = createWordSet('at @ on with after before post pre when while');
+const INDICATION_WORDS = createWordSet('for');
+const RESULT_WORDS = createWordSet('now recheck repeat rechecked rpt was →');
 const MAX_MODIFIER_LENGTH = 4;
 const MAX_UNITLESS_GAP_LENGTH = 12;
 const MIN_UNITLESS_SPO2 = 70;
@@ -84,6 +91,16 @@ export function linkAdjacentLabel(note, position) {
   return { measure, label };
 }
 
+// "HR 142,5 mg given" and "sats eighty two liters" run a value into the amount after it.
+export function linkMergedValue({ tokens, text }, { quantity, openLabel: label }) {
+  if (label?.end !== quantity.start || label.isWeak) return null;
+  const { isSpoken, value, startIndex, endIndex } = tokens[quantity.start];
+  const isCompound = isSpoken
+    ? value > 20 && value % 10 !== 0
+    : /,\d$/.test(text.slice(startIndex, endIndex));
+  return isCompound ? { measure: label.measure, label } : null;
+}
+
 // "38.4 temp", "7/10 left hip pain"
 export function linkFollowingLabel(note, position) {
   const { tokens, labelAt } = note;
@@ -125,6 +142,9 @@ export function linkDistantLabel(note, position) {
   if (!label || !isValidFor(label.measure, quantity) || !isLabelFor(note, label, quantity))
     return null;
   if (label.isWeak && label.measure !== 'pain' && label.measure !== 'tempC') return null;
+  // "for your blood pressure, increase losartan to 100" names an indication.
+  if (!quantity.unit && hasWord(getTokensBefore(note.tokens, label.start, 2), INDICATION_WORDS))
+    return null;
   const sentenceCount = gap.filter(isSentenceSeparator).length;
   if (sentenceCount > (quantity.unit && hasNoSubject(gap) ? 1 : 0)) return null;
   if (hasNonValuePrefix(note, quantity)) return null;
@@ -156,11 +176,15 @@ export function linkPreviousMeasure(note, position) {
   const { measure } = previousLink;
   if (openLabel && !openLabel.isWeak && !(quantity.unit && hasNoSubject(gap))) return null;
   if (measure === OTHER_QUANTITY || !isCompatible(measure, quantity)) return null;
-  if (hasNonValuePrefix(note, quantity) || !(quantity.unit || hasNoObject(note, position)))
-    return null;
+  const isMeasurement =
+    quantity.unit || isDistinctive(measure, quantity) || hasNoObject(note, position);
+  if (hasNonValuePrefix(note, quantity)) return null;
 
   const connectors = getTrailingConnectors(gap.filter(({ text }) => text !== ','));
-  if (hasWord(connectors, CORRECTION_WORDS) && hasNoSubject(gap)) return { measure };
+  const isCorrection = hasWord(connectors, CORRECTION_WORDS) && hasNoSubject(gap);
+  const isLargerThanCount = quantity.numbers[0] > MAX_COUNT;
+  if (isCorrection && (isMeasurement || isLargerThanCount)) return { measure };
+  if (!isMeasurement && !(isLargerThanCount && hasWord(gap.slice(-1), RESULT_WORDS))) return null;
   const lacksDiastolic = previousLink.quantity.denominators && !quantity.denominators;
   if (lacksDiastolic || !isPlausibleQuantity(measure, quantity)) return null;
   const isAnnounced =

@@ -8,6 +8,7 @@ import { isPlausibleQuantity, MEASURES_BY_UNIT } from './values.js';
 const SELF_EVIDENT_UNITS = createWordSet('beats breaths celsius');
 const MIN_RATE_IN_BEATS = 41;
 const MIN_UNLABELLED_DIASTOLIC = 30;
+const TASK_VERBS = createWordSet('did completed managed finished answered recalled took walked');
 const MIN_FEVER_F = 100;
 const MAX_COMMON_FIO2 = 60;
 
@@ -20,7 +21,7 @@ function isImpliedByUnit(note, position) {
       return denominators !== null;
     case 'pair':
       return (
-        hasNoSubject(gap) &&
+        (hasNoSubject(gap) || position.nextLabel?.start === end) &&
         denominators[0] >= MIN_UNLABELLED_DIASTOLIC &&
         hasNoObject(note, position)
       );
@@ -48,6 +49,7 @@ function isImpliedByUnit(note, position) {
     case 'score': {
       if (hasNonValuePrefix(note, quantity)) return false;
       const isSpoken = note.tokens.slice(start, end).some(({ text }) => text === 'out');
+      if (TASK_VERBS.has(gap.at(-1)?.text)) return false;
       return isSpoken || hasNoSubject(gap) || hasWord(gap.slice(-4), RATING_WORDS);
     }
     default:

@@ -1,4 +1,4 @@
-import { getTokensBefore } from '../../text/clauses.js';
+import { getTokensBefore, isClauseSeparator } from '../../text/clauses.js';
 import { matchQuantityUnit } from '../../text/units.js';
 import { createVocabulary, createWordSet, matchPhrase, scanTokens } from '../../text/vocabulary.js';
 import { hasWord } from './connectors.js';
@@ -7,10 +7,9 @@ import { isSideAbbreviation } from './oxygenSupport.js';
 const UNITS = createVocabulary({
   other: `%|percent of|fio2|burns|dextrose|better|improved, beats run|of, beat run,
     being|means|meaning|equals the? no|none|worst|most|least|severe|highest|lowest|unbearable|mild,
-    is|as the? no|none|worst, 
- %|percent o2|oxygen via|by|through|delivered,
-    out of #, degree|degrees of|angle|flexion|head|outside|out`,
-  inert: 'c diff|difficile|section|spine|collar',
+    is|as the? no|none|worst, %|percent o2|oxygen via|by|through|delivered, out of #,
+    degree|degrees of|angle|flexion|head|outside|out`,
+  inert: 'c diff|difficile|section|spine|collar, min assist|assistance, g tube, of note, d dimer',
   percent: '%|percent|pct, per cent',
   mmHg: 'mmhg, mm hg, millimeters|millimetres of mercury',
   beats: 'bpm, beats per|a|/? minute|min?',
@@ -22,15 +21,15 @@ const UNITS = createVocabulary({
 });
 const SCORE_SUFFIXES = createVocabulary({
   other: `/|out of? 10 questions|times|words|items|correct|reps|patients|people|days,
- /|out of? 10 on the? amts|test|quiz`,
-  score: `/|of|over|outta 10, out .? of? .? a? 10, . out of 10, on a|the pain? scale of|from 0|1 to|- 10,
-    on a|the 0|1 to|- 10 pain? scale, on a|the pain scale, on a scale of 10`,
+    /|out of? 10 on the? amts|test|quiz`,
+  score: `/|of|over|outta 10, out .? of? .? a? 10, . out of 10,
+    on a|the pain? scale of|from 0|1 to|- 10, on a|the 0|1 to|- 10 pain? scale,
+    on a|the pain scale, on a scale of 10`,
 });
 const PAIR_SEPARATORS = createVocabulary({
-  pair: `/ /? #, over|by|on about? #, .|- over #, systolic over|/ #,
-    diastolic|dbp|dia is|of|was|:? #, and|with|/ a|the? diastolic|dbp is|of|was? #`,
+  pair: `/ /? #, over|by|on about|comma? #, .|-|comma over comma? #, systolic over|/ #,
+    diastolic|dbp|dia is|of|was|:? #, and|with|/|comma a|the? diastolic|dbp is|of|was? #`,
 });
-const DIASTOLIC_LABELS = createWordSet('diastolic dbp dia');
 const PRONOUN_PREFIXES = createWordSet('the this that which right left last first other no good');
 const MAX_GRADE = 4;
 const MAX_DAY_OF_MONTH = 31;
@@ -41,6 +40,7 @@ const RANGE_WORDS = createWordSet(
 const IDENTIFIER_PREFIXES = createWordSet('x q # bed room rm number day type every times');
 // These units are also labels or abbreviations when a number follows: "RR 18 HR 72", "Mg 1.4".
 const LABEL_LIKE_UNITS = createWordSet('hr mg day d h');
+const DURATION_FOLLOWERS = createWordSet('ago post after before prior later of history hx )');
 
 function isRangeSeparator(tokens, index) {
   const [first, separator, second] = [tokens[index - 1], tokens[index], tokens[index + 1]];
@@ -76,8 +76,9 @@ function hasOtherUnit(tokens, index) {
   if (token?.text === '+') return tokens[index - 1].value <= MAX_GRADE;
   if (!matchQuantityUnit(tokens, index) || isSideAbbreviation(tokens, index)) return false;
   if (!LABEL_LIKE_UNITS.has(token.text)) return true;
-  const lookaheadCount = token.text === 'hr' ? 3 : 1;
-  return !tokens.slice(index + 1, index + 1 + lookaheadCount).some(({ kind }) => kind === 'number');
+  const next = tokens[index + 1];
+  if (token.text !== 'hr') return next?.kind !== 'number';
+  return !next || isClauseSeparator(next) || DURATION_FOLLOWERS.has(next.text);
 }
 
 function matchUnit(tokens, index) {
@@ -87,9 +88,7 @@ function matchUnit(tokens, index) {
 }
 
 function matchPair(tokens, first, isReserved) {
-  const hasComma =
-    tokens[first.end]?.text === ',' && DIASTOLIC_LABELS.has(tokens[first.end + 1]?.text);
-  const separator = matchPhrase(PAIR_SEPARATORS, tokens, hasComma ? first.end + 1 : first.end);
+  const separator = matchPhrase(PAIR_SEPARATORS, tokens, first.end);
   if (!separator || isReserved[separator.end - 1]) return null;
   const second = matchNumbers(tokens, separator.end - 1, isReserved);
   const { unit, end } = matchUnit(tokens, second.end);

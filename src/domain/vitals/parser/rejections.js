@@ -55,10 +55,11 @@ function isOpenRangeCritical(reading, direction) {
 }
 
 function classifyRejection({ measure, quantity }, direction) {
-  const { numbers, denominators, isRange, isAmbiguous } = quantity;
+  const { numbers, denominators, unit, isRange, isAmbiguous } = quantity;
   // "BP 120-80" may be a range or a mistyped pair.
   const isDashedPair = measure === 'bloodPressure' && !denominators && numbers[0] > numbers[1];
-  if (isAmbiguous || isDashedPair) return { reason: 'ambiguous', isCritical: false };
+  if (isAmbiguous || isDashedPair || unit === 'other')
+    return { reason: 'ambiguous', isCritical: false };
 
   const bounds = buildBoundReadings(measure, quantity);
   if (isRange) return { reason: 'range', isCritical: bounds.some(isCriticalReading) };
