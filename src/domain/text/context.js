@@ -39,7 +39,7 @@ function hasYearPrefix(tokens, index) {
 }
 
 function findCues(tokens, clockTimes) {
-  const cues = Array(tokens.length);
+  const cues = Array(tokens.length).fill(null);
   for (const { start, end } of clockTimes) cues[start] = { tag: 'present', start, end };
   for (const cue of findPhrases(CONTEXT_CUES, tokens)) cues[cue.start] = cue;
   tokens.forEach(({ value }, start) => {
@@ -118,10 +118,14 @@ function reachesClause(tag, { isListItem, isBareItem, isInSeries }) {
   return tag === 'conditional' || tag === 'hypothetical' ? isListItem : isInSeries || isBareItem;
 }
 
+function createScope({ tag, start, end }, firstIndex) {
+  return { tag, start, end, limit: firstIndex + SCOPE_LENGTHS[tag] };
+}
+
 function carryScopes(scopes, clause) {
   return scopes
     .filter(({ tag }) => reachesClause(tag, clause))
-    .map((scope) => ({ ...scope, limit: clause.start + SCOPE_LENGTHS[scope.tag] }));
+    .map((scope) => createScope(scope, clause.start));
 }
 
 /**
@@ -137,10 +141,12 @@ export function resolveContexts(tokens, clockTimes = findClockTimes(tokens)) {
     scopes = carryScopes(scopes, clause);
     for (let index = clause.start; index < clause.end; index += 1) {
       const cue = cues[index];
-      scopes = scopes.filter((scope) => !isScopeEnd(scope, tokens, index, cue?.tag));
+      if (scopes.length > 0) {
+        scopes = scopes.filter((scope) => !isScopeEnd(scope, tokens, index, cue?.tag));
+      }
       contexts.push({ cue, scopes, clause });
       if (cue && cue.tag in SCOPE_LENGTHS) {
-        const scope = { ...cue, limit: cue.end + SCOPE_LENGTHS[cue.tag] };
+        const scope = createScope(cue, cue.end);
         scopes = [...scopes.filter(({ tag }) => tag !== cue.tag), scope];
       }
     }

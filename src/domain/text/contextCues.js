@@ -35,15 +35,18 @@ export const CONTEXT_CUES = createVocabulary({
     is|was|being|been admitted, on the? monitor, advised of|about,
     call placed|made|put|light|bell * for, ${NOT} had * like this, gave|given * prn,
     ${OTHER_PEOPLE} brought|brings|drove,
-    ${OTHER_PEOPLE} ${WITNESS_VERBS} that? his|her|their? ${OTHER_PEOPLE}`,
+    ${OTHER_PEOPLE} ${WITNESS_VERBS} that? his|her|their? ${OTHER_PEOPLE},
+    no let|decrease|reduction|doubt, no longer denies|denying`,
   negated: `no|nil|without|w/o|neither|nor, free|absence of|from, ruled out`,
   denied: `deny|denies|denied|denying, negative|neg for,
     ${NOT} been|currently|really? had|have|having|experience|experienced|experiencing|any,
     ${NOT} report|reported|reporting|notice|noticed|complain|complained|complaining|endorse|c/o,
-    ${NOT} show|shown|showing|see|seen|think|associated|describe|reveal|demonstrate|aware`,
+    ${NOT} show|shown|showing|see|seen|think|associated|describe|reveal|demonstrate|aware,
+    ${NOT} found to have`,
   negatedVerb: `${NOT}, ${NOT} in|for|a|an|been|require|need|requiring|want, nearly|almost,
-    near miss`,
-  conditional: `if|unless|whenever, in case, in the event, should he|she|they|pt|patient|you|the`,
+    near miss, ø|∅, ( - )`,
+  conditional: `if|unless|whenever, in case, in the event, should he|she|they|pt|patient|you|the,
+    should a|an|any`,
   hypothetical: `risk|risks|chance|possibility|potential|fear of|for, at risk, risks, prone to,
     monitor|monitoring|monitored|watch|watching|observe|observing|observed * for,
     check|checked|checking|checks|assess|assessed|screen|screened|look|alert|lookout out? for,
@@ -56,7 +59,8 @@ export const CONTEXT_CUES = createVocabulary({
     complications * include|including, discussed|explained comma? including, not limited to,
     reduce|reducing|potential, reviewed|discussed * signs|symptoms|s/s, warning signs,
     leaflet|handout|booklet|video|information on|about, precautions|risk :, mock,
-    return precautions|advice, safety net|netting`,
+    return precautions|advice, safety net|netting, will report,
+    epipen|suction|kit at the? bedside for`,
   history: `history|hx|h/o|pmh|pmhx|phx|psh|background, used to, allergy|allergies :,
     allergy|allergic to`,
   historyModifier: `past|previous|prior|known|remote|old|chronic|childhood,
@@ -81,7 +85,7 @@ export const CONTEXT_CUES = createVocabulary({
 /** Words that begin a new statement, and so end a negation that has no punctuation after it. */
 export const STATEMENT_OPENERS = createWordSet(`he she they i we pt patient found started began
   developed became woke c/o complains complaining endorses reports after before when while
-  post during due following from since which who just -`);
+  post during due following from since which who just needed required present -`);
 
 /** Words that mark a clause as a statement of its own and not an item of a list. */
 export const STATEMENT_MARKERS = createWordSet(`he she they i we pt patient it there is was are were

@@ -62,6 +62,7 @@ function createToken({ 0: source, 1: word, 2: number, index: startIndex }) {
 }
 
 function removeHesitations(tokens) {
+  if (!tokens.some(({ text }) => HESITATIONS.has(text))) return tokens;
   const isHesitation = (index) => HESITATIONS.has(tokens[index]?.text);
   const isRemoved = tokens.map(({ text }, index) =>
     text === ',' ? isHesitation(index - 1) || isHesitation(index + 1) : isHesitation(index),
@@ -86,7 +87,7 @@ function removeStrayStops(tokens) {
  * with their commas, and the next token has `followsPause`.
  */
 export function tokenize(text) {
-  const tokens = Array.from(normalizeText(text).matchAll(TOKEN_PATTERN), createToken);
+  const tokens = [...normalizeText(text).matchAll(TOKEN_PATTERN)].map(createToken);
   return mergeNumberWords(removeStrayStops(removeHesitations(tokens)));
 }
 

@@ -25,7 +25,8 @@ const REAFFIRMATIONS = createVocabulary({
   affirmed: `but|comma but? he|she|pt? has|does|is|had|having it|some|1|another? now|today|tonight,
     but|comma but? now he|she|pt? has|having it|some|1,
     but|comma but? it? is|came|has? back now|again, but|comma but? it? has? recurred|restarted,
-    but|comma but? he|she|pt? had another 1? at|this|just`,
+    but|comma but? he|she|pt? had another 1? at|this|just, until now|today|tonight,
+    stopping|slowing|easing|settling, 1|2|3|4|5|6|7|8|9|10 /|out of? 10`,
 });
 const HISTORY_TAGS = createWordSet('history historyModifier');
 const ORDER_WORDS = createWordSet('call activate initiate start for');
@@ -111,10 +112,10 @@ function isRemoteEvent(tokens, contexts, { start, end }) {
   return false;
 }
 
-// "never had chest pain before but has it now"
+// "never had chest pain before but has it now", "no sign of the bleeding stopping"
 function isReaffirmed(tokens, { end }) {
   const clauseEnd = end + getTokensFrom(tokens, end, MAX_TAIL_LENGTH).length;
-  return matchPhrase(REAFFIRMATIONS, tokens, clauseEnd) !== null;
+  return [end, clauseEnd].some((index) => matchPhrase(REAFFIRMATIONS, tokens, index));
 }
 
 function isAffirmedMention(tokens, contexts, mention) {

@@ -23,12 +23,9 @@ function buildReading(note, link) {
   const { measure, quantity, clockTime } = link;
   const [reading] = buildBoundReadings(measure, quantity);
   const oxygenSupport = measure === 'spo2' && findOxygenSupport(note, link);
-  return {
-    ...reading,
-    ...(clockTime && { clockTime }),
-    ...(oxygenSupport && { oxygenSupport }),
-    ...getTextRange(note.tokens, link),
-  };
+  if (clockTime) reading.clockTime = clockTime;
+  if (oxygenSupport) reading.oxygenSupport = oxygenSupport;
+  return Object.assign(reading, getTextRange(note.tokens, link));
 }
 
 /**

@@ -30,7 +30,8 @@ const DESCRIPTORS = createWordSet(`has have had been be being it that this which
   here there let me see say says said think maybe also back up down out off over all right left r l
   bit little slightly quite very pretty really somewhat mildly significantly fairly
   high low higher lower elevated raised soft stable steady normal good fine better worse side
-  counting counted clocking i'm i've i'd you're they're we're we've seeing getting bounding even unlabored unlaboured nonlabored concerning great nice looks looking regular irregular irreg reg weak thready strong fast slow rapid shallow labored laboured
+  counting counted clocking i'm i've i'd you're they're we're we've seeing getting bounding even unlabored unlaboured nonlabored concerning great nice looks looking above below under less more greater than least almost nearly < > ≤ ≥
+  regular irregular irreg reg weak thready strong fast slow rapid shallow labored laboured
   remains remained remaining stays staying holding running hovering maintained maintaining sits
   dropped dropping drops dipped dipping dips fell falling rose rising climbed climbing jumped crept
   came come comes coming went gone going goes improved improving increased decreased reduced

@@ -28,6 +28,7 @@ import { isCompatible, isPlausibleQuantity } from './values.js';
 const QUALIFIER_OPENERS = createWordSet('at @ on with after before post pre when while');
 const INDICATION_WORDS = createWordSet('for');
 const RESULT_WORDS = createWordSet('now recheck repeat rechecked rpt was →');
+const MAX_SIMPLE_NUMBER = 20;
 const MAX_MODIFIER_LENGTH = 4;
 const MAX_UNITLESS_GAP_LENGTH = 12;
 const MIN_UNITLESS_SPO2 = 70;
@@ -95,9 +96,9 @@ export function linkAdjacentLabel(note, position) {
 export function linkMergedValue({ tokens, text }, { quantity, openLabel: label }) {
   if (label?.end !== quantity.start || label.isWeak) return null;
   const { isSpoken, value, startIndex, endIndex } = tokens[quantity.start];
-  const isCompound = isSpoken
-    ? value > 20 && value % 10 !== 0
-    : /,\d$/.test(text.slice(startIndex, endIndex));
+  const isCompound =
+    /,\d$/.test(text.slice(startIndex, endIndex)) ||
+    (value > MAX_SIMPLE_NUMBER && (isSpoken ? value % 10 !== 0 : !Number.isInteger(value)));
   return isCompound ? { measure: label.measure, label } : null;
 }
 

@@ -1,3 +1,5 @@
+import range from 'lodash/range.js';
+
 import { getTokensBefore, getTokensFrom, isSentenceSeparator } from '../../text/clauses.js';
 import { createWordSet } from '../../text/vocabulary.js';
 import { hasWord, isConnector } from './connectors.js';
@@ -18,7 +20,7 @@ const SUPPORT_CHANGE_WORDS = createWordSet(
 );
 
 function listIndices(start, count) {
-  return Array.from({ length: count }, (_, offset) => start + offset);
+  return range(start, start + count, 1);
 }
 
 // True when a token span holds nothing that a time could describe instead of the readings.
@@ -114,7 +116,7 @@ export function addClockTimes(note, links) {
         ? null
         : (innerTime ?? headingTime ?? (isClosed ? closingTime : null));
       const time = trailingTime ?? (hasWord(link.infix, ONSET_WORDS) ? null : setTime);
-      return time ? { ...link, clockTime: time.clockTime } : link;
+      return time ? { clockTime: time.clockTime, ...link } : link;
     });
   });
 }

@@ -83,7 +83,8 @@ function hasOtherUnit(tokens, index) {
 
 function matchUnit(tokens, index) {
   const unit = matchPhrase(SCORE_SUFFIXES, tokens, index) ?? matchPhrase(UNITS, tokens, index);
-  if (unit && unit.tag !== 'inert') return { unit: unit.tag, end: unit.end };
+  if (unit?.tag === 'inert') return { unit: null, end: index };
+  if (unit) return { unit: unit.tag, end: unit.end };
   return { unit: hasOtherUnit(tokens, index) ? 'other' : null, end: index };
 }
 

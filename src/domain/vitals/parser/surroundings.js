@@ -34,11 +34,11 @@ export function addSurroundings({ tokens }, links) {
     const prefix = getTokensBefore(tokens, link.start, Math.min(distance, MAX_PREFIX_LENGTH));
     const infix = tokens.slice(link.start, link.quantity.start);
     return {
-      ...link,
       prefix: hasWord(infix, STATEMENT_VERBS) ? trimToStatement(tokens, link, prefix) : prefix,
       infix,
       suffix: getTokensFrom(tokens, link.end, Math.min(nextStart - link.end, MAX_SUFFIX_LENGTH)),
       separation: hasNeighbor ? tokens.slice(previousEnd, link.start) : null,
+      ...link,
     };
   });
 }
