@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp, renderPatientDetail, restartApp } from '../test/renderApp.js';
+import { buildNote } from '../test/factories.js';
+import { renderPatientDetail, restartApp } from '../test/renderApp.js';
 import { pressButton, sendQuickNote } from '../test/userActions.js';
 
 test('a saved note is there after a restart', async () => {
@@ -14,16 +15,10 @@ test('a saved note is there after a restart', async () => {
 
 test('after a render error, Try again returns to the app', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  function FailingPicker() {
-    throw new Error('Render failed');
-  }
-  await renderApp({ services: { DateTimePicker: FailingPicker } });
-  await pressButton('Get started');
-  await pressButton('Start shift');
-  await pressButton(/^Start time: /);
+  await renderPatientDetail({ activeShift: { notes: [buildNote({ createdAt: 'not a date' })] } });
 
   await pressButton('Try again');
 
-  expect(screen.getByText('No shift yet')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Shifts' })).toBeOnTheScreen();
   consoleError.mockRestore();
 });
