@@ -1,14 +1,17 @@
 import { createWordSet } from './vocabulary.js';
 
 const SENTENCE_SEPARATORS = new Set(['\n', ...createWordSet('. ! ? ; •')]);
-const CLAUSE_SEPARATORS = createWordSet(', | but however although though whereas so then because');
+const CLAUSE_SEPARATORS = new Set([
+  ...SENTENCE_SEPARATORS,
+  ...createWordSet(', | but however although though whereas so then because'),
+]);
 
 export function isSentenceSeparator(token) {
   return SENTENCE_SEPARATORS.has(token.text);
 }
 
 export function isClauseSeparator(token) {
-  return isSentenceSeparator(token) || CLAUSE_SEPARATORS.has(token.text);
+  return CLAUSE_SEPARATORS.has(token.text);
 }
 
 /**

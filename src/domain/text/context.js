@@ -2,7 +2,12 @@ import takeWhile from 'lodash/takeWhile.js';
 
 import { splitClauses } from './clauses.js';
 import { findClockTimes } from './clockTimes.js';
-import { CONTEXT_CUES, STATEMENT_MARKERS, STATEMENT_OPENERS } from './contextCues.js';
+import {
+  CONTEXT_CUES,
+  EXCLUDED_RELATIVES_BY_PRONOUN,
+  STATEMENT_MARKERS,
+  STATEMENT_OPENERS,
+} from './contextCues.js';
 import { createWordSet, findPhrases } from './vocabulary.js';
 
 // The number of tokens that a cue governs within one clause. Dictation may have no punctuation.
@@ -28,6 +33,7 @@ const PRESENTATION_WORDS =
   createWordSet(`found c/o had having presents presented presenting comes came
   complains complaining reports developed here brought`);
 const ACTUAL_EVENT_WORDS = createWordSet('now found after following post');
+const SUBJECT_WORDS = createWordSet('he she pt patient there it ever');
 const PATIENT_WORDS = createWordSet('pt patient him');
 
 // "in 2019" and "last seizure 2019" give a year, but "fell 2019" may give a clock time.
@@ -54,11 +60,14 @@ function findCues(tokens, clockTimes) {
 function markListItems(tokens, clauses) {
   let isListClosed = false;
   for (const clause of [...clauses].reverse()) {
-    const [separator, ...items] = tokens.slice(clause.start, clause.end);
+    if (tokens[clause.start].text !== ',') {
+      isListClosed = false;
+      continue;
+    }
+    const items = tokens.slice(clause.start + 1, clause.end);
     const conjunctionIndex = items.findIndex(({ text }) => LIST_CONJUNCTIONS.has(text));
     const itemTokens = conjunctionIndex < 0 ? items : items.slice(0, conjunctionIndex);
     clause.isListItem =
-      separator.text === ',' &&
       items[0]?.text !== 'on' &&
       !itemTokens.some(
         ({ text, value }) => STATEMENT_MARKERS.has(text) || value > MAX_STAGE_NUMBER,
@@ -93,11 +102,14 @@ function isScopeEnd(scope, tokens, index, cueTag) {
     case 'conditional':
       return false;
     case 'hypothetical':
+      // "monitor for" governs a noun phrase, so a verb starts a new statement.
+      if (tokens[scope.end - 1].text === 'for' && (text === 'is' || text === 'was')) return true;
       return isNewStatement || ACTUAL_EVENT_WORDS.has(text);
     case 'negatedVerb':
     case 'denied':
     case 'negated':
       if (text === 'with') return !COMPLAINT_NOUNS.has(previousText);
+      if (text === 'has') return !SUBJECT_WORDS.has(previousText);
       if (previousText === 'any' || previousText === 'think') return false;
       return (
         isNewStatement ||
@@ -105,6 +117,7 @@ function isScopeEnd(scope, tokens, index, cueTag) {
         (cueTag === 'present' && tokens[index + 1]?.text !== 'or')
       );
     case 'otherPerson':
+      if (EXCLUDED_RELATIVES_BY_PRONOUN.get(text)?.has(tokens[scope.start].text)) return true;
       return PATIENT_WORDS.has(text) || text === 'when';
     default:
       return isNewStatement || cueTag === 'present' || PRESENTATION_WORDS.has(text);

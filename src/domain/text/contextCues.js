@@ -5,10 +5,12 @@ const MONTHS =
   'january|february|march|april|may|june|july|august|september|october|november|december|' +
   'jan|feb|apr|jun|jul|aug|sept|oct|nov|dec';
 const WEEKDAYS = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday';
+const FEMALE_RELATIVES =
+  'wife|mother|mom|mum|daughter|sister|aunt|niece|grandmother|grandma|granddaughter';
+const MALE_RELATIVES = 'husband|father|dad|son|brother|uncle|nephew|grandfather|grandpa|grandson';
 const OTHER_PEOPLE =
-  'wife|husband|spouse|partner|mother|mom|mum|father|dad|parents|son|daughter|brother|sister|' +
-  'sibling|siblings|aunt|uncle|cousin|niece|nephew|grandmother|grandfather|grandma|grandpa|' +
-  'grandson|granddaughter|friend|neighbor|neighbour|roommate|visitor|relative|coworker';
+  `${FEMALE_RELATIVES}|${MALE_RELATIVES}|spouse|partner|parents|sibling|siblings|cousin|` +
+  'friend|neighbor|neighbour|roommate|visitor|relative|coworker';
 const WITNESS_VERBS =
   'saw|found|witnessed|noticed|noted|notes|heard|reports|reported|says|said|states|stated|' +
   'called|rang|alerted|thinks|describes|caught|aware|notified|updated|informed|present|' +
@@ -31,11 +33,12 @@ export const CONTEXT_CUES = createVocabulary({
     ${OTHER_PEOPLE} at|in the? bedside|room,
     per|by|with|to|called|updated|notified|told|helping|visiting his|her|their|the? ${OTHER_PEOPLE},
     fall|falls|bleeding|seizure|aspiration risk, prior to, year|years|yr|month|week|day old,
-    if anything, the|half|quarter|walked|walking past, asked|see|check|checked|wonder|wondering if,
+    if anything, if you ask me, the|half|quarter|walked|walking past, asked|see|check|checked|wonder|wondering if,
     is|was|being|been admitted, on the? monitor, advised of|about,
     call placed|made|put|light|bell * for, ${NOT} had * like this, gave|given * prn,
     ${OTHER_PEOPLE} brought|brings|drove,
     ${OTHER_PEOPLE} ${WITNESS_VERBS} that? his|her|their? ${OTHER_PEOPLE},
+    ${OTHER_PEOPLE} * says|said|states|reports|thinks that? his|her|their? mom|mum|dad,
     no let|decrease|reduction|doubt, no longer denies|denying`,
   negated: `no|nil|without|w/o|neither|nor, free|absence of|from, ruled out`,
   denied: `deny|denies|denied|denying, negative|neg for,
@@ -82,10 +85,16 @@ export const CONTEXT_CUES = createVocabulary({
   exception: `except|besides|despite|until|yet, other than, apart|aside from`,
 });
 
+/** The relatives that each pronoun cannot refer to: "husband left and she collapsed". */
+export const EXCLUDED_RELATIVES_BY_PRONOUN = new Map([
+  ['he', new Set(FEMALE_RELATIVES.split('|'))],
+  ['she', new Set(MALE_RELATIVES.split('|'))],
+]);
+
 /** Words that begin a new statement, and so end a negation that has no punctuation after it. */
 export const STATEMENT_OPENERS = createWordSet(`he she they i we pt patient found started began
   developed became woke c/o complains complaining endorses reports after before when while
-  post during due following from since which who just needed required present -`);
+  post during due following from since which who just needed required present helped relieved eased -`);
 
 /** Words that mark a clause as a statement of its own and not an item of a list. */
 export const STATEMENT_MARKERS = createWordSet(`he she they i we pt patient it there is was are were

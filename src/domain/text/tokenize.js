@@ -1,4 +1,5 @@
 import { mergeNumberWords } from './numberWords.js';
+import { correctSpelling } from './spelling.js';
 import { createVocabulary, createWordSet, matchPhrase } from './vocabulary.js';
 
 const CHARACTER_VARIANTS = [
@@ -6,6 +7,7 @@ const CHARACTER_VARIANTS = [
   [/[‐‑‒–—−]/g, '-'],
   [/[⁄∕\\]/g, '/'],
   [/[º˚]/g, '°'],
+  [/İ/g, 'i'], // the only letter whose lower case is longer
   [/(?<=\d)·(?=\d)/g, '.'],
   [/\r(?!\n)|[\u2028\u2029]/g, '\n'],
 ];
@@ -41,20 +43,27 @@ const STRAY_STOPS = createVocabulary({
 // Every replacement keeps the length, so that token indices address the original text.
 function normalizeText(text) {
   return CHARACTER_VARIANTS.reduce((result, variant) => result.replace(...variant), text)
-    .replace(/[A-Z]+|[^ -~]/g, (characters) => {
-      const normalized = characters.normalize('NFKC').toLowerCase();
-      return normalized.length === characters.length ? normalized : characters;
+    .replace(/[^ -~]/g, (character) => {
+      const normalized = character.normalize('NFKC');
+      return normalized.length === 1 ? normalized : character;
     })
+    .toLowerCase()
     .replace(/(?<=[a-z])-(?=[a-z])/g, ' ');
 }
 
 function createToken({ 0: source, 1: word, 2: number, index: startIndex }) {
   const endIndex = startIndex + source.length;
   if (word) {
-    return { kind: 'word', text: word.replace(/'s$|'(?=t$)|\./, ''), startIndex, endIndex };
+    const text = correctSpelling(word.replace(/'s$|'(?=t$)|\./, ''));
+    return { kind: 'word', text, startIndex, endIndex };
   }
   if (!number) {
-    return { kind: 'symbol', text: source.replace(/.+>/, '→'), startIndex, endIndex };
+    return {
+      kind: 'symbol',
+      text: source.length > 1 && source.endsWith('>') ? '→' : source,
+      startIndex,
+      endIndex,
+    };
   }
   const text = number.replace(/,(?=\d{3})/, '').replace(',', '.');
   const value = parseFloat(text);
@@ -87,7 +96,10 @@ function removeStrayStops(tokens) {
  * with their commas, and the next token has `followsPause`.
  */
 export function tokenize(text) {
-  const tokens = [...normalizeText(text).matchAll(TOKEN_PATTERN)].map(createToken);
+  const normalizedText = normalizeText(text);
+  const tokens = [];
+  // `matchAll` would copy the pattern on each call.
+  for (let match; (match = TOKEN_PATTERN.exec(normalizedText));) tokens.push(createToken(match));
   return mergeNumberWords(removeStrayStops(removeHesitations(tokens)));
 }
 

@@ -6,7 +6,7 @@ const QUANTITY_UNITS = createVocabulary({
     kg|kgs|kilos|kilograms|lb|lbs|pounds|cm|mm|inches|ft|feet|meters|metres|fr|gauge|kcal|joules`,
   duration: `sec|secs|second|seconds|min|mins|minute|minutes|h|hr|hrs|hour|hours|hourly|hrly,
     d|day|days|nights|wk|wks|week|weeks|month|months|yr|yrs|year|years|yo|y/o|yom|yof, o'clock`,
-  count: `times|episode|episodes|tab|tabs|tablet|tablets|pills|puffs|doses|laps|steps,
+  count: `times|episode|episodes|tab|tabs|tablet|tablets|pills|puffs|doses|laps|steps|points,
     assist|person|people|pillows|attempts|sets|sites|nd|rd|th|lead`,
 });
 

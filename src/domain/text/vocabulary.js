@@ -67,6 +67,15 @@ export function matchPhrase(vocabulary, tokens, start) {
   return longestMatch;
 }
 
+/** Returns every phrase at token index `start`, for a vocabulary whose tags share phrases. */
+export function listPhrasesAt(vocabulary, tokens, start) {
+  const patterns = vocabulary.get(tokens[start].text);
+  if (!patterns) return [];
+  return patterns
+    .map(({ tag, slots }) => ({ tag, start, end: matchSlots(slots, 0, tokens, start + 1) }))
+    .filter(({ end }) => end > start);
+}
+
 /** Returns the non-overlapping `{ end }` spans that `matchAt(index)` finds, left to right. */
 export function scanTokens(tokens, matchAt) {
   const matches = [];

@@ -68,3 +68,57 @@ test.each([
 ])('ignores an event that is %s: "%s"', (_kind, text) => {
   expect(detectUrgentFindings(text)).toEqual([]);
 });
+
+function listReasons(text) {
+  return detectUrgentFindings(text).map(({ reason }) => reason);
+}
+
+test.each([
+  ['lips look dusky', 'Respiratory distress'],
+  ["I can't catch my breath", 'Respiratory distress'],
+  ['groin hematoma getting bigger', 'Bleeding'],
+  ['mouth pulled to one side', 'Stroke signs'],
+  ["she doesn't want to live", 'Suicide risk'],
+  ['anaesthetist fast bleeped', 'Rapid response'],
+  ['pushed adenosine 6', 'Arrhythmia'],
+])('flags the sign or response in "%s" as %s', (text, reason) => {
+  expect(listReasons(text)).toEqual([reason]);
+});
+
+test.each([
+  ['BGL 1.9', 'Critical glucose'],
+  ['glucose 38 mg/dL', 'Critical glucose'],
+  ['K came back at 6.8', 'Critical potassium'],
+  ['GCS 7', 'Unresponsive'],
+])('flags the result in "%s" as %s', (text, reason) => {
+  expect(listReasons(text)).toEqual([reason]);
+});
+
+test.each(['unresponsve', 'siezure', 'bleading'])('flags the misspelling "%s"', (text) => {
+  expect(listReasons(text)).toHaveLength(1);
+});
+
+test.each([
+  'History of chest pain for two days',
+  'No nausea, um, chest pain is present',
+  'denies nausea has chest pain',
+  'husband left and she collapsed',
+  'daughter at bedside says mom is having chest pain',
+  'no pain meds helped the chest pain',
+])('ends the scope of the cue before the event in "%s"', (text) => {
+  expect(listReasons(text)).toHaveLength(1);
+});
+
+test.each([
+  'pupils equal, dressing fixed',
+  'tylenol given, nitro at bedside',
+  'full blood count sent',
+  "doesn't want to live alone",
+  'abdomen soft not rigid',
+  'no active bleeding is present',
+  'vitamin K 2 mg given',
+  'BG at 2 am was 110',
+  'if BG is 50 give D50',
+])('ignores the routine note "%s"', (text) => {
+  expect(listReasons(text)).toEqual([]);
+});

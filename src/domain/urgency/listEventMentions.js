@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy.js';
+
 import {
   getTokensBefore,
   getTokensFrom,
@@ -7,6 +9,8 @@ import {
 import { listTimeCues, resolveContexts } from '../text/context.js';
 import { getTextRange, tokenize } from '../text/tokenize.js';
 import { createVocabulary, createWordSet, findPhrases, matchPhrase } from '../text/vocabulary.js';
+import { findCriticalResults } from './findCriticalResults.js';
+import { findDescribedEvents } from './findDescribedEvents.js';
 import { EVENT_SUFFIXES, OTHER_SENSE, URGENT_EVENTS } from './urgentEvents.js';
 
 const MAX_TIME_CUE_DISTANCE = 24;
@@ -29,12 +33,34 @@ const REAFFIRMATIONS = createVocabulary({
     stopping|slowing|easing|settling, 1|2|3|4|5|6|7|8|9|10 /|out of? 10`,
 });
 const HISTORY_TAGS = createWordSet('history historyModifier');
+const NEGATION_TAGS = createWordSet('negated denied');
 const ORDER_WORDS = createWordSet('call activate initiate start for');
 const CONDITION_WORDS = createWordSet('if prn needed should');
 const ONSET_WORDS = createWordSet('since started began starting onset');
+const RECENT_ONSETS = createVocabulary({
+  recent: `for|x|over * #? minutes|min|mins|hour|hours|hr|hrs|day|days,
+    since|starting|started yesterday|breakfast|lunch|dinner, since|starting|started last night`,
+});
+const AFFIRMING_PREDICATES = createVocabulary({
+  affirmed: `is|has still|now|getting|come? present|worse|worsening|ongoing|back|severe|started,
+    started|began|continues|persists|returned`,
+});
+const SYMPTOM_NOUNS = createWordSet(`nausea vomiting fever fevers chills cough sob dyspnea pain
+  dizziness headache diarrhea diarrhoea complaints`);
 
-// "known epileptic seizure at 0300"
+// "no fever chest pain is worse" is two statements, but "no active bleeding is present" is one.
+function isOwnStatement(tokens, { start, end }, scope) {
+  const previousText = tokens[start - 1].text;
+  const followsItem =
+    SYMPTOM_NOUNS.has(previousText) || (tokens[start].followsPause && previousText !== 'or');
+  return (
+    start > scope.end && followsItem && matchPhrase(AFFIRMING_PREDICATES, tokens, end) !== null
+  );
+}
+
+// "known epileptic seizure at 0300", "history of chest pain for two days"
 function hasPresentTime(tokens, contexts, { end }) {
+  if (matchPhrase(RECENT_ONSETS, tokens, end)) return true;
   const { length } = getTokensFrom(tokens, end, MAX_ONSET_DISTANCE);
   return listTimeCues(contexts, end, end + length).some(({ tag }) => tag === 'present');
 }
@@ -42,7 +68,9 @@ function hasPresentTime(tokens, contexts, { end }) {
 function isCancelledByScope(tokens, contexts, mention) {
   const { start } = mention;
   const isPastTense = PAST_TENSE_VERBS.has(tokens[start].text);
-  return contexts[start].scopes.some(({ tag, end }) => {
+  return mention.scopes.some((scope) => {
+    const { tag, end } = scope;
+    if (NEGATION_TAGS.has(tag) && isOwnStatement(tokens, mention, scope)) return false;
     if (HISTORY_TAGS.has(tag) && hasPresentTime(tokens, contexts, mention)) return false;
     if (!isPastTense || tag === 'otherPerson' || tag === 'conditional') return true;
     // A past-tense verb is its own statement: "never fell", but not "no socks on fell".
@@ -130,6 +158,28 @@ function isAffirmedMention(tokens, contexts, mention) {
   );
 }
 
+// A cue inside a part belongs to the event ("doesn't want to live") and cancels nothing.
+function isAffirmedEvent(tokens, contexts, event) {
+  const parts = event.parts ?? [event];
+  const isOuterScope = (scope) =>
+    !parts.some(({ start, end }) => scope.start >= start && scope.start < end);
+  return parts.every(({ start, end }) => {
+    const scopes = contexts[start].scopes.filter(isOuterScope);
+    return isAffirmedMention(tokens, contexts, { start, end, scopes });
+  });
+}
+
+// Several rules may match the same words.
+function removeOverlaps(mentions) {
+  const lastByReason = new Map();
+  return mentions.filter((mention) => {
+    const last = lastByReason.get(mention.reason);
+    if (last?.isAffirmed === mention.isAffirmed && mention.startIndex < last.endIndex) return false;
+    lastByReason.set(mention.reason, mention);
+    return true;
+  });
+}
+
 /**
  * Returns `{ reason, isAffirmed, startIndex, endIndex }` for each urgent event that `text` names,
  * in text order. `isAffirmed` is false when the event is negated, history, hypothetical, a
@@ -137,12 +187,17 @@ function isAffirmedMention(tokens, contexts, mention) {
  */
 export function listEventMentions(text) {
   const tokens = tokenize(text);
-  const mentions = findPhrases(URGENT_EVENTS, tokens).filter(({ tag }) => tag !== OTHER_SENSE);
-  if (mentions.length === 0) return [];
+  const events = [
+    ...findPhrases(URGENT_EVENTS, tokens).filter(({ tag }) => tag !== OTHER_SENSE),
+    ...findDescribedEvents(tokens),
+    ...findCriticalResults(tokens),
+  ];
+  if (events.length === 0) return [];
   const contexts = resolveContexts(tokens);
-  return mentions.map((mention) => ({
-    reason: mention.tag,
-    isAffirmed: isAffirmedMention(tokens, contexts, mention),
-    ...getTextRange(tokens, mention),
+  const mentions = sortBy(events, 'start').map((event) => ({
+    reason: event.tag,
+    isAffirmed: isAffirmedEvent(tokens, contexts, event),
+    ...getTextRange(tokens, event),
   }));
+  return removeOverlaps(mentions);
 }

@@ -1,16 +1,13 @@
 import { createVocabulary } from '../text/vocabulary.js';
+import { BE, OWNER, SIDE, UNABLE } from './wordClasses.js';
 
 const FALL = 'fall|falls|fell|fallen|falling';
-const OWNER = 'his|her|their|the|my';
-const BE = 'is|was|are|were|has|have|had|feels|felt|looks|became|went|getting|keeps|kept';
-const SIDE = 'left|right|l|r|one|1';
 const SEAT = 'bed|chair|wheelchair|commode|toilet|recliner|stretcher|trolley';
-const FLOOR = 'floor|flr|ground|lino|carpet|tiles';
-const UNABLE = 'unable|cannot|cant|couldnt|wont|difficult|hard';
+const FLOOR = 'floor|flr|ground|lino|carpet|tiles|deck';
 const FALLING_SUBJECTS =
   'bp|sbp|map|pressure|hr|rate|pulse|sat|sats|spo2|saturation|saturations|temp|temperature|' +
   'fever|sugar|sugars|glucose|bg|bgl|bsl|hb|hgb|hemoglobin|haemoglobin|platelets|creatinine|' +
-  'sodium|potassium|k|lactate|troponin|trop|crp|wbc|inr|count|level|levels|output|weight|score|' +
+  'sodium|potassium|k|lactate|troponin|trop|crp|wbc|inr|count|gcs|level|levels|output|weight|score|' +
   'plan|plans|placement|transport|spirits|mood|stump|scab|patch|bandage|drain|bag|sticker|' +
   'dressing|probe|cannula|tube|lead|leads|mask|hair|tears|glass|glasses|phone|tray|cup|pill|tablet|box';
 const NON_EVENT_NOUNS =
@@ -72,7 +69,7 @@ export const URGENT_EVENTS = createVocabulary({
     pain|pressure in the? ${SIDE}? side|centre|center|middle of ${OWNER}? chest,
     sitting on ${OWNER} chest, substernal|retrosternal|crushing|anginal|cardiac pain|pressure,
     c/o|having|reports|new angina, angina|anginal at|episode|attack|x|tonight|now|not|unrelieved,
-    sscp, chest pian|pn, elephant|weight on ${OWNER} chest,
+    sscp, chest pane|pn, elephant|weight on ${OWNER} chest,
     radiating|radiates|spreading to|into|down ${OWNER}? jaw`,
   'Heart attack': `stemi|nstemi, heart attack, acute mi, myocardial infarction,
     st elevation|elevations, having an? mi, suspected|query acs|mi, cath lab activated`,
@@ -85,7 +82,7 @@ export const URGENT_EVENTS = createVocabulary({
     no response * rub|stimuli|shaking, ${UNABLE} to? get * awake, slumped over|forward,
     ${UNABLE} to? keep * awake, reduced|decreased|altered level? of? consciousness|loc|gcs,
     responds|responding|responsive only to pain, pt|patient|he|she|found ${BE}? not responding,
-    stopped responding, went limp|floppy, gcs dropped|down|fell? of|is|to|now? 3|4|5|6|7|8,
+    stopped responding, went limp|floppy, avpu|acvpu is|of|=|:? p|u,
     found * slumped, not responding comma|.|!, no longer responsive|responding|rousable`,
   Collapse: `collapse|collapsed|syncope|syncopal|syncopized|fainted|fainting|blackout|vasovagal,
     pass|passed|passing|passes|blacked|blacking out, lost|lose|losing|loss of? consciousness,
@@ -95,7 +92,7 @@ export const URGENT_EVENTS = createVocabulary({
     hematemesis|haematemesis|hemoptysis|haemoptysis|melena|melaena|malaena|hematochezia,
     brbpr|pph|gib|ugib|lgib|mtp|exsanguinating, massive transfusion,
     subdural|epidural|expanding hematoma|haematoma, coffee ground|grounds,
-    vomited|vomiting|vomits|cough|coughed|coughing|coughs|spitting|threw|throwing up? some? blood,
+    vomited|vomiting|vomits|puked|puking|cough|coughed|coughing|coughs|spitting|threw|throwing up? some? blood,
     vomited|vomiting|coughed|coughing|passed|passing|lost up? #? * of|red|fresh|ml blood,
     large|big blood? clots,
     saturated|saturating|soaked|soaking through? #|a? peri? pad|pads in|within,
@@ -108,26 +105,26 @@ export const URGENT_EVENTS = createVocabulary({
     blood in ${OWNER}? stool|stools|vomit|emesis|sputum,
     blood oozing|soaking|seeping|leaking|coming through,
     dressing|pad ${BE}? saturated|soaked comma? bright red, large|big blood? clot passed`,
-  Seizure: `seizure|seizures|seizing|seized|seize|siezure|sz|szs|gtc|gtcs|postictal, post ictal,
+  Seizure: `seizure|seizures|seizing|seized|seize|sz|szs|gtc|gtcs|postictal, post ictal,
     convulsion|convulsions|convulsing|convulsed, tonic clonic, grand mal, status epilepticus,
     generalized|generalised|rhythmic jerking|twitching, jerking * limbs|extremities,
-    eyes rolled|rolling back, had|having|has a|another fit,
+    eyes rolled|rolling back, had|having|has|into a|another fit,
     started|is|was|still|found|pt|patient|began|now fitting, epileptic|witnessed fit,
     fitting now|again|since, fitted|fitting|fit for|lasting|lasted|x about? #,
-    pt|patient|he|she|just fitted at|again|twice, seziure|seizuring|seisure,
-    foaming|frothing at the? mouth`,
-  'Rapid response': `rapid response|responses, rrt|mert, met call|called|activated|team,
+    pt|patient|he|she|just fitted at|again|twice,
+    lip smacking, staring|absence spell|episode, foaming|frothing at the? mouth`,
+  'Rapid response': `rapid response|responses|respond|responds, rrt|mert, met call|called|activated|team,
     called|calling|call a met|rapid, rapid called, rr called|activated, met calls|review,
     outreach|ccot team? called|bleeped urgently, medical emergency, peri arrest,
     emergency buzzer|bell|button pulled|pressed|activated, pulled|pressed the? emergency,
     met at|@ # for, called a rr, 2222 call|called, put out a? 2222`,
-  'Cardiac arrest': `code blue|called, called a code,
+  'Cardiac arrest': `code blue|blew|called, called a code,
     coded|coding|arrested|cpr|rosc|asystole|pulseless, cardiac|pea|vf|cardiopulmonary arrest,
     crash|arrest call|team, in pea, defibrillated, chest compressions,
     compressions started|ongoing, started|starting compressions, no pulse, heart stopped,
     no signs of life, ${UNABLE} to? find|feel a? carotid? pulse, pea at|on|rhythm,
-    no longer has a pulse`,
-  Arrhythmia: `vt|vf|vtach|vfib|svt|torsades|rvr, v tach|fib, complete heart block,
+    no longer has a pulse, no cardiac output, no heartbeat, flatlined|lifeless`,
+  Arrhythmia: `vt|vf|vtach|vfib|svt|torsades|rvr, v|vee tach|tack|fib, wide|broad complex tachy|tachycardia, peaked t waves, complete heart block,
     ventricular tachycardia|fibrillation, rapid|fast af|afib, third|3 rd? degree av|heart? block,
     icd|aicd|defib|defibrillator ${BE}? fired|firing|shocked|discharged, shock|shocks delivered`,
   'Stroke signs': `code stroke, stroke alert|code|call|symptoms|signs, stroke like,
@@ -143,12 +140,12 @@ export const URGENT_EVENTS = createVocabulary({
   Anaphylaxis: `anaphylaxis|anaphylactic|angioedema, severe allergic reaction,
     throat ${BE}? tight|tightness|tightening, swelling of|to ${OWNER}? tongue|lips|throat,
     throat ${BE}? closing|swelling, tongue|lip|lips ${BE}? swelling|swollen, swollen tongue|lips,
-    epipen|epi|adrenaline|epinephrine im? given|administered|used,
+    epipen used, im epi|adrenaline|epinephrine,
     hives|urticaria and|with|+|comma wheeze|wheezing|sob`,
   'Respiratory distress': `respiratory|resp distress|arrest|depression, stridor|gasping|agonal,
     acute respiratory|resp failure, stopped|stops|not|isnt|wasnt|barely breathing, apneic|apnoeic,
     ${UNABLE}|struggling|fighting to|for? breathe|breath, bagging|tripoding, blue lips,
-    turned|turning|went|going|lips ${BE}? blue, central cyanosis, silent chest,
+    turned|turning|went|going|lips ${BE}? blue, went purple|dusky, central cyanosis, silent chest,
     airway obstruction|obstructed|compromise|compromised, emergently intubated, self extubated,
     trach|trachy|tracheostomy tube? ${BE}? dislodged|blocked|plugged|occluded,
     trach|trachy|tracheostomy|ett tube? came|fell|is|popped out,
@@ -158,6 +155,8 @@ export const URGENT_EVENTS = createVocabulary({
     blue|dusky|cyanosed|cyanotic around|at the? lips|mouth, suspected|query|massive|saddle pe,
     pulled out? ${OWNER}? own? trach|trachy|ett, decannulated|extubated himself|herself,
     severe|acute sob|dyspnea|dyspnoea|breathlessness, ?|possible pe, aspirated on|during|while,
+    no breath sounds, no air entry|movement, no respiratory|resp effort, no chest rise|movement,
+    no resps|respirations,
     gone blue, no longer breathing, apnea|apnoea x|for|lasting|episode|episodes|#`,
   Choking: `choking|choked|heimlich, abdominal thrusts, back blows`,
   Sepsis: `sepsis alert|call|6|pathway|protocol|bundle|workup|w/u, code sepsis,
@@ -167,7 +166,7 @@ export const URGENT_EVENTS = createVocabulary({
     into shock`,
   Overdose: `overdose|overdosed, naloxone|narcan given|administered, gave naloxone|narcan,
     took|taken|swallowed|ingested a|the|an? whole|entire|handful bottle|packet|pack|box|of,
-    swallowed|ingested about? #,
+    swallowed|ingested about? #, took about? 10|12|15|16|20|24|30|40|50 paracetamol|pills|tablets,
     swallowed|ingested|drank a|some? bleach|battery|batteries|razor|sanitizer,
     opioid|opiate|heroin|suspected|intentional|possible|an od, naloxone|narcan x #,
     naloxone|narcan # mg|mcg iv|im? given, pinpoint pupils, pupils ${BE}? pinpoint`,
@@ -175,7 +174,8 @@ export const URGENT_EVENTS = createVocabulary({
     reaction to the? blood|transfusion`,
   'Wound dehiscence': `dehisced|dehiscence|evisceration|eviscerated,
     wound|incision ${BE}? burst|split, bowel|bowels ${BE}? visible|protruding`,
-  'Missing patient': `eloped|absconded, missing from the? ward|unit, code pink|yellow`,
+  'Missing patient': `eloped|absconded, missing from the? ward|unit, code pink|yellow,
+    left the ward|unit|hospital|building without telling|informing|notifying`,
   Violence: `code grey|gray|black|white|violet,
     assaulted|punched|attacked|bit|kicked a|the? nurse|staff|cna|rn`,
   'Obstetric emergency': `eclampsia|eclamptic|abruption, cord prolapse, prolapsed cord,
@@ -183,7 +183,15 @@ export const URGENT_EVENTS = createVocabulary({
   'Limb ischemia': `acute limb ischemia|ischaemia, compartment syndrome, lost * pulse|pulses`,
   Hypoglycemia: `severe|symptomatic hypo|hypoglycemia|hypoglycaemia, glucagon im? given,
     d 50 given|pushed, hypoglycemic|hypoglycaemic|hypo episode|event, gave glucagon`,
-  'Suicide risk': `suicidal, suicide attempt|plan|note, attempted|of|about suicide,
+  'Critical glucose': `in|into dka|hhs, glucometer|meter|bg|bgl reads|read|reading lo|hi,
+    ?|suspected dka`,
+  Deterioration: `rapidly|acutely|suddenly deteriorating|deteriorated|decompensated,
+    deteriorating|deteriorated|decompensating rapidly|quickly|fast|suddenly,
+    acute|sudden|rapid deterioration, critically unwell,
+    pt|patient|he|she is? crashing|deteriorating|decompensating`,
+  'Critical result': `critical|panic lab|labs|result|results|value|values|troponin|trop,
+    troponin|trop * critical`,
+  'Suicide risk': `suicidal, suicide attempt|plan|note, goodbye letter|letters|note|notes, attempted|of|about suicide,
     self harm|harmed|harming,
     kill|killing|hang|harm|harming himself|herself|themselves|myself|self, wants|wanting to die,
     end|ending|take ${OWNER} own? life, end it all, ligature,

@@ -6,7 +6,10 @@ import {
   findPhrases,
   matchPhrase,
 } from '../../text/vocabulary.js';
-import { hasWord } from './connectors.js';
+import { isCriticalReading } from '../measures.js';
+import { hasWord, isConnector } from './connectors.js';
+import { findComparator } from './rejections.js';
+import { buildBoundReadings } from './values.js';
 
 const GOAL = 'goal|goals|target|targets|parameter|parameters|params|limit|limits';
 
@@ -18,9 +21,12 @@ const LEADING_CUES = createVocabulary({
     first|second|last|full|next|repeat|new|latest|a set, set of, keep monitoring|watching,
     call light|bell, goals of care, as|than|from his|her? usual|baseline,
     able|managing|managed|helping|helps to keep|maintain, want to note|mention|report|add,
-    give|giving a? report for, alarm is? set, sepsis|news threshold`,
+    give|giving a? report for, alarm is? set, sepsis|news threshold, set up, peak flow,
+    at|on max|maximum, keep|maintain npo|nbm|bedrest|comfortable|flat, npo|nbm|bedrest|flat until,
+    want|wants to go|leave|sleep|walk|eat|sit|get, baseline confused|confusion|dementia|mentation,
+    unable|cannot|cant|couldnt|failing|struggling to? keep|maintain`,
   goal: `${GOAL}|aim|aiming|aims|targeting|threshold|ideally, should|must be|stay|remain,
-    acceptable|tolerable level, supposed to, set|setting|settings, alarm|alarms at|to|for`,
+    acceptable|tolerable level, supposed to, set|setting|settings, alarm|alarms at|to`,
   reference: `baseline|usual|usually|normally|typically|tmax|max|maximum|highest|peak|peaked,
     minimum, at its? worst`,
   order: `hold|withhold|call|notify|page|bleep|escalate|give|treat|report|prn|inform * for|when,
@@ -29,6 +35,15 @@ const LEADING_CUES = createVocabulary({
 const GOAL_ADJECTIVES = createWordSet('acceptable tolerable desired ideal');
 const COMPLETED_ACTIONS = createWordSet('given gave administered held');
 const PRESENT_WORDS = createWordSet('now today currently is');
+const UNAMBIGUOUS_CUE_WORDS = new Set([
+  ...GOAL.split('|'),
+  'for',
+  'when',
+  'was',
+  'were',
+  'ago',
+  'last',
+]);
 const MAX_CUE_DISTANCE = 7;
 const MAX_MODIFIER_DISTANCE = 4;
 const TRAILING_CUES = createVocabulary({
@@ -107,27 +122,51 @@ function continuesList({ separation, infix }) {
   return joiners.every(({ text }) => LIST_JOINERS.has(text)) && !isStatement;
 }
 
-/** Removes goals, call and hold parameters, settings, maximums and values from earlier days. */
+// Without punctuation a cue may belong to another word: "surgery yesterday temp 39.2", "will notify
+// MD BP 82/40". A comparator, a condition or a goal noun leaves no such doubt.
+function isPossibleCriticalReading(note, contexts, link) {
+  const { measure, quantity, prefix, infix, start, hasLabel } = link;
+  if (!hasLabel || quantity.isRange || findComparator(note, quantity)) return false;
+  if (isConditional(contexts, link) || hasWord([...prefix, ...infix], UNAMBIGUOUS_CUE_WORDS))
+    return false;
+  const cues = findPhrases(LEADING_CUES, prefix);
+  const hasOtherSubject = prefix.some(
+    (token, offset) =>
+      token.kind === 'word' &&
+      !isConnector(token) &&
+      !contexts[start - prefix.length + offset].cue &&
+      !cues.some((cue) => offset >= cue.start && offset < cue.end),
+  );
+  return hasOtherSubject && buildBoundReadings(measure, quantity).some(isCriticalReading);
+}
+
+/**
+ * Removes goals, call and hold parameters, settings, maximums and values from earlier days. A
+ * critical value that may still be a current reading stays, marked `isAmbiguous`.
+ */
 export function removeNonReadings(note, links) {
   if (links.length === 0) return links;
   const contexts = resolveContexts(note.tokens, note.clockTimes);
   // A cue that heads a list covers each further measure: "goals: SBP 140, HR 80".
   let listedMeasures = [];
-  return links.filter((link, index) => {
+  return links.flatMap((link, index) => {
     if (
       listedMeasures.length > 0 &&
       continuesList(link) &&
       !listedMeasures.includes(link.measure)
     ) {
       listedMeasures.push(link.measure);
-      return false;
+      return [];
     }
     const isListHead = isConditional(contexts, link) || isParameter(link);
     listedMeasures = isListHead && link.hasLabel && link.prefix.length > 0 ? [link.measure] : [];
-    return !(
+    const isExcluded =
       isListHead ||
       isReferenceValue(link, links[index + 1]) ||
-      isFromEarlierDay(note, contexts, link)
-    );
+      isFromEarlierDay(note, contexts, link);
+    if (!isExcluded) return link;
+    if (!isPossibleCriticalReading(note, contexts, link)) return [];
+    listedMeasures = [];
+    return { ...link, quantity: { ...link.quantity, isAmbiguous: true } };
   });
 }

@@ -5,7 +5,7 @@ import { getTrailingConnectors, hasWord, INTRODUCERS, isConnector } from './conn
 /** The maximum number of tokens between a value and the label or value that it depends on. */
 export const MAX_GAP_LENGTH = 24;
 
-const DATE_PREFIXES = createWordSet('on since until due dated appt appointment for by');
+const DATE_PREFIXES = createWordSet('on since until due dated appt appointment for');
 const AMOUNT_PREFIXES = createWordSet('in with after before got');
 const APPROXIMATORS = createWordSet('like about around approximately maybe');
 const AGE_PREFIXES = createVocabulary({
@@ -53,11 +53,13 @@ export function hasNewSubject(gap) {
   return !isModifier && !isPredicate && !/(ing|ed|ly)$/.test(gap[unknownIndex].text);
 }
 
-// "since 3/10" is a date, "in 30" a duration, "with 5" a dose and "started at 3" a time.
+// "since 3/10" is a date, "in 30" a duration, "with 5" a dose, "by 5%" a change and "started at 3"
+// a time.
 export function hasNonValuePrefix({ tokens }, { start, unit, isRange, numbers }) {
   const isApproximate =
     APPROXIMATORS.has(tokens[start - 1]?.text) && tokens[start - 2]?.text === 'for';
   const previousText = tokens[start - (isApproximate ? 2 : 1)]?.text;
+  if (previousText === 'by') return true;
   if (unit === 'score') return DATE_PREFIXES.has(previousText);
   if (unit || isRange || !Number.isInteger(numbers[0])) return false;
   const isHour =

@@ -17,7 +17,7 @@ const LABELS = createVocabulary({
   tempC: `${TEMPERATURE}|tmp|t|febrile|afebrile|fever|pyrexial|pyrexia|apyrexial|hypothermic,
     tmax|tcurrent|tc|spiked|spiking|thermometer|tympanic`,
   spo2: `spo2|sp02|sao2|sa02|spo|${SATURATION}|satting|sating|saturating|oximetry|oximeter|pox,
-    o2|02|oxygen ${SATURATION}|level|levels|stat|stats, o2|oxygen|oxygenation, sp o2, s p o 2,
+    o2|02|oxygen ${SATURATION}|level|levels|stat|stats, o2|oxygen|oxygenation|stats, sp o2, s p o 2,
     sp o 2, o 2 ${SATURATION}, pulse ox|oximetry|oximeter|oxygen|oxygenation,
     desat|desats|desatted|desatting|desaturated|desaturating|desaturates|desaturation`,
   respiratoryRate: `rr|resp|resps|respiration|respirations|r|breathing|tachypneic|tachypnoeic, r r,
@@ -28,7 +28,7 @@ const LABELS = createVocabulary({
     mean arterial blood? pressure, pr interval, pr # comma? qrs|ms|qt, deep breathing, ejection fraction,
     pulse|eye|cuff|venous|airway|peak|intraocular|intracranial|bladder|suction|vac pressure|pressures,
     pressure injury|ulcer|sore|area|areas|dressing|support|mattress, pulse deficit, pulses,
-    pedal|dp|tibial pulse, fetal|foetal|baby heart? rate|hr, fhr,
+    pedal|dp|tibial pulse, fetal|foetal|baby heart? rate|hr, fhr, t 3|4 level|levels, free t 3|4,
     gcs|amts|mmse|moca|news|mews|ews|braden|morse|rass|ciwa|apgar|bmi|strength|power|grip|grade,
     nausea|anxiety|mood|fatigue|dyspnea|dyspnoea|breathlessness|borg|itch|sedation|vision|murmur,
     bg|bgl|bsl|bs|cbg|bm|glucose|sugar|sugars|hb|hgb|hct|wbc|k|potassium|sodium|lactate|inr|a1c,
@@ -46,8 +46,10 @@ const LABELS = createVocabulary({
 const WEAK_LABELS = createWordSet(`p pr t r sat pressure pressures apical sinus sr st sb af afib
   paced fever spiked spiking tympanic breathing`);
 // These words label only a value that carries the measure's unit: "O2 96%", "headache 6/10".
-const UNIT_DEPENDENT_LABELS = createWordSet(`o2 oxygen cp headache ache aching discomfort hurts
+const UNIT_DEPENDENT_LABELS =
+  createWordSet(`o2 oxygen stats cp headache ache aching discomfort hurts
   hurting sore soreness cramping painful pains`);
+const MAX_PAIN_SCORE = 10;
 const MAX_DURATION_HOURS = 48;
 const DURATION_PREFIXES = createWordSet('in for q x every last past next first within after post');
 const RATE_PREFIXES = createWordSet('per an q every half');
@@ -63,6 +65,8 @@ function isHourUnit(tokens, { start }) {
       numerator?.kind === 'number' && ['at', '@'].includes(tokens[start - 3]?.text);
     return isBareRate || RATE_NUMERATORS.has(numerator?.text);
   }
+  // "A&O x3 HR 88" is a count and then a heart rate.
+  if (tokens[start - 2]?.text === 'x' && tokens[start + 1]?.value > MAX_PAIN_SCORE) return false;
   const isDuration =
     previous?.value <= MAX_DURATION_HOURS &&
     (start === 1 || DURATION_PREFIXES.has(tokens[start - 2].text));

@@ -16,6 +16,10 @@ const DEVICES = createVocabulary({
 const FLOW_UNITS = createVocabulary({
   litres: 'l|lpm|lt|liter|liters|litre|litres /|per|a? min|minute? of? o2|oxygen?',
 });
+const FIO2_MODIFIERS = createVocabulary({
+  fio2: 'on|with a|an? fio2 of|at? # %|percent?, on|with # %|percent fio2',
+});
+const VALUE_INTRODUCERS = createWordSet('is are : =');
 const DEVICE_PREFIXES = createWordSet('via by through on');
 const MAX_FLOW_LITRES = 70;
 const MAX_LOW_FLOW_LITRES = 15;
@@ -25,6 +29,16 @@ function matchFlow(tokens, index) {
   const isFlowValue =
     tokens[index]?.value <= MAX_FLOW_LITRES && !isSideAbbreviation(tokens, index + 1);
   return isFlowValue ? matchPhrase(FLOW_UNITS, tokens, index + 1) : null;
+}
+
+// "saturation with FiO2 of 40% is 92%" puts the setting between the label and its value.
+function matchFio2Modifier(tokens, start) {
+  const modifier = matchPhrase(FIO2_MODIFIERS, tokens, start);
+  const next = modifier && tokens[modifier.end];
+  if (next?.kind !== 'number' && !VALUE_INTRODUCERS.has(next?.text)) return null;
+  const { value } = tokens.slice(start, modifier.end).find(({ kind }) => kind === 'number');
+  const percent = value <= 1 ? Math.round(value * 100) : value;
+  return { description: `FiO2 ${percent}%`, start, end: modifier.end };
 }
 
 function matchSupport(tokens, start) {
@@ -69,5 +83,8 @@ export function isSideAbbreviation(tokens, index) {
 
 /** Returns `{ description, start, end }` for each oxygen flow or device: "2 L NC", "room air". */
 export function findOxygenSupports(tokens) {
-  return scanTokens(tokens, (index) => matchSupport(tokens, index));
+  return scanTokens(
+    tokens,
+    (index) => matchFio2Modifier(tokens, index) ?? matchSupport(tokens, index),
+  );
 }

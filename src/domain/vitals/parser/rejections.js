@@ -40,7 +40,8 @@ export function joinSplitValues({ tokens, quantities, labels }, links) {
   });
 }
 
-function findComparator({ tokens }, { start }) {
+/** Returns the comparator ("<", "more than") directly before a quantity, or undefined. */
+export function findComparator({ tokens }, { start }) {
   return [start - 2, start - 1]
     .map((index) => matchPhrase(COMPARATORS, tokens, index))
     .find((comparator) => comparator?.end === start);

@@ -30,9 +30,10 @@ function buildReading(measure, number, denominator) {
   return { measure, value: convertFahrenheitToCelsius(number), enteredTempF: number };
 }
 
-/** Returns the first and last value of `quantity` as readings. They differ only for a range. */
-export function buildBoundReadings(measure, { numbers, denominators }) {
-  return [0, -1].map((index) => buildReading(measure, numbers.at(index), denominators?.at(index)));
+/** Returns the value of a quantity as one reading, or both ends of a range as two. */
+export function buildBoundReadings(measure, { numbers, denominators, isRange }) {
+  const indices = isRange ? [0, -1] : [0];
+  return indices.map((index) => buildReading(measure, numbers.at(index), denominators?.at(index)));
 }
 
 // "101 C" and "39 F" contradict their own unit.
