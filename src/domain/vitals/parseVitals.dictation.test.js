@@ -28,3 +28,10 @@ test.each(['surgery yesterday temp 39.2', 'will notify MD BP 82/40'])(
     });
   },
 );
+
+test('rejects every value of a list whose first value is ambiguous', () => {
+  expect(parseVitals('notify MD SBP 85, HR 130').rejectedReadings).toMatchObject([
+    { measure: 'bloodPressure', reason: 'ambiguous' },
+    { measure: 'heartRate', reason: 'ambiguous' },
+  ]);
+});

@@ -140,6 +140,10 @@ function isPossibleCriticalReading(note, contexts, link) {
   return hasOtherSubject && buildBoundReadings(measure, quantity).some(isCriticalReading);
 }
 
+function markAmbiguous(link) {
+  return { ...link, quantity: { ...link.quantity, isAmbiguous: true } };
+}
+
 /**
  * Removes goals, call and hold parameters, settings, maximums and values from earlier days. A
  * critical value that may still be a current reading stays, marked `isAmbiguous`.
@@ -149,6 +153,7 @@ export function removeNonReadings(note, links) {
   const contexts = resolveContexts(note.tokens, note.clockTimes);
   // A cue that heads a list covers each further measure: "goals: SBP 140, HR 80".
   let listedMeasures = [];
+  let isAmbiguous = false;
   return links.flatMap((link, index) => {
     if (
       listedMeasures.length > 0 &&
@@ -156,7 +161,7 @@ export function removeNonReadings(note, links) {
       !listedMeasures.includes(link.measure)
     ) {
       listedMeasures.push(link.measure);
-      return [];
+      return isAmbiguous ? markAmbiguous(link) : [];
     }
     const isListHead = isConditional(contexts, link) || isParameter(link);
     listedMeasures = isListHead && link.hasLabel && link.prefix.length > 0 ? [link.measure] : [];
@@ -165,8 +170,7 @@ export function removeNonReadings(note, links) {
       isReferenceValue(link, links[index + 1]) ||
       isFromEarlierDay(note, contexts, link);
     if (!isExcluded) return link;
-    if (!isPossibleCriticalReading(note, contexts, link)) return [];
-    listedMeasures = [];
-    return { ...link, quantity: { ...link.quantity, isAmbiguous: true } };
+    isAmbiguous = isPossibleCriticalReading(note, contexts, link);
+    return isAmbiguous ? markAmbiguous(link) : [];
   });
 }
