@@ -1,83 +1,77 @@
+import { isBefore } from 'date-fns/isBefore';
 import compact from 'lodash/compact.js';
-import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
-import { formatMedication } from '../medications/formatMedication.js';
+import trim from 'lodash/trim.js';
+
+import { isUnfinishedVoiceNote, isUntranscribedVoiceNote } from '../notes/voiceNotes.js';
 import { isUrgentTask, listOpenTasks } from '../tasks/listOpenTasks.js';
 import { formatCalendarDate, formatEventTime } from '../time/formatTime.js';
-import { sortNewestFirst } from '../time/sortByTime.js';
-import { formatReadings } from '../vitals/formatReading.js';
-import { MEASURE_KEYS } from '../vitals/measures.js';
-import { formatCriticalReadings, getLatestReadings } from '../vitals/vitalEntries.js';
+import { sortOldestFirst } from '../time/sortByTime.js';
+import { listReportEntries } from './facts/listReportEntries.js';
+import { listUrgentLines } from './facts/listUrgentLines.js';
+import { listDoseLines, listMedicationLines } from './facts/medicationLines.js';
+import { formatLatestVitals, listUnverifiedLines } from './facts/vitalLines.js';
 import { joinLines } from './joinLines.js';
 import { URGENT_PREFIX } from './sections.js';
 
 // A blank field is unknown. It must never read as "no allergies" or "full code".
 const NOT_RECORDED = 'not recorded';
 
-// Covers the whole shift: the 12-hour window applies only to the urgent count.
-function formatUrgentEvents({ notes, vitals }, { now, tempUnit }) {
-  const noteEvents = notes
-    .filter((note) => note.isUrgent)
-    .map((note) => ({ time: note.createdAt, text: note.text }));
-  const vitalEvents = vitals
-    .filter((entry) => entry.isUrgent)
-    .map((entry) => ({ time: entry.recordedAt, text: formatCriticalReadings(entry, tempUnit) }));
-  return joinLines(
-    sortNewestFirst([...noteEvents, ...vitalEvents], 'time').map(
-      ({ time, text }) => `${URGENT_PREFIX} ${formatEventTime(time, now)} ${text}`,
-    ),
-  );
+function listPatientLines({ diagnosis, admitDate, allergies, codeStatus, history }) {
+  return [
+    trim(diagnosis) && `Diagnosis: ${trim(diagnosis)}`,
+    admitDate && `Admitted: ${formatCalendarDate(admitDate)}`,
+    `Allergies: ${trim(allergies) || NOT_RECORDED}`,
+    `Code status: ${trim(codeStatus) || NOT_RECORDED}`,
+    trim(history) && `History: ${trim(history)}`,
+  ];
 }
 
-function formatBackground({ patient, medications }) {
-  const heldMedications = medications.filter(({ status }) => status === 'held');
-  return joinLines([
-    patient.diagnosis && `Diagnosis: ${patient.diagnosis}`,
-    patient.admitDate && `Admitted: ${formatCalendarDate(patient.admitDate)}`,
-    `Allergies: ${patient.allergies.trim() || NOT_RECORDED}`,
-    `Code status: ${patient.codeStatus.trim() || NOT_RECORDED}`,
-    patient.history && `History: ${patient.history}`,
-    ...heldMedications.map((medication) => `Held: ${formatMedication(medication)}`),
-  ]);
+function formatTask({ title, dueAt }, now) {
+  if (!dueAt) return title;
+  return `${title}, ${isBefore(dueAt, now) ? 'was due' : 'due'} ${formatEventTime(dueAt, now)}`;
 }
 
-function formatLatestVitals(vitals, { now, tempUnit }) {
-  const latestReadings = getLatestReadings(vitals);
-  const readings = compact(MEASURE_KEYS.map((measure) => latestReadings[measure]));
-  const groups = Object.entries(groupBy(readings, 'recordedAt')).map(([time, groupReadings]) => ({
-    time,
-    text: `${formatEventTime(time, now)} ${formatReadings(groupReadings, tempUnit)}`,
-  }));
-  const groupTexts = sortNewestFirst(groups, 'time').map(({ text }) => text);
-  return `Latest vitals: ${groupTexts.join('; ') || NOT_RECORDED}`;
+function listVoiceNoteLines(notes, now) {
+  return sortOldestFirst(notes.filter(isUnfinishedVoiceNote), 'createdAt').map((note) => {
+    const statusText = isUntranscribedVoiceNote(note)
+      ? 'not transcribed, so this report may be incomplete'
+      : 'transcript unconfirmed';
+    return `Voice note: ${formatEventTime(note.createdAt, now)} ${statusText}`;
+  });
 }
 
-function formatTasks(tasks, prefix, now) {
-  return joinLines(
-    tasks.map(({ title, dueAt }) =>
-      dueAt ? `${prefix} ${title}, due ${formatEventTime(dueAt, now)}` : `${prefix} ${title}`,
-    ),
-  );
+function joinSection({ linesBefore = [], narrative, linesAfter = [] }) {
+  return compact([joinLines(linesBefore), narrative.trim(), joinLines(linesAfter)]).join('\n');
 }
 
-function joinBlocks(...blocks) {
-  return compact(blocks.map((block) => block.trim())).join('\n');
-}
-
-/**
- * Returns `sections` plus the facts that every report states, whatever wrote its narrative: urgent
- * events, patient background, latest vitals and open tasks.
- */
+/** Returns `sections` plus the facts that every report states, whatever wrote its narrative. */
 export function addRecordFacts(sections, patientRecord, options) {
-  const [urgentTasks, pendingTasks] = partition(listOpenTasks(patientRecord.tasks), isUrgentTask);
+  const { patient, notes, vitals, medications, tasks } = patientRecord;
+  const { now } = options;
+  const entries = listReportEntries(patientRecord);
+  const [urgentTasks, pendingTasks] = partition(listOpenTasks(tasks), isUrgentTask);
   return {
-    situation: joinBlocks(sections.situation, formatUrgentEvents(patientRecord, options)),
-    background: joinBlocks(formatBackground(patientRecord), sections.background),
-    assessment: joinBlocks(sections.assessment, formatLatestVitals(patientRecord.vitals, options)),
-    recommendation: joinBlocks(
-      formatTasks(urgentTasks, URGENT_PREFIX, options.now),
-      sections.recommendation,
-      formatTasks(pendingTasks, 'To do:', options.now),
-    ),
+    situation: joinSection({
+      narrative: sections.situation,
+      linesAfter: listUrgentLines(entries, vitals, options),
+    }),
+    background: joinSection({
+      linesBefore: [...listPatientLines(patient), ...listMedicationLines(medications, 'held', now)],
+      narrative: sections.background,
+    }),
+    assessment: joinSection({
+      narrative: sections.assessment,
+      linesAfter: [formatLatestVitals(vitals, options), ...listUnverifiedLines(entries, now)],
+    }),
+    recommendation: joinSection({
+      linesBefore: urgentTasks.map((task) => `${URGENT_PREFIX} ${formatTask(task, now)}`),
+      narrative: sections.recommendation,
+      linesAfter: [
+        ...listDoseLines(medications, now),
+        ...pendingTasks.map((task) => `To do: ${formatTask(task, now)}`),
+        ...listVoiceNoteLines(notes, now),
+      ],
+    }),
   };
 }

@@ -4,6 +4,7 @@ import {
   buildPatient,
   buildPatientRecord,
   buildTask,
+  buildVitalEntry,
 } from '../../../test/factories.js';
 import { buildOfflineReport } from './buildOfflineReport.js';
 
@@ -36,10 +37,10 @@ test('quotes an urgent note under Situation only', () => {
 test('lists an active medication with its times', () => {
   const medication = buildMedication({
     lastGivenAt: '2027-01-08T09:00',
-    nextDueAt: '2027-01-09T09:00',
+    nextDueAt: '2027-01-09T12:00',
   });
   expect(buildSections({ medications: [medication] }).background).toContain(
-    'Medication: Lisinopril 20 mg PO daily, last given yesterday 09:00, due 09:00',
+    'Medication: Lisinopril 20 mg PO daily, next due 12:00, last given yesterday 09:00',
   );
 });
 
@@ -50,4 +51,49 @@ test.each(['held', 'stopped'])('does not list a %s medication as active', (statu
 
 test('recommends the open tasks', () => {
   expect(buildSections({ tasks: [buildTask()] }).recommendation).toBe('To do: Repeat lactate');
+});
+
+test('only names a medication under Background when Recommendation gives its dose', () => {
+  const medications = [buildMedication({ nextDueAt: '2027-01-09T09:00' })];
+  expect(buildSections({ medications }).background).toContain(
+    'Medication: Lisinopril (due, see below)',
+  );
+});
+
+test('gives the range of each measure that varied', () => {
+  const vitals = [
+    buildVitalEntry({ systolic: 128, diastolic: 76, heartRate: 80, pain: 2 }),
+    buildVitalEntry({ systolic: 96, diastolic: 58, heartRate: 80, pain: 6 }),
+  ];
+  expect(buildSections({ vitals }).assessment.split('\n')[0]).toBe(
+    'Shift range low to high: BP 96/58 to 128/76, Pain 2/10 to 6/10',
+  );
+});
+
+test('quotes a long urgent note whole under Assessment', () => {
+  const text = `${'Ate well. '.repeat(50)}Seizure in bed.`;
+  expect(buildSections({ notes: [buildNote({ text, isUrgent: true })] }).assessment).toContain(
+    text,
+  );
+});
+
+test.each([
+  ['pulse is 80', false],
+  ['pulse standing 80', true],
+  ['pulse 80, temp 387', true],
+])('quotes the note %j beside its stored vitals: %p', (text, expected) => {
+  const note = buildNote({ text });
+  const vitals = [buildVitalEntry({ noteId: note.id, heartRate: 80 })];
+  expect(buildSections({ notes: [note], vitals }).assessment.includes(text)).toBe(expected);
+});
+
+test('labels the quote of an unconfirmed voice note', () => {
+  expect(buildSections({ notes: [buildNote({ isDraft: true })] }).assessment).toContain(
+    '06:15 Unconfirmed voice note: Resting comfortably',
+  );
+});
+
+test('does not say that nothing was flagged beside an unconfirmed critical value', () => {
+  const notes = [buildNote({ text: 'HR 140', isDraft: true })];
+  expect(buildSections({ notes }).situation).not.toContain('flagged');
 });

@@ -1,0 +1,21 @@
+import { addHours } from 'date-fns/addHours';
+import { isAfter } from 'date-fns/isAfter';
+import { isBefore } from 'date-fns/isBefore';
+
+// Covers the oncoming nurse's first medication round.
+const DUE_SOON_HOURS = 4;
+// "q6h and PRN" also has scheduled doses.
+const AS_NEEDED_PATTERN =
+  /(?<!(?:and|plus|[+&]) ?)\b(?:prn|p\.r\.n|(?:as|when|if) (?:needed|required))\b/i;
+
+/**
+ * Returns the status of the next dose: 'overdue', 'dueSoon', 'asNeeded' (a PRN dose, which is never
+ * overdue), or null when no dose is outstanding within DUE_SOON_HOURS of `now`.
+ */
+export function getDoseStatus({ status, frequency, lastGivenAt, nextDueAt }, now) {
+  if (status !== 'active' || !nextDueAt) return null;
+  const isGiven = lastGivenAt && !isBefore(lastGivenAt, nextDueAt);
+  if (isGiven || isAfter(nextDueAt, addHours(now, DUE_SOON_HOURS))) return null;
+  if (AS_NEEDED_PATTERN.test(frequency)) return 'asNeeded';
+  return isBefore(nextDueAt, now) ? 'overdue' : 'dueSoon';
+}

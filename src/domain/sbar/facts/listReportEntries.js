@@ -1,0 +1,102 @@
+import countBy from 'lodash/countBy.js';
+import uniq from 'lodash/uniq.js';
+
+import { analyzeNote } from '../../notes/analyzeNote.js';
+import { buildTimeline } from '../../notes/buildTimeline.js';
+import { isUnfinishedVoiceNote } from '../../notes/voiceNotes.js';
+import { groupReadingsIntoEntries } from '../../vitals/groupReadingsIntoEntries.js';
+import { isCriticalReading, MEASURE_KEYS } from '../../vitals/measures.js';
+import { parseVitals } from '../../vitals/parseVitals.js';
+import { listTimedReadings } from './listTimedReadings.js';
+
+const MIN_RECURRING_ENTRY_COUNT = 3;
+
+// Any other word, such as "standing" or "manual", is information that only the note holds.
+const READING_TEXT_PATTERN =
+  /^(?:[\d\s.,;:=/%°]|(?:vs|vitals|bp|blood|pressure|hr|heart|rate|pulse|temp|temperature|spo2|sats?|rr|pain|is|over|and|[cfpt])(?![a-z]))*$/i;
+
+function hasOnlyReadings(text, readings) {
+  const numberIndexes = [...text.matchAll(/\d+/g)].map(({ index }) => index);
+  return (
+    READING_TEXT_PATTERN.test(text) &&
+    numberIndexes.every((index) =>
+      readings.some(({ startIndex, endIndex }) => index >= startIndex && index < endIndex),
+    )
+  );
+}
+
+function buildConfirmedEntry({ time, note, vitals }) {
+  const text = note?.text ?? '';
+  const { readings: parsedReadings, rejectedReadings } = parseVitals(text);
+  const readings = listTimedReadings(vitals);
+  const isTextRedundant =
+    !note?.isUrgent &&
+    readings.length > 0 &&
+    readings.length === parsedReadings.length &&
+    hasOnlyReadings(text, parsedReadings);
+  return {
+    time,
+    text: isTextRedundant ? '' : text,
+    readings,
+    parsedReadings: isTextRedundant ? [] : parsedReadings,
+    rejectedReadings,
+    isUrgentNote: Boolean(note?.isUrgent),
+    isUnconfirmed: false,
+  };
+}
+
+// The vitals and urgency of an unfinished voice note are not stored yet.
+function buildUnconfirmedEntry({ time, note }) {
+  const { readings, rejectedReadings, isUrgent } = analyzeNote(note);
+  return {
+    time,
+    text: note.text,
+    readings: listTimedReadings(groupReadingsIntoEntries(readings, time)),
+    parsedReadings: readings,
+    rejectedReadings,
+    isUrgentNote: note.isUrgent || isUrgent,
+    isUnconfirmed: true,
+  };
+}
+
+/** Returns the measures that are critical in MIN_RECURRING_ENTRY_COUNT or more confirmed entries. */
+export function listRecurringMeasures(entries) {
+  const entryCounts = countBy(
+    entries
+      .filter(({ isUnconfirmed }) => !isUnconfirmed)
+      .flatMap(({ readings }) =>
+        uniq(readings.filter(isCriticalReading).map(({ measure }) => measure)),
+      ),
+  );
+  return MEASURE_KEYS.filter((measure) => entryCounts[measure] >= MIN_RECURRING_ENTRY_COUNT);
+}
+
+/**
+ * Returns one entry for each note with its vitals and for each vitals form entry, newest first.
+ * `text` is empty where `readings` say all of it; `parsedReadings` have their indexes in `text`.
+ * `urgentReadings` are the critical readings that no line for a recurring measure covers.
+ */
+export function listReportEntries({ notes, vitals }) {
+  // buildTimeline omits a vitals entry whose note is absent, and a report must not.
+  const noteIds = new Set(notes.map(({ id }) => id));
+  const timeline = buildTimeline({
+    notes,
+    vitals: vitals.map((entry) => (noteIds.has(entry.noteId) ? entry : { ...entry, noteId: null })),
+  });
+  const entries = timeline.map((item) =>
+    item.note && isUnfinishedVoiceNote(item.note)
+      ? buildUnconfirmedEntry(item)
+      : buildConfirmedEntry(item),
+  );
+  const recurringMeasures = listRecurringMeasures(entries);
+  return entries.map((entry) => {
+    const urgentReadings = entry.readings
+      .filter(isCriticalReading)
+      .filter(({ measure }) => entry.isUnconfirmed || !recurringMeasures.includes(measure));
+    return {
+      ...entry,
+      urgentReadings,
+      hasUrgentLine: entry.isUrgentNote || urgentReadings.length > 0,
+    };
+  });
+}
