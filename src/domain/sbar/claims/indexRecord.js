@@ -1,0 +1,104 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import compact from 'lodash/compact.js';
+import once from 'lodash/once.js';
+
+import { formatMedication } from '../../medications/formatMedication.js';
+import { analyzeNote } from '../../notes/analyzeNote.js';
+import { listNotesWithText } from '../../notes/listNotesWithText.js';
+import { formatCalendarDate, formatClockTime, formatEventTime } from '../../time/formatTime.js';
+import { sortNewestFirst } from '../../time/sortByTime.js';
+import { formatReadings } from '../../vitals/formatReading.js';
+import { groupReadingsIntoEntries } from '../../vitals/groupReadingsIntoEntries.js';
+import { getEntryReadings, getLatestReadings } from '../../vitals/vitalEntries.js';
+import { extractClaims } from './extractClaims.js';
+import { listUnknownDrugNames } from './subjects.js';
+import { getMinuteOfDay } from './timeClaims.js';
+
+function listPatientEntries(patient, now) {
+  const { alias, bed, age, diagnosis, allergies, codeStatus, admitDate, history } = patient;
+  const dayCount = admitDate && differenceInCalendarDays(now, parseISO(admitDate));
+  const texts = compact([
+    `Bed ${bed}`,
+    alias,
+    Number.isInteger(age) && `${age} years old`,
+    diagnosis,
+    history,
+    codeStatus && `Code status: ${codeStatus}`,
+    admitDate && `Admitted ${formatCalendarDate(admitDate)}, ${dayCount} days ago`,
+    `Report time ${formatClockTime(now)}`,
+  ]);
+  return [
+    ...texts.map((text) => ({ text })),
+    { text: `Allergies: ${allergies?.trim() || 'not recorded'}`, isAllergyField: true },
+  ].map((entry) => ({ ...entry, kind: 'patient', time: null }));
+}
+
+// Every entry is rendered as text, so the record and the report are read by the same rules.
+function listEntries({ patient, notes, vitals, medications, tasks }, { now, tempUnit }) {
+  const formatTime = (label, time) => (time ? `, ${label} ${formatEventTime(time, now)}` : '');
+  const timelineEntries = [
+    ...notes.map(({ createdAt, text }) => ({ kind: 'note', time: createdAt, text })),
+    ...vitals.map((entry) => ({
+      kind: 'vitals',
+      time: entry.recordedAt,
+      text: formatReadings(getEntryReadings(entry), tempUnit),
+    })),
+  ];
+  return [
+    ...medications.map((medication) => ({
+      kind: 'medication',
+      time: medication.lastGivenAt ?? null,
+      text:
+        formatMedication(medication) +
+        formatTime('last given', medication.lastGivenAt) +
+        formatTime('due', medication.nextDueAt),
+    })),
+    ...sortNewestFirst(timelineEntries, 'time'),
+    ...tasks.map(({ title, dueAt, completedAt }) => ({
+      kind: 'task',
+      time: dueAt ?? null,
+      text: title + formatTime('due', dueAt) + formatTime('done', completedAt),
+    })),
+    ...listPatientEntries(patient, now),
+  ];
+}
+
+function listTimestampClaims({ time, minute }) {
+  if (!time) return [];
+  const range = { startIndex: 0, endIndex: 0 };
+  return [
+    { type: 'time', minutes: [minute], ...range },
+    { type: 'term', key: `date ${formatCalendarDate(time).toLowerCase()}`, ...range },
+  ];
+}
+
+// A note's readings may be absent from `vitals`.
+function listAllVitals({ notes, vitals }) {
+  const linkedNoteIds = new Set(compact(vitals.map(({ noteId }) => noteId)));
+  const noteVitals = listNotesWithText(notes)
+    .filter(({ id }) => !linkedNoteIds.has(id))
+    .flatMap((note) => groupReadingsIntoEntries(analyzeNote(note).readings, note.createdAt));
+  return [...noteVitals, ...vitals];
+}
+
+/**
+ * Returns `{ facts, extraDrugNames, getLatestReadings }`. A fact is a claim that the record makes,
+ * with the `entry` that makes it. `facts` is keyed by claim type; notes and vitals are newest first.
+ */
+export function indexRecord(patientRecord, options) {
+  const extraDrugNames = listUnknownDrugNames(patientRecord.medications);
+  const facts = { vital: [], time: [], number: [], term: [], event: [] };
+  for (const { kind, time, text, isAllergyField } of listEntries(patientRecord, options)) {
+    const { claims, topics } = extractClaims(text, { extraDrugNames, isAllergyField });
+    const entry = { kind, time, text, topics, minute: time && getMinuteOfDay(time) };
+    for (const claim of [...claims, ...listTimestampClaims(entry)]) {
+      facts[claim.type].push(Object.assign(claim, { entry }));
+    }
+  }
+  return {
+    facts,
+    extraDrugNames,
+    getLatestReadings: once(() => getLatestReadings(listAllVitals(patientRecord))),
+  };
+}

@@ -1,0 +1,87 @@
+import minBy from 'lodash/minBy.js';
+
+import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
+
+const MINUTES_PER_DAY = 1440;
+const MINUTES_PER_HALF_DAY = 720;
+const TIME_PREPOSITIONS = createWordSet('at @ by due until since');
+const MERIDIEMS = createWordSet('am pm');
+// "since 22:00" and "as of 07:00" bound a period and do not date the values near them.
+const PERIOD_PREPOSITIONS = createWordSet('since of');
+const DATES = createVocabulary({
+  date: `jan|january|feb|february|mar|march|apr|april|may|jun|june|jul|july|aug|august #,
+    sep|sept|september|oct|october|nov|november|dec|december #`,
+});
+const MAX_DAY_OF_MONTH = 31;
+
+/** Returns the local minute of the day, from 0 to 1439. */
+export function getMinuteOfDay(time) {
+  const date = new Date(time);
+  return date.getHours() * 60 + date.getMinutes();
+}
+
+function buildTimeClaim({ tokens }, { clockTime: { hours, minutes }, start, end }) {
+  const { text } = tokens[start];
+  const previousText = tokens[start - 1]?.text;
+  const minute = hours * 60 + minutes;
+  const lacksMeridiem = /^[1-9]$/.test(text) && !MERIDIEMS.has(tokens[end - 1].text);
+  return {
+    type: 'time',
+    minutes: lacksMeridiem ? [minute, (minute + MINUTES_PER_HALF_DAY) % MINUTES_PER_DAY] : [minute],
+    // "net 1400" has the form of a clock time, so it is read as a number too.
+    isAmbiguous:
+      /^[12]\d{3}$/.test(text) && end === start + 1 && !TIME_PREPOSITIONS.has(previousText),
+    isPeriodBound: PERIOD_PREPOSITIONS.has(previousText),
+    start,
+    end,
+  };
+}
+
+// "last dose 2100" has none of the cues that `findClockTimes` requires.
+function findBareTimes({ tokens, quantities }) {
+  return quantities.flatMap(({ start, unit }) => {
+    const { text, value, startIndex, endIndex } = tokens[start];
+    const isTime = !unit && endIndex - startIndex === 4 && /^(?:1\d|2[0-3])[0-5]\d$/.test(text);
+    const clockTime = { hours: Math.floor(value / 100), minutes: value % 100 };
+    return isTime ? { clockTime, start, end: start + 1 } : [];
+  });
+}
+
+/** Returns a claim for each clock time. `minutes` lists the minutes of the day that it may mean. */
+export function findTimeClaims(annotation) {
+  return [...annotation.clockTimes, ...findBareTimes(annotation)].map((time) =>
+    buildTimeClaim(annotation, time),
+  );
+}
+
+/** Returns a claim for each date written as "Jan 5". */
+export function findDateClaims({ tokens }) {
+  return findPhrases(DATES, tokens)
+    .filter(({ start }) => tokens[start + 1].value <= MAX_DAY_OF_MONTH)
+    .map(({ start, end }) => {
+      const key = `date ${tokens[start].text.slice(0, 3)} ${tokens[start + 1].value}`;
+      return { type: 'term', key, start, end };
+    });
+}
+
+// In a note, "7:30" means whichever of 07:30 and 19:30 is nearer to the note's time.
+function resolveMinute({ minutes, entry }) {
+  return minBy(minutes, (minute) => {
+    const distance = Math.abs(minute - entry.minute);
+    return Math.min(distance, MINUTES_PER_DAY - distance);
+  });
+}
+
+/**
+ * Returns a fact with the claim's time, or undefined. The time of a drug, test or vital must come
+ * from an entry on the same topic.
+ */
+export function findTimeFact(claim, { facts }) {
+  const candidates = facts.time.filter((fact) => claim.minutes.includes(resolveMinute(fact)));
+  const topics = claim.getTopics();
+  const relatedFact = candidates.find(({ entry }) =>
+    topics.some((topic) => entry.topics.has(topic)),
+  );
+  const needsTopic = claim.isAmbiguous || (claim.hasSubject() && !claim.isPeriodBound);
+  return relatedFact ?? (needsTopic && topics.length > 0 ? undefined : candidates[0]);
+}
