@@ -39,6 +39,12 @@ describe('urgent lines', () => {
     expect(buildFacts(record).situation).toBe('URGENT: 06:15 Temp 39.0 °C');
   });
 
+  test('keeps a recheck beside the critical value of the same note', () => {
+    const note = buildNote({ text: 'HR 140, HR 90' });
+    const vitals = [140, 90].map((heartRate) => buildVitalEntry({ heartRate, noteId: note.id }));
+    expect(buildFacts({ notes: [note], vitals }).situation).toBe('URGENT: 06:15 HR 140, HR 90');
+  });
+
   test('states a quoted temperature in the selected unit', () => {
     const record = buildNoteRecord({ text: 'temp 39.3, flushed' }, { tempC: 39.3 });
     expect(buildFacts(record, 'F').situation).toBe(

@@ -31,7 +31,7 @@ function buildConfirmedEntry({ time, note, vitals }) {
   const readings = listTimedReadings(vitals);
   const isTextRedundant =
     !note?.isUrgent &&
-    readings.length > 0 &&
+    vitals.length === 1 &&
     readings.length === parsedReadings.length &&
     hasOnlyReadings(text, parsedReadings);
   return {
