@@ -71,12 +71,12 @@ describe('urgent lines', () => {
   });
 
   test.each([
-    [[125, 150, 130, 90], 'worst HR 150 at 02:00; latest HR 90 at 04:00'],
-    [[125, 130, 150], 'worst and latest HR 150 at 03:00'],
-    [[40, 150, 130], 'worst HR 40 at 01:00; worst HR 150 at 02:00; latest HR 130 at 03:00'],
+    [[125, 150, 130, 90], 'Worst HR 150 at 02:00; latest HR 90 at 04:00'],
+    [[125, 130, 150], 'Worst and latest HR 150 at 03:00'],
+    [[40, 150, 130], 'Worst HR 40 at 01:00; worst HR 150 at 02:00; latest HR 130 at 03:00'],
   ])('folds the heart rates %j into one line', (heartRates, expected) => {
     expect(buildFacts({ vitals: buildHourlyHeartRates(heartRates) }).situation).toBe(
-      `URGENT: 03:00 HR repeatedly critical: ${expected}`,
+      `URGENT: 03:00 HR repeatedly critical. ${expected}`,
     );
   });
 

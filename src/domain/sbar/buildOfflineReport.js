@@ -7,7 +7,7 @@ import { addRecordFacts } from './addRecordFacts.js';
 import { listNoteLines } from './facts/entryLines.js';
 import { listReportEntries } from './facts/listReportEntries.js';
 import { formatDueMedicationNames, listMedicationLines } from './facts/medicationLines.js';
-import { formatVitalRanges } from './facts/vitalLines.js';
+import { listVitalRangeLines } from './facts/vitalLines.js';
 import { joinLines } from './joinLines.js';
 
 const SEX_LABELS = { F: 'female', M: 'male' };
@@ -36,7 +36,10 @@ export function buildOfflineReport(patientRecord, options) {
       formatDueMedicationNames(medications, now),
       ...listMedicationLines(medications, 'stopped', now),
     ]),
-    assessment: joinLines([...listNoteLines(entries, now), formatVitalRanges(vitals, tempUnit)]),
+    assessment: joinLines([
+      ...listNoteLines(entries, now),
+      ...listVitalRangeLines(vitals, tempUnit),
+    ]),
     recommendation: listOpenTasks(tasks).length === 0 ? 'No open tasks recorded.' : '',
   };
   return addRecordFacts(sections, patientRecord, options);

@@ -65,9 +65,10 @@ test('gives the range of each measure that varied', () => {
     buildVitalEntry({ systolic: 128, diastolic: 76, heartRate: 80, pain: 2 }),
     buildVitalEntry({ systolic: 96, diastolic: 58, heartRate: 80, pain: 6 }),
   ];
-  expect(buildSections({ vitals }).assessment.split('\n')[0]).toBe(
-    'Shift range low to high: BP 96/58 to 128/76, Pain 2/10 to 6/10',
-  );
+  expect(buildSections({ vitals }).assessment.split('\n').slice(0, 2)).toEqual([
+    'Lowest this shift: BP 96/58, Pain 2/10',
+    'Highest this shift: BP 128/76, Pain 6/10',
+  ]);
 });
 
 test('quotes a long urgent note whole under Assessment', () => {

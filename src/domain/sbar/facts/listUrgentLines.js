@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import uniq from 'lodash/uniq.js';
+import upperFirst from 'lodash/upperFirst.js';
 
 import { formatEventTime } from '../../time/formatTime.js';
 import { sortNewestFirst } from '../../time/sortByTime.js';
@@ -71,7 +72,7 @@ function buildRecurringItem(measure, vitals, options) {
     return `${labels.join(' and ')} ${formatTimedReading(reading, options)}`;
   });
   const time = criticalReadings[0].recordedAt;
-  const summary = `${MEASURES[measure].label} repeatedly critical: ${readingTexts.join('; ')}`;
+  const summary = `${MEASURES[measure].label} repeatedly critical. ${upperFirst(readingTexts.join('; '))}`;
   return { time, text: formatEntryLine({ time }, summary, options.now) };
 }
 

@@ -5,12 +5,8 @@ import minBy from 'lodash/minBy.js';
 
 import { formatEventTime } from '../../time/formatTime.js';
 import { sortNewestFirst } from '../../time/sortByTime.js';
-import {
-  formatReading,
-  formatReadings,
-  formatRejectedReading,
-} from '../../vitals/formatReading.js';
-import { MEASURE_KEYS, MEASURES } from '../../vitals/measures.js';
+import { formatReadings, formatRejectedReading } from '../../vitals/formatReading.js';
+import { MEASURE_KEYS } from '../../vitals/measures.js';
 import { getLatestReadings } from '../../vitals/vitalEntries.js';
 import { formatEntryLine } from './entryLines.js';
 import { listTimedReadings } from './listTimedReadings.js';
@@ -41,22 +37,19 @@ function getSortValue({ measure, value }) {
   return measure === 'bloodPressure' ? value.systolic : value;
 }
 
-function formatRange(readings, tempUnit) {
-  const lowest = minBy(readings, getSortValue);
-  const highest = maxBy(readings, getSortValue);
-  if (lowest === highest) return null;
-  const [lowestText, highestText] = [lowest, highest].map((reading) =>
-    formatReading({ ...reading, oxygenSupport: null }, tempUnit),
-  );
-  return `${lowestText} to ${highestText.replace(`${MEASURES[highest.measure].label} `, '')}`;
-}
-
-/** Returns the lowest and highest value of each measure that varied, or null if none did. */
-export function formatVitalRanges(vitals, tempUnit) {
+/** Returns the lowest and the highest value of each measure that varied, as two lines or none. */
+export function listVitalRangeLines(vitals, tempUnit) {
   const readingsByMeasure = groupBy(listTimedReadings(vitals), 'measure');
-  const ranges = compact(
-    MEASURE_KEYS.map((measure) => formatRange(readingsByMeasure[measure], tempUnit)),
-  );
-  // The label states the order, so that "BP 86/50 to 128/76" is not read as a recovery.
-  return ranges.length > 0 ? `Shift range low to high: ${ranges.join(', ')}` : null;
+  const ranges = MEASURE_KEYS.map((measure) => ({
+    lowest: minBy(readingsByMeasure[measure], getSortValue),
+    highest: maxBy(readingsByMeasure[measure], getSortValue),
+  })).filter(({ lowest, highest }) => lowest !== highest);
+  if (ranges.length === 0) return [];
+  const lowestReadings = ranges.map(({ lowest }) => lowest);
+  const highestReadings = ranges.map(({ highest }) => highest);
+  // Separate lines, since "BP 86/50 to 128/76" could be read as a recovery.
+  return [
+    `Lowest this shift: ${formatReadings(lowestReadings, tempUnit)}`,
+    `Highest this shift: ${formatReadings(highestReadings, tempUnit)}`,
+  ];
 }
