@@ -11,7 +11,10 @@ import { findSubjects } from './subjects.js';
 
 const CHARTING_WORDS = createWordSet(`given gave give received administered dose doses due next
   scheduled started yesterday tomorrow since until iv po sq sc im subcut subcutaneous subcutaneously
-  prn needed every q x urgent but will should peak peaked lowest highest nadir`);
+  prn needed every q x urgent but will should peak peaked lowest highest nadir most recent recently`);
+const ORDER_WORDS = createWordSet(`if unless should call notify page escalate report hold keep
+  maintain titrate goal goals target aim parameter parameters threshold`);
+const PAIR_SEPARATORS = createWordSet('/ over');
 const SEGMENT_SEPARATORS = createWordSet('and after before');
 
 // Maps each token index to the `{ start, end }` span that holds it.
@@ -28,6 +31,37 @@ function isSegmentSeparator(token) {
   return isClauseSeparator(token) || SEGMENT_SEPARATORS.has(token.text);
 }
 
+// The parser reads "128/76 to 86/50" as 128 over the range 76 to 86.
+function splitPairRange(tokens, quantity, nextQuantity) {
+  const { denominators, end } = quantity;
+  const hasSecondPair =
+    denominators?.length === 2 &&
+    nextQuantity?.start === end + 1 &&
+    PAIR_SEPARATORS.has(tokens[end].text);
+  if (!hasSecondPair) return null;
+  const pair = { ...quantity, isRange: false };
+  return [
+    { ...pair, denominators: [denominators[0]], end: end - 2 },
+    {
+      ...pair,
+      numbers: [denominators[1]],
+      denominators: nextQuantity.numbers,
+      start: end - 1,
+      end: nextQuantity.end,
+    },
+  ];
+}
+
+function splitPairRanges({ tokens, quantities }) {
+  const result = [];
+  for (const quantity of quantities) {
+    const pairs = result.length > 0 && splitPairRange(tokens, result.at(-1), quantity);
+    if (pairs) result.splice(-1, 1, ...pairs);
+    else result.push(quantity);
+  }
+  return result;
+}
+
 /**
  * Extends `annotateNote` with arrays that map a token index to its subject (or null), segment,
  * sentence and line. A segment is the part of a clause between conjunctions.
@@ -41,6 +75,7 @@ export function annotateText(text, extraDrugNames) {
   }
   return {
     ...note,
+    quantities: splitPairRanges(note),
     subjectAt,
     segmentAt: indexSpans(tokens, isSegmentSeparator),
     sentenceAt: indexSpans(tokens, isSentenceSeparator),
@@ -65,11 +100,17 @@ export function hasNearbyWord({ tokens }, span, index, words) {
   return listNearbyIndices(span, index).some((nearbyIndex) => words.has(tokens[nearbyIndex].text));
 }
 
+/** Returns whether `span` gives a goal, a condition or a call parameter near `index`. */
+export function hasOrderWord(annotation, span, index) {
+  return hasNearbyWord(annotation, span, index, ORDER_WORDS);
+}
+
 /** Returns whether the token is a word other than a connector, a unit or a vital's label. */
 export function isContentWord({ tokens, labelAt, subjectAt, isQualifier }, index) {
   const token = tokens[index];
   if (token?.kind !== 'word' || isConnector(token) || CHARTING_WORDS.has(token.text)) return false;
   if (subjectAt[index]) return true;
-  const isAnnotated = labelAt[index] || isQualifier[index] || matchQuantityUnit(tokens, index);
+  const isUnit = ['amount', 'duration'].includes(matchQuantityUnit(tokens, index)?.tag);
+  const isAnnotated = labelAt[index] || isQualifier[index] || isUnit;
   return token.text.length > 1 && !isAnnotated;
 }

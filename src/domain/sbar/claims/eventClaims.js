@@ -2,24 +2,37 @@ import sortedIndexBy from 'lodash/sortedIndexBy.js';
 
 import { createWordSet } from '../../text/vocabulary.js';
 import { listEventMentions } from '../../urgency/listEventMentions.js';
+import { hasNearbyWord } from './annotateText.js';
 import { isCriticalClaim } from './vitalClaims.js';
 
 const NEGATION_TAGS = createWordSet('negated denied negatedVerb');
 const HISTORY_TAGS = createWordSet('history historyModifier');
 const HYPOTHESIS_TAGS = createWordSet('conditional hypothetical');
+const RECURRENCE_WORDS = createWordSet('further more other new repeat recurrent additional active');
+const COMPARATORS = createWordSet('< > ≤ ≥ below under above than');
 // A summary that any critical vital supports.
 const DETERIORATION = 'Deterioration';
 
-function getAssertion({ getContexts }, isAffirmed, start) {
-  if (isAffirmed) return 'affirmed';
+// "Rapid response for SBP <90"
+function isCallParameter(annotation, end) {
+  const { tokens, segmentAt } = annotation;
+  return (
+    tokens[end]?.text === 'for' &&
+    !tokens[end - 1].text.endsWith('ed') &&
+    hasNearbyWord(annotation, segmentAt[end], end, COMPARATORS)
+  );
+}
+
+function getAssertion(annotation, { isAffirmed, start, end }) {
+  const { tokens, getContexts } = annotation;
+  if (isAffirmed) return isCallParameter(annotation, end) ? 'hypothetical' : 'affirmed';
+  // "no further falls" agrees with a recorded fall.
+  if (RECURRENCE_WORDS.has(tokens[start - 1]?.text)) return 'hypothetical';
   const hasScope = (tags) => getContexts()[start].scopes.some(({ tag }) => tags.has(tag));
   if (hasScope(HYPOTHESIS_TAGS)) return 'hypothetical';
   if (hasScope(NEGATION_TAGS)) return 'negated';
   return hasScope(HISTORY_TAGS) ? 'history' : 'hypothetical';
 }
-
-// "no further falls" agrees with a recorded fall.
-const RECURRENCE_WORDS = createWordSet('further more other new repeat recurrent additional active');
 
 /** Returns a claim for each urgent event, with its `reason` and its `assertion`. */
 export function findEventClaims(annotation) {
@@ -27,9 +40,9 @@ export function findEventClaims(annotation) {
   const getTokenIndex = (startIndex) => sortedIndexBy(tokens, { startIndex }, 'startIndex');
   return listEventMentions(text).map(({ reason, isAffirmed, startIndex, endIndex }) => {
     const start = getTokenIndex(startIndex);
-    const isRecurrence = !isAffirmed && RECURRENCE_WORDS.has(tokens[start - 1]?.text);
-    const assertion = isRecurrence ? 'hypothetical' : getAssertion(annotation, isAffirmed, start);
-    return { type: 'event', reason, assertion, start, end: getTokenIndex(endIndex) };
+    const end = getTokenIndex(endIndex);
+    const assertion = getAssertion(annotation, { isAffirmed, start, end });
+    return { type: 'event', reason, assertion, start, end };
   });
 }
 

@@ -4,7 +4,8 @@ import round from 'lodash/round.js';
 
 import { createWordSet, scanTokens } from '../../text/vocabulary.js';
 import { matchFrequency, readAmount } from './amounts.js';
-import { hasNearbyWord, isContentWord, listNearbyIndices } from './annotateText.js';
+import { hasNearbyWord, hasOrderWord, isContentWord, listNearbyIndices } from './annotateText.js';
+import { isStatedAsLatest } from './isStatedAsLatest.js';
 import { acceptsUnit, includesSubject } from './subjects.js';
 
 const MAX_FOLLOWING_DISTANCE = 3;
@@ -79,8 +80,14 @@ function isIdiom(annotation, { start, end, value, unit, isWorded }, subjects) {
   return Boolean(annotation.tokens[start].isSpoken) && value <= 1 && !unit && !isIdentifier;
 }
 
+// An electrolyte is also a drug, but its doses are whole numbers.
+function isResult({ value }, [subject]) {
+  if (subject?.kind === 'electrolyte') return !Number.isInteger(value);
+  return subject?.kind === 'result';
+}
+
 function buildClaim(annotation, amount) {
-  const { tokens, sentenceAt } = annotation;
+  const { tokens, segmentAt, sentenceAt } = annotation;
   const { start, end } = amount;
   const subjects = listSubjects(annotation, amount);
   const letter = getBedLetter(annotation, amount, subjects);
@@ -91,6 +98,9 @@ function buildClaim(annotation, amount) {
     letter,
     subjects: subjects.map(({ name }) => name),
     isVolume: subjects.every(({ kind }) => kind === 'volume'),
+    isResult: isResult(amount, subjects),
+    isLatest: isStatedAsLatest(annotation, start),
+    isInOrder: hasOrderWord(annotation, segmentAt[start], start),
     isDecade: tokens[start].isDecade,
     isIdiom: isIdiom(annotation, amount, subjects),
     isNegated: RETRACTION_WORDS.has(tokens[start - 1]?.text),
@@ -127,8 +137,7 @@ function hasSameSubject(claim, fact) {
   const hasSameUnit = claim.unit !== null && claim.unit === fact.unit;
   const sharesTopic = () => claim.getTopics().some((topic) => fact.entry.topics.has(topic));
   if (claim.subjects.length === 0) {
-    const isDistinctive =
-      !claim.unit && (claim.value > MAX_COUNT || !Number.isInteger(claim.value));
+    const isDistinctive = claim.value > MAX_COUNT || !Number.isInteger(claim.value);
     return hasSameUnit || isDistinctive || sharesTopic();
   }
   if (fact.subjects.length > 0)
@@ -150,16 +159,40 @@ function isRetracted(fact, sameValueFacts) {
   );
 }
 
+// "lasix 40" in a note has the unit of "Furosemide 40 mg" in the medication list.
+function hasOtherUnitElsewhere(claim, numberFacts) {
+  return numberFacts.some(
+    (fact) =>
+      fact.value === claim.value &&
+      fact.unit !== null &&
+      !hasSameAmount(claim, fact) &&
+      claim.subjects.some((name) => includesSubject(fact.subjects, name)),
+  );
+}
+
+function isSuperseded({ subjects, entry }, numberFacts) {
+  return numberFacts.some(
+    (other) =>
+      other.isResult &&
+      !other.isInOrder &&
+      other.subjects[0] === subjects[0] &&
+      other.entry.kind === 'note' &&
+      other.entry.time > entry.time,
+  );
+}
+
 /** Returns the fact with the claim's value, unit and subject, or undefined. */
 export function findNumberFact(claim, { facts }) {
   const candidates = facts.number.filter(
     (fact) => hasSameAmount(claim, fact) && (!claim.letter || claim.letter === fact.letter),
   );
-  const isQuoted = (fact) =>
-    claim.isNegated || claim.isInCorrection || claim.citesEntry(fact.entry);
-  const numberFact = candidates.find(
-    (fact) => hasSameSubject(claim, fact) && (isQuoted(fact) || !isRetracted(fact, candidates)),
-  );
+  const numberFact = candidates.find((fact) => {
+    if (!hasSameSubject(claim, fact)) return false;
+    if (!fact.unit && hasOtherUnitElsewhere(claim, facts.number)) return false;
+    if (claim.isNegated || claim.isInCorrection || claim.citesEntry(fact.entry)) return true;
+    const isOutdated = claim.isLatest && claim.isResult && isSuperseded(fact, facts.number);
+    return !isOutdated && !isRetracted(fact, candidates);
+  });
   if (numberFact || claim.subjects.length > 0 || claim.value <= MAX_COUNT) return numberFact;
 
   // A vital whose label is too far away to link: "Tachycardia persisted all night (124)".

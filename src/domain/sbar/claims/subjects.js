@@ -49,6 +49,7 @@ const SUBJECT_KINDS = {
       fluids: 'lr|ns|saline|ringer|ringers|fluid|fluids|ivf|bolus',
     },
   },
+  weight: { units: ['kg'], phrases: { weight: 'wt|weight|weighs|weighed' } },
   grade: { units: ['grade'], phrases: { edema: 'edema|oedema' } },
   procedure: {
     units: ['interval'],

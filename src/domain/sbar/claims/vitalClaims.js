@@ -1,3 +1,4 @@
+import findIndex from 'lodash/findIndex.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 
@@ -5,7 +6,7 @@ import { createWordSet } from '../../text/vocabulary.js';
 import { getCriticalDirection, getFieldValues, MEASURES } from '../../vitals/measures.js';
 import { removeNonReadings } from '../../vitals/parser/exclusions.js';
 import { linkQuantities } from '../../vitals/parser/linkQuantities.js';
-import { joinSplitValues } from '../../vitals/parser/rejections.js';
+import { findComparator, joinSplitValues } from '../../vitals/parser/rejections.js';
 import { addSurroundings } from '../../vitals/parser/surroundings.js';
 import {
   buildBoundReadings,
@@ -13,17 +14,11 @@ import {
   isPlausibleQuantity,
   MEASURES_BY_UNIT,
 } from '../../vitals/parser/values.js';
-import { hasNearbyWord, isContentWord, listNearbyIndices } from './annotateText.js';
+import { convertFahrenheitToCelsius } from '../../vitals/temperature.js';
+import { hasOrderWord, isContentWord, listNearbyIndices } from './annotateText.js';
+import { isStatedAsLatest } from './isStatedAsLatest.js';
 
 const SELF_EVIDENT_UNITS = createWordSet('pair score celsius');
-const ORDER_WORDS =
-  createWordSet(`if unless should call notify page escalate report hold keep maintain
-  titrate goal goals target aim parameter parameters threshold`);
-const LATEST_WORDS = createWordSet('now currently current latest last recent');
-// The words that may stand between one of LATEST_WORDS and the values that it describes.
-const LIST_WORDS =
-  createWordSet(`is are was were at of and with a the his her on to vitals vital signs
-  set obs reading recorded score down up back hip`);
 
 // Prose puts more words between a label and its values than the parser accepts in a note.
 function inferMeasure(annotation, quantity) {
@@ -63,45 +58,34 @@ function listLinks(annotation) {
   return sortBy([...parsedLinks, ...inferredLinks], 'quantity.start');
 }
 
-// "now 94/56" and "Latest vitals: BP 94/56, HR 112", but not the second value of "now 112, was 124".
-function isStatedAsLatest(
-  { tokens, labelAt, isQualifier, sentenceAt },
-  { measure, quantity },
-  measureAt,
-) {
-  const { start } = quantity;
-  const index = listNearbyIndices({ ...sentenceAt[start], end: start }, start).findLast(
-    (candidate) => {
-      if (measureAt[candidate]) return measureAt[candidate] === measure;
-      const { kind, text } = tokens[candidate];
-      return (
-        kind === 'word' && !labelAt[candidate] && !isQualifier[candidate] && !LIST_WORDS.has(text)
-      );
-    },
-  );
-  return LATEST_WORDS.has(tokens[index]?.text) && !measureAt[index - 1];
-}
-
-function getValues(measure, numbers, denominators) {
+function getValues({ measure, quantity: { unit } }, numbers, denominators) {
+  const [number] = numbers;
+  // The written unit decides, so that "39.3 °F" does not match 39.3 °C.
+  if (unit === 'celsius') return { values: { tempC: number } };
+  if (unit === 'fahrenheit') {
+    return { values: { tempC: convertFahrenheitToCelsius(number) }, enteredTempF: number };
+  }
   const [reading] = buildBoundReadings(measure, { numbers, denominators });
   return { values: getFieldValues(reading), enteredTempF: reading.enteredTempF };
 }
 
 // The bounds of a range come from different readings, so each is a claim.
-function splitQuantity({ tokens }, { measure, quantity }) {
-  const { numbers, denominators, start, end } = quantity;
+function splitQuantity({ tokens }, link) {
+  const { numbers, denominators, start, end } = link.quantity;
   if (numbers.length === 1 && (denominators?.length ?? 1) === 1) {
-    return [{ ...getValues(measure, numbers, denominators), start, end }];
+    return [{ ...getValues(link, numbers, denominators), start, end }];
   }
   const bounds = [
-    ...numbers.map((number) => [number, getValues(measure, [number])]),
-    ...(denominators ?? []).map((number) => [number, { values: { diastolic: number } }]),
+    ...numbers.map((number) => getValues(link, [number])),
+    ...(denominators ?? []).map((diastolic) => ({ values: { diastolic } })),
   ];
-  let index = start - 1;
-  return bounds.map(([number, values], boundIndex) => {
-    index = range(index + 1, end).find((candidate) => tokens[candidate].value === number) ?? start;
-    return { ...values, start: index, end: boundIndex === bounds.length - 1 ? end : index + 1 };
-  });
+  const starts = [start];
+  for (const number of [...numbers, ...(denominators ?? [])].slice(1)) {
+    starts.push(findIndex(tokens, { value: number }, starts.at(-1) + 1));
+  }
+  // One separator token precedes each later bound.
+  const ends = [...starts.slice(1).map((index) => index - 1), end];
+  return bounds.map((bound, index) => ({ ...bound, start: starts[index], end: ends[index] }));
 }
 
 /** Returns a claim for each vital sign. `values` is keyed by VitalEntry field name. */
@@ -114,7 +98,7 @@ export function findVitalClaims(annotation) {
   return links.flatMap((link) => {
     const { start } = link.quantity;
     const sentence = sentenceAt[start];
-    const followsOrder = hasNearbyWord(annotation, { ...sentence, end: start }, start, ORDER_WORDS);
+    const followsOrder = hasOrderWord(annotation, { ...sentence, end: start }, start);
     return splitQuantity(annotation, link).map((part) => ({
       ...part,
       type: 'vital',
@@ -122,8 +106,9 @@ export function findVitalClaims(annotation) {
       isDecade: tokens[part.start].isDecade,
       isReading: link.isReading,
       isThreshold: followsOrder && !link.isReading,
-      isInOrder: hasNearbyWord(annotation, sentence, start, ORDER_WORDS),
-      isLatest: isStatedAsLatest(annotation, link, measureAt),
+      isInOrder: hasOrderWord(annotation, sentence, start),
+      hasComparator: Boolean(findComparator(annotation, link.quantity)),
+      isLatest: isStatedAsLatest(annotation, start, measureAt),
     }));
   });
 }
@@ -138,7 +123,8 @@ function hasSameValues({ values, isDecade, enteredTempF }, fact) {
 
 // A call parameter is not a reading, and a reading is not a call parameter.
 function hasSameRole(claim, fact) {
-  return fact.isThreshold ? claim.isInOrder : !(claim.isThreshold && fact.isReading);
+  if (fact.isThreshold) return claim.isInOrder || claim.hasComparator;
+  return !(claim.isThreshold && fact.isReading);
 }
 
 /** Returns the fact with the claim's measure and values, or undefined. */
