@@ -4,6 +4,7 @@ import { formatEventTime } from '../time/formatTime.js';
 import { sortOldestFirst } from '../time/sortByTime.js';
 import { formatReading } from '../vitals/formatReading.js';
 import { getEntryReadings } from '../vitals/vitalEntries.js';
+import { redactIdentifiers } from './redactIdentifiers.js';
 
 function formatOptionalTime(time, now) {
   return time ? formatEventTime(time, now) : null;
@@ -11,37 +12,39 @@ function formatOptionalTime(time, now) {
 
 /**
  * Returns the body of `POST /sbar`. Fields are listed explicitly, so that a field added to an
- * entity never leaves the phone by accident.
+ * entity never leaves the phone by accident. All free text is redacted.
  */
 export function buildSbarRequest(patientRecord, { now, tempUnit }) {
   const { patient, notes, vitals, medications, tasks } = patientRecord;
   return {
-    alias: patient.alias,
-    bed: patient.bed,
+    alias: redactIdentifiers(patient.alias),
+    bed: redactIdentifiers(patient.bed),
     age: patient.age,
     tempUnit,
     currentTime: formatEventTime(now, now),
     notes: listNotesWithText(notes).map((note) => ({
       time: formatEventTime(note.createdAt, now),
-      text: note.text,
+      text: redactIdentifiers(note.text),
       isUrgent: note.isUrgent,
     })),
     vitals: sortOldestFirst(vitals, 'recordedAt').map((entry) => ({
       time: formatEventTime(entry.recordedAt, now),
-      readings: getEntryReadings(entry).map((reading) => formatReading(reading, tempUnit)),
+      readings: getEntryReadings(entry).map((reading) =>
+        redactIdentifiers(formatReading(reading, tempUnit)),
+      ),
       isUrgent: entry.isUrgent,
     })),
     medications: medications.map((medication) => ({
-      name: medication.name,
-      dose: medication.dose,
-      route: medication.route,
-      frequency: medication.frequency,
+      name: redactIdentifiers(medication.name),
+      dose: redactIdentifiers(medication.dose),
+      route: redactIdentifiers(medication.route),
+      frequency: redactIdentifiers(medication.frequency),
       status: medication.status,
       lastGiven: formatOptionalTime(medication.lastGivenAt, now),
       nextDue: formatOptionalTime(medication.nextDueAt, now),
     })),
     tasks: listOpenTasks(tasks).map((task) => ({
-      title: task.title,
+      title: redactIdentifiers(task.title),
       priority: task.priority,
       due: formatOptionalTime(task.dueAt, now),
     })),

@@ -65,3 +65,30 @@ test('uses the selected temperature unit', () => {
   const request = buildRequest({ vitals: [buildVitalEntry({ tempC: 37 })] }, 'F');
   expect(request.vitals[0].readings).toEqual(['Temp 98.6 °F']);
 });
+
+const IDENTIFYING_TEXT = 'Mrs Fakewell';
+
+test.each([
+  ['alias', { patient: buildPatient({ alias: IDENTIFYING_TEXT }) }],
+  ['bed', { patient: buildPatient({ bed: IDENTIFYING_TEXT }) }],
+  ['note', { notes: [buildNote({ text: IDENTIFYING_TEXT })] }],
+  ['oxygen support', { vitals: [buildVitalEntry({ spo2: 95, oxygenSupport: IDENTIFYING_TEXT })] }],
+  ['task title', { tasks: [buildTask({ title: IDENTIFYING_TEXT })] }],
+  ...['name', 'dose', 'route', 'frequency'].map((field) => [
+    `medication ${field}`,
+    { medications: [buildMedication({ [field]: IDENTIFYING_TEXT })] },
+  ]),
+])('redacts the %s', (fieldName, recordOverrides) => {
+  expect(JSON.stringify(buildRequest(recordOverrides))).toContain('Mrs [name]');
+});
+
+test('leaves the stored note unchanged', () => {
+  const note = buildNote({ text: IDENTIFYING_TEXT });
+  buildRequest({ notes: [note] });
+  expect(note.text).toBe(IDENTIFYING_TEXT);
+});
+
+test('sends an unconfirmed voice note like any note', () => {
+  const draftRequest = buildRequest({ notes: [buildNote({ source: 'voice', isDraft: true })] });
+  expect(draftRequest).toEqual(buildRequest({ notes: [buildNote()] }));
+});

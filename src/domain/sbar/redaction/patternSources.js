@@ -1,0 +1,53 @@
+const { raw } = String;
+
+/** Returns a regex source that matches any of the whitespace-separated alternatives. */
+export function joinAlternatives(alternatives) {
+  return `(?:${alternatives.trim().split(/\s+/).join('|')})`;
+}
+
+export const RELATIVE = joinAlternatives(raw`
+  (?:step|grand|god)?-?(?:son|daughter|mother|father|child)(?:[-\s]in[-\s]law)?s?
+  (?:sister|brother)(?:[-\s]in[-\s]law)?s? wife husband spouse partner dtr mum mom dad grandma
+  grandpa niece nephew aunt(?:ie|y)? uncle cousin (?:boy|girl)?friend fianc[eé]e? neighbou?r carer
+  caregiver guardian proxy [mdl]?poa hcp nok next\sof\skin (?:emergency|family)\scontact`);
+
+const UNIT = joinAlternatives(raw`mls? cc mg mcg g kg grams? units? iu meq mmol kcal lit(?:er|re)s?
+  milli\w+ micro\w+ percent hours? hrs? minutes? mins? days weeks copies cfu`);
+
+/** Ends a number that is neither a quantity nor the start of a decimal, time or ratio. */
+export const NUMBER_END = raw`(?!\w|[.:/]\d|\s?(?:%|${UNIT}\b))`;
+
+const ONES = joinAlternatives('one two three four five six seven eight nine');
+const TEENS = joinAlternatives('ten eleven twelve (?:thir|four|fif|six|seven|eigh|nine)teen');
+const TENS = joinAlternatives('twenty thirty forty fifty sixty seventy eighty ninety');
+const ZERO = joinAlternatives('zero oh o');
+const SPOKEN_DIGIT = raw`(?:(?:double|triple)\s)?(?:${ZERO}|${ONES})\b`;
+const SPOKEN_PAIR = joinAlternatives(raw`${TENS}(?:[\s-]${ONES})? ${TEENS} ${ZERO}[\s-]${ONES}`);
+
+export function repeatSpokenDigit(minCount) {
+  return raw`${SPOKEN_DIGIT}(?:[\s,-]{1,3}${SPOKEN_DIGIT}){${minCount - 1},11}`;
+}
+
+const ORDINAL = joinAlternatives(`first second third fifth eighth ninth twelfth twentieth thirtieth
+  ${ONES}th ${TEENS}th`);
+const DAY = joinAlternatives(raw`\d{1,2}(?:st|nd|rd|th)?(?!\d) (?:${TENS}[\s-])?${ORDINAL}
+  ${SPOKEN_PAIR} ${ONES}`);
+const MONTH = joinAlternatives(`jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?:il)? may june? july?
+  aug(?:ust)? sep(?:t|tember)? oct(?:ober)? nov(?:ember)? dec(?:ember)?`);
+const HOLIDAY = raw`(?:christmas|boxing|new\syear['’]?s|valentine['’]?s)\s(?:day|eve)`;
+const FULL_YEAR = joinAlternatives(raw`(?:19|20)\d\d (?:nineteen|twenty)[\s-]${SPOKEN_PAIR}
+  two\sthousand(?:\s(?:and\s)?(?:${SPOKEN_PAIR}|${ONES}))?`);
+const YEAR = joinAlternatives(raw`${FULL_YEAR} ['’]?\d\d ${SPOKEN_PAIR}`);
+// In "DOB verified 2015", the number is a clock time.
+const STANDALONE_YEAR = raw`(?<!(?:verified|confirmed)\s)${FULL_YEAR}`;
+const DATE_GAP = raw`[\s,./-]{0,3}(?:(?:of|the|slash|dash)\s){0,2}`;
+
+export const DATE = joinAlternatives(raw`
+  \d{4}[\s./-](?:\d\d?|${MONTH})[\s./-]\d\d?
+  (?:${MONTH}${DATE_GAP}${DAY}|${DAY}${DATE_GAP}${MONTH})${DATE_GAP}${YEAR}
+  (?:${MONTH}|${HOLIDAY})${DATE_GAP}${FULL_YEAR}
+  ${STANDALONE_YEAR}
+  (?!\d{3})${DAY}${DATE_GAP}${DAY}${DATE_GAP}${YEAR}
+  ${MONTH}${DATE_GAP}${DAY}
+  ${DAY}${DATE_GAP}${MONTH}
+  \d{8} \d{6}`);
