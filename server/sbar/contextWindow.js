@@ -2,14 +2,21 @@ import { ApiError } from '../errors.js';
 
 // English prose has about 4 bytes per token; shorthand, numbers and JSON have fewer.
 const ESTIMATED_BYTES_PER_TOKEN = 3;
+const MIN_BYTES_PER_TOKEN = 2;
 const MIN_CONTEXT_TOKENS = 2000;
-const CONTEXT_SIZE_STEPS = [1024, 1000];
+// Operators write "8k" as either 8192 or 8000.
+const COMMON_CONTEXT_SIZES = [2, 4, 6, 8, 10, 12, 16, 20, 24, 32, 40, 48, 64, 96, 128].flatMap(
+  (size) => [size * 1024, size * 1000],
+);
 // Tokenizers spend at least one token on each word, number and run of punctuation.
 const TOKEN_BOUNDARY_PATTERN = /[^\s\p{L}\p{N}]?[\p{L}\p{M}']+|\p{N}+|[^\s\p{L}\p{N}]+/gu;
 
+function countBytes(messages) {
+  return Buffer.byteLength(messages.map(({ content }) => content).join(''));
+}
+
 function estimateTokenCount(messages) {
-  const byteCount = Buffer.byteLength(messages.map(({ content }) => content).join(''));
-  return Math.ceil(byteCount / ESTIMATED_BYTES_PER_TOKEN);
+  return Math.ceil(countBytes(messages) / ESTIMATED_BYTES_PER_TOKEN);
 }
 
 function countMinimumTokens(text) {
@@ -17,8 +24,9 @@ function countMinimumTokens(text) {
 }
 
 /** Ollama 0.24 truncates a prompt to exactly its context size. */
-function isContextSize(tokenCount) {
-  return CONTEXT_SIZE_STEPS.some((step) => tokenCount % step === 0);
+function isContextSize(tokenCount, messages) {
+  const maxTokenCount = countBytes(messages) / MIN_BYTES_PER_TOKEN;
+  return COMMON_CONTEXT_SIZES.includes(tokenCount) && maxTokenCount > tokenCount;
 }
 
 /** Later Ollama versions truncate to half of the context plus 2 or 3 tokens, such as 2050. */
@@ -39,7 +47,7 @@ function isPromptTruncated({ messages, contextTokens, usage }) {
   // The system message is excluded, because some upstreams omit a cached prefix from the count.
   const minimumTokenCount = countMinimumTokens(messages.at(-1).content);
   return (
-    isContextSize(promptTokenCount) ||
+    isContextSize(promptTokenCount, messages) ||
     promptTokenCount + cachedTokenCount < minimumTokenCount ||
     promptTokenCount + outputTokenCount > contextTokens
   );

@@ -52,6 +52,9 @@ for (const [description, noteCount, usage] of [
     { prompt_tokens: 2500, prompt_tokens_details: { cached_tokens: 10_240 } },
   ],
   ['plausible', 250, { prompt_tokens: 12_345 }],
+  ['a multiple of 1000 that is no context size', 40, { prompt_tokens: 3000 }],
+  ['a multiple of 1024 that is no context size', 80, { prompt_tokens: 5120 }],
+  ['a context size that the prompt cannot fill', 1, { prompt_tokens: 4096 }],
   ['plausible and equal to half a context', 1, { prompt_tokens: 1026 }],
 ]) {
   test(`returns the report when the prompt token count is ${description}`, async (t) => {
