@@ -1,52 +1,89 @@
-const STAND_IN_NOTICE = '(Stand-in text for development, not written by an AI model.)';
-const MAX_QUOTED_NOTE_COUNT = 3;
-const PLAN_PATTERN = /\b(if|plan|awaiting|waiting|pending|recheck|monitor|watch|follow up)\b/i;
+import groupBy from 'lodash/groupBy.js';
+import upperFirst from 'lodash/upperFirst.js';
 
-function quoteLatestNotes(notes) {
-  return notes
-    .slice(-MAX_QUOTED_NOTE_COUNT)
-    .map(({ time, text }) => `Noted ${time}: ${text.trim()}`)
-    .map((sentence) => (/[.!?]$/.test(sentence) ? sentence : `${sentence}.`))
+const STAND_IN_NOTICE = '(Stand-in text for development, not written by an AI model.)';
+const EMPTY_SECTION = 'Nothing further recorded.';
+const MAX_SENTENCE_COUNT = 3;
+const MAX_TREND_COUNT = 3;
+
+const PLAN_PATTERN =
+  /\b(if|plan|awaiting|pending|recheck|rpt|needs|until|watch for|follow up|d\/c)\b/i;
+const EVENT_PATTERN =
+  /\b(given|gave|started|held|stopped|refused|weaned|paged|called|aware|ordered|correction)\b/i;
+const VITALS_PATTERN = /\b(VS|BP|HR|temp|sats)\b\D{1,5}\d/i;
+// Dictation has no punctuation, so an "if ... call" plan also starts a sentence.
+const SENTENCE_BOUNDARY_PATTERN = /(?<!\b(?:Dr|Mrs?|Ms))[.!](?:\s+|$)|\n|\s(?=if\s[^.,]*\bcall\b)/;
+
+function splitSentences(text) {
+  return text
+    .split(SENTENCE_BOUNDARY_PATTERN)
+    .map((sentence) => sentence.trim())
+    .filter(Boolean);
+}
+
+/** Returns whether a later note, such as "correction: 18 not 28", retracts a number in `text`. */
+function isCorrected(text, laterNotes) {
+  const numbers = text.match(/\d+(\.\d+)?/g) ?? [];
+  return laterNotes.some((note) =>
+    numbers.includes(/\bcorrection\b.*\bnot (\d+(\.\d+)?)/i.exec(note.text)?.[1]),
+  );
+}
+
+function listSentences(notes) {
+  return notes.flatMap((note, noteIndex) =>
+    splitSentences(note.text)
+      .filter((text) => !isCorrected(text, notes.slice(noteIndex + 1)))
+      .map((text) => ({ ...note, text })),
+  );
+}
+
+function classifySentence({ text, isUrgent }) {
+  if (isUrgent) return 'addedByApp';
+  if (PLAN_PATTERN.test(text)) return 'plans';
+  if (EVENT_PATTERN.test(text)) return 'events';
+  return VITALS_PATTERN.test(text) ? 'addedByApp' : 'findings';
+}
+
+function formatLatestSentences(sentences) {
+  return Object.entries(groupBy(sentences.slice(-MAX_SENTENCE_COUNT), 'time'))
+    .map(
+      ([time, group]) => `${upperFirst(group.map(({ text }) => text).join('; '))} (noted ${time}).`,
+    )
+    .join(' ');
+}
+
+function formatTrends(vitals) {
+  const readings = vitals.flatMap((entry) => entry.readings);
+  return Object.entries(groupBy(readings, (reading) => reading.split(' ')[0]))
+    .map(([label, series]) => [label, series.map((reading) => reading.slice(label.length + 1))])
+    .filter(([, values]) => values[0] !== values.at(-1))
+    .slice(0, MAX_TREND_COUNT)
+    .map(([label, values]) => `${label} went from ${values[0]} to ${values.at(-1)}.`)
     .join(' ');
 }
 
 function buildSituation({ notes, vitals }) {
-  const summary = [...notes, ...vitals].some((entry) => entry.isUrgent)
-    ? 'The patient had urgent findings this shift.'
-    : 'No notes or vitals were flagged this shift.';
-  return `${summary} ${STAND_IN_NOTICE}`;
-}
-
-function getMeasureLabel(reading) {
-  return reading.split(' ')[0];
-}
-
-/** Gives the first readings that were later repeated; the app lists the latest ones itself. */
-function buildAssessment({ vitals }) {
-  if (vitals.length === 0) {
-    return 'No vitals were recorded this shift.';
-  }
-  const [firstEntry, ...laterEntries] = vitals;
-  const repeatedLabels = laterEntries.flatMap((entry) => entry.readings.map(getMeasureLabel));
-  const baselineReadings = firstEntry.readings.filter((reading) =>
-    repeatedLabels.includes(getMeasureLabel(reading)),
-  );
-  if (firstEntry.isUrgent || baselineReadings.length === 0) {
-    return `Vitals are on record from ${firstEntry.time}.`;
-  }
-  return `For comparison, the first vitals (${firstEntry.time}) were ${baselineReadings.join(', ')}.`;
+  const urgentEntry = vitals.findLast(({ isUrgent }) => isUrgent);
+  if (urgentEntry) return `Vitals were in the critical range at ${urgentEntry.time}.`;
+  const urgentNote = notes.find(({ isUrgent }) => isUrgent);
+  if (urgentNote) return `The patient had an urgent event, noted ${urgentNote.time}.`;
+  return 'No notes or vitals were flagged as urgent this shift.';
 }
 
 function buildSections(record) {
-  // The app quotes urgent notes itself.
-  const routineNotes = record.notes.filter((note) => !note.isUrgent);
-  const planNotes = routineNotes.filter((note) => PLAN_PATTERN.test(note.text));
-  const eventNotes = routineNotes.filter((note) => !PLAN_PATTERN.test(note.text));
+  const {
+    events = [],
+    findings = [],
+    plans = [],
+  } = groupBy(listSentences(record.notes), classifySentence);
+  const latestFindings = findings.filter(({ time }) => time === findings.at(-1).time);
+  const assessment = `${formatTrends(record.vitals)} ${formatLatestSentences(latestFindings)}`;
+  const defaultPlan = record.tasks.length > 0 ? 'Continue with the open tasks.' : EMPTY_SECTION;
   return {
-    situation: buildSituation(record),
-    background: quoteLatestNotes(eventNotes) || 'No other events were noted this shift.',
-    assessment: buildAssessment(record),
-    recommendation: quoteLatestNotes(planNotes) || 'No further plan was noted this shift.',
+    situation: `${buildSituation(record)} ${STAND_IN_NOTICE}`,
+    background: formatLatestSentences(events) || EMPTY_SECTION,
+    assessment: assessment.trim() || EMPTY_SECTION,
+    recommendation: formatLatestSentences(plans) || defaultPlan,
   };
 }
 
