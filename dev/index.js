@@ -7,12 +7,13 @@ import { createApp } from '../src/App.js';
 import { createServices } from '../src/services/createServices.js';
 import { createStore } from '../src/store/createStore.js';
 import { DateTimePicker } from './browser/DateTimePicker.js';
+import { screenReader } from './browser/screenReader.js';
 import { shareText } from './browser/shareText.js';
 import { getApiUrl } from './getApiUrl.js';
 import { createSwitchableServices } from './menu/createSwitchableServices.js';
 import { DevLayout } from './menu/DevLayout.js';
 
-const browserServices = Platform.OS === 'web' ? { DateTimePicker, shareText } : {};
+const browserServices = Platform.OS === 'web' ? { DateTimePicker, screenReader, shareText } : {};
 const { services, setServiceMode } = createSwitchableServices({
   ...createServices({ apiUrl: getApiUrl() }),
   ...browserServices,

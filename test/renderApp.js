@@ -27,6 +27,7 @@ export async function renderApp({ now = DEFAULT_NOW, activeShift, services: over
   installFakeClock(now);
   jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
   const services = createTestServices({
+    screenReader: { announceMessage: jest.fn(), focusView: jest.fn() },
     shareText: jest.fn(),
     DateTimePicker: DateTimeWheel,
     ...overrides,

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
 import uniqueId from 'lodash/uniqueId.js';
 
-import { analyzeNote } from '../../src/domain/notes/analyzeNote.js';
+import { analyzeNote, EMPTY_NOTE_DRAFT } from '../../src/domain/notes/analyzeNote.js';
 import { groupReadingsIntoEntries } from '../../src/domain/vitals/groupReadingsIntoEntries.js';
 import { buildVitalValues, getEntryReadings } from '../../src/domain/vitals/vitalEntries.js';
 import scenarios from './wardScenarios.json' with { type: 'json' };
@@ -40,11 +40,10 @@ export function buildScenarioRecord(
     const createdAt = getTimestamp(minute);
     const { readings, isUrgent, urgentReason } = analyzeNote(fields);
     const note = addIds({
+      ...EMPTY_NOTE_DRAFT,
       ...fields,
       audioUri: null,
       transcriptStatus: 'done',
-      excludedReadingKeys: [],
-      urgencyOverride: null,
       isUrgent,
       urgentReason,
       createdAt,

@@ -1,7 +1,9 @@
 import { selectServiceMode } from '../support/devMenu.js';
 import { test } from '../support/screenshotFixtures.js';
 import {
+  addQuickNote,
   expectText,
+  fillField,
   generateReport,
   openDemoWard,
   openPatient,
@@ -33,8 +35,11 @@ test('saved reports', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Back');
   await generateReport(page);
   await pressButton(page, 'Back');
+  await addQuickNote(page, 'Step-down bed is ready');
   await openTab(page, 'Reports');
   await saveScreenshot('tab');
+  await pressButton(page, 'Open');
+  await saveScreenshot('outdated');
 });
 
 test('slow service', async ({ page, saveScreenshot }) => {
@@ -60,4 +65,36 @@ test('malformed response', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Generate SBAR');
   await expectText(page, 'Retry');
   await saveScreenshot('malformed');
+});
+
+test('record too long', async ({ page, saveScreenshot }) => {
+  await page.route('**/sbar', (route) =>
+    route.fulfill({ status: 413, json: { error: { code: 'RECORD_TOO_LONG' } } }),
+  );
+  await pressButton(page, 'Generate SBAR');
+  await expectText(page, 'Too much for the AI to read');
+  await saveScreenshot('too-long');
+});
+
+test('unsupported number', async ({ page, saveScreenshot }) => {
+  const json = {
+    situation: '67-year-old, febrile and hypotensive overnight. Dr K is aware.',
+    background: 'Cefepime and metronidazole started overnight.',
+    assessment:
+      'BP fell to 86/50, now 94/56 after a bolus. Temp peaked at 39.3 °C, now 38.7 °C. Lactate 4.3.',
+    recommendation: 'Keep NPO. If systolic goes under 90 again, call rapid response.',
+  };
+  await page.route('**/sbar', (route) => route.fulfill({ json }));
+  await generateReport(page);
+  await page.getByText('[check]').scrollIntoViewIfNeeded();
+  await saveScreenshot('unsupported');
+  await pressButton(page, /Review$/);
+  await fillField(page, 'Correct it to', '3.4');
+  await saveScreenshot('review');
+  await pressButton(page, 'Save correction');
+  await pressButton(page, /Sources$/);
+  await saveScreenshot('sources');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Edit Assessment');
+  await saveScreenshot('edit-section');
 });

@@ -22,9 +22,11 @@ export function EmptyState({ icon, tone = 'action', title, message, isCompact, c
       <Text role="heading" variant={isCompact ? 'titleMedium' : 'titleLarge'} style={styles.text}>
         {title}
       </Text>
-      <Text tone="neutral" style={styles.text}>
-        {message}
-      </Text>
+      {Boolean(message) && (
+        <Text tone="neutral" style={styles.text}>
+          {message}
+        </Text>
+      )}
       {children && <View style={styles.actions}>{children}</View>}
     </ScrollView>
   );

@@ -28,11 +28,13 @@ export function useContentStyle() {
   return [styles.content, { paddingBottom: SPACING.lg + insets.bottom }];
 }
 
-export function ScreenContent({ children }) {
+export function ScreenContent(scrollViewProps) {
   return (
-    <ScrollView contentContainerStyle={useContentStyle()} keyboardShouldPersistTaps="handled">
-      {children}
-    </ScrollView>
+    <ScrollView
+      contentContainerStyle={useContentStyle()}
+      keyboardShouldPersistTaps="handled"
+      {...scrollViewProps}
+    />
   );
 }
 

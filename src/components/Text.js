@@ -26,3 +26,13 @@ export function TextSpan({ tone, color, weight, style, ...textProps }) {
   const textStyle = useTextStyle({ tone, color, weight });
   return <NativeText style={[textStyle, style]} {...textProps} />;
 }
+
+/** A run inside a Text, on its tone's container colour. */
+export function Highlight({ tone, children }) {
+  const { container, onContainer } = useTheme().tones[tone];
+  return (
+    <TextSpan weight="semibold" color={onContainer} style={{ backgroundColor: container }}>
+      {children}
+    </TextSpan>
+  );
+}

@@ -5,6 +5,8 @@ import { formatClockTime } from '../domain/time/formatTime.js';
 import { formatReading } from '../domain/vitals/formatReading.js';
 import { t } from '../i18n/index.js';
 
+const VITAL_SPACING_PATTERN = /(?:BP|HR|Temp|SpO2|RR|Pain) \d| °/g;
+
 /** Joins the non-empty parts with a middle dot. */
 export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
@@ -31,13 +33,13 @@ export function formatShiftCounts({ patientCount, urgentCount }) {
   );
 }
 
-/** For the screen only: copied reports keep the plain "SpO2". */
-export function applySubscripts(text) {
-  return text.replaceAll('SpO2', 'SpO₂');
+/** Keeps each value beside its label and unit, and adds the subscript. Not for copied text. */
+export function typesetVitals(text) {
+  return text.replace(VITAL_SPACING_PATTERN, preventLineBreaks).replaceAll('SpO2', 'SpO₂');
 }
 
 export function formatDisplayReading(reading, tempUnit) {
-  return applySubscripts(formatReading(reading, tempUnit));
+  return typesetVitals(formatReading(reading, tempUnit));
 }
 
 /** For narrow columns: the clock time, with the date on a second line when it is not today. */

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from './useServices.js';
 
 /** Speaks `message` to screen-reader users whenever it changes to a non-empty string. */
 export function useAnnouncement(message) {
+  const { screenReader } = useServices();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-  }, [message]);
+    if (message) screenReader.announceMessage(message);
+  }, [screenReader, message]);
 }

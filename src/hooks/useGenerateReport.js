@@ -3,12 +3,12 @@ import { useDispatch } from 'react-redux';
 
 import { hasLoggedEntries } from '../domain/sbar/hasLoggedEntries.js';
 import { t } from '../i18n/index.js';
-import { generateReport } from '../store/thunks/reportThunks.js';
+import { addOfflineReport, generateReport } from '../store/thunks/reportThunks.js';
 import { usePatientRecord } from './usePatientRecord.js';
 import { useToast } from './useToast.js';
 
 /** Returns a function that requests a new report and opens the screen that will show it. */
-export function useGenerateReport(patientId) {
+export function useGenerateReport(patientId, { isOffline = false } = {}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -19,7 +19,7 @@ export function useGenerateReport(patientId) {
       showToast(t('reports.needsEntries'));
       return;
     }
-    dispatch(generateReport(patientId));
+    dispatch(isOffline ? addOfflineReport(patientId) : generateReport(patientId));
     navigation.navigate('Report', { patientId });
   };
 }

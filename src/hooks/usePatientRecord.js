@@ -1,6 +1,10 @@
 import { useSelector } from 'react-redux';
 
-import { selectPatient, selectPatientRecord } from '../store/selectors/patientSelectors.js';
+import {
+  selectIsPatientEditable,
+  selectPatient,
+  selectPatientRecord,
+} from '../store/selectors/patientSelectors.js';
 
 export function usePatient(patientId) {
   return useSelector((state) => selectPatient(state, patientId));
@@ -8,4 +12,8 @@ export function usePatient(patientId) {
 
 export function usePatientRecord(patientId) {
   return useSelector((state) => selectPatientRecord(state, patientId));
+}
+
+export function useIsPatientEditable(patientId) {
+  return useSelector((state) => selectIsPatientEditable(state, patientId));
 }

@@ -14,9 +14,53 @@ export const reports = {
   taskCount_one: '1 task',
   taskCount_other: '{{count}} tasks',
   buildOffline: 'Build offline draft',
-  unreachableTitle: "Can't reach report service",
-  unreachableMessage:
-    'Your notes are safe. Try again, or build a draft on this phone from what you’ve logged.',
+  ready: 'Report ready',
+  lastRequestFailed: 'The last report couldn’t be written.',
+  failures: {
+    unreachable: {
+      title: "Can't reach report service",
+      message:
+        'Your notes are safe. Try again, or build a draft on this phone from what you’ve logged.',
+    },
+    malformed: {
+      title: 'The report came back incomplete',
+      message:
+        'Your notes are safe. Try again, or build a draft on this phone from what you’ve logged.',
+    },
+    tooLong: {
+      title: 'Too much for the AI to read',
+      message:
+        'This patient’s entries don’t fit in one AI request. An offline draft includes all of them.',
+    },
+  },
+  edited: 'Edited',
+  editSection: 'Edit {{section}}',
+  savesAsYouType: 'Saves as you type',
+  emptySection: 'This section is empty.',
+  outdated_zero: 'Entries changed since this report',
+  outdated_one: '1 new note since this report',
+  outdated_other: '{{count}} new notes since this report',
+  numbersFound: 'Each number is in your entries.',
+  readBeforeSharing: 'Read it through before you share.',
+  unsupported_one: '1 detail isn’t in your entries:',
+  unsupported_other: '{{count}} details aren’t in your entries:',
+  needsReview: 'Needs review',
+  review: 'Review',
+  marksLeft: '{{count}} to check',
+  correction: 'Correct it to',
+  fixClaim: 'Save correction',
+  acceptClaim: 'It’s right',
+  sources: 'Sources',
+  sourcesExplanation:
+    'Each number, time and urgent event in the report, with an entry that holds it. This can’t tell you whether the wording around them is right, or what was left out.',
+  noSource: 'Not found in your entries',
+  sourceKinds: {
+    note: 'Note',
+    vitals: 'Vitals',
+    medication: 'Medication',
+    task: 'Task',
+    patient: 'Patient details',
+  },
   origins: { ai: 'AI draft', offline: 'Offline draft' },
   sections: {
     situation: 'Situation',

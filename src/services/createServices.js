@@ -5,6 +5,7 @@ import uuid from 'react-native-uuid';
 import { createBackendClient } from './createBackendClient.js';
 import { createReportService } from './createReportService.js';
 import { DateTimeWheel } from './DateTimeWheel.js';
+import { screenReader } from './screenReader.js';
 
 /** Builds the phone's real services. */
 export function createServices({ apiUrl }) {
@@ -13,6 +14,7 @@ export function createServices({ apiUrl }) {
     storage: AsyncStorage,
     createId: () => uuid.v4(),
     reportService: createReportService(backendClient),
+    screenReader,
     shareText: (message) => Share.share({ message }),
     DateTimePicker: DateTimeWheel,
   };

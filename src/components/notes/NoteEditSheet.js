@@ -2,10 +2,9 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { isNoteTooLong } from '../../domain/notes/analyzeNote.js';
+import { EMPTY_NOTE_DRAFT, isNoteTooLong } from '../../domain/notes/analyzeNote.js';
 import { useCurrentOverlay } from '../../hooks/useOverlay.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -14,14 +13,12 @@ import { selectTempUnit } from '../../store/selectors/settingsSelectors.js';
 import { saveNote, updateNote } from '../../store/thunks/noteThunks.js';
 import { Button } from '../Button.js';
 import { formatPatientTitle } from '../displayText.js';
-import { TextField } from '../fields/TextField.js';
+import { SheetTextArea } from '../fields/SheetTextArea.js';
 import { TimeField } from '../fields/TimeField.js';
 import { Sheet } from '../overlays/Sheet.js';
 import { playHaptic } from '../playHaptic.js';
 import { formatSavedMessage } from './noteDisplay.js';
 import { NotePreview } from './NotePreview.js';
-
-const DRAFT_FIELD_NAMES = ['text', 'excludedReadingKeys', 'urgencyOverride'];
 
 export function NoteEditSheet({ note }) {
   const dispatch = useDispatch();
@@ -29,7 +26,7 @@ export function NoteEditSheet({ note }) {
   const { closeOverlay } = useCurrentOverlay();
   const patient = usePatient(note.patientId);
   const tempUnit = useSelector(selectTempUnit);
-  const initialDraft = pick(note, DRAFT_FIELD_NAMES);
+  const initialDraft = pick(note, Object.keys(EMPTY_NOTE_DRAFT));
   const [draft, setDraft] = useState(initialDraft);
   const form = useForm({ defaultValues: { createdAt: note.createdAt } });
   const isBlank = draft.text.trim() === '';
@@ -54,13 +51,11 @@ export function NoteEditSheet({ note }) {
         />
       }
     >
-      <TextField
-        multiline
+      <SheetTextArea
         label={t('notes.text')}
         value={draft.text}
         error={isBlank ? t('notes.textRequired') : undefined}
         onChangeText={(text) => setDraft({ ...draft, text })}
-        inputStyle={styles.input}
       />
       <NotePreview draft={draft} onChange={setDraft} />
       <FormProvider {...form}>
@@ -69,8 +64,3 @@ export function NoteEditSheet({ note }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The input scrolls inside this height, which keeps the caret above the keyboard.
-  input: { maxHeight: 170 },
-});

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import {
   analyzeNote,
-  getToggledUrgencyOverride,
+  getUrgencyToggleChanges,
   isNoteTooLong,
 } from '../../domain/notes/analyzeNote.js';
 import { t } from '../../i18n/index.js';
@@ -66,7 +66,7 @@ function AnalysisChips({ draft, onChange }) {
         {...getUrgencyChipProps(analysis)}
         role="switch"
         aria-checked={analysis.isUrgent}
-        onPress={() => onChange({ ...draft, urgencyOverride: getToggledUrgencyOverride(analysis) })}
+        onPress={() => onChange({ ...draft, ...getUrgencyToggleChanges(analysis) })}
       />
       {analysis.parsedReadings.map((reading) => (
         <ReadingToggle key={reading.key} reading={reading} onPress={() => toggleReading(reading)} />
@@ -79,7 +79,7 @@ function AnalysisChips({ draft, onChange }) {
 }
 
 /**
- * Shows what saving `draft` (`{ text, excludedReadingKeys, urgencyOverride }`) will store.
+ * Shows what saving `draft` (the fields of EMPTY_NOTE_DRAFT) will store.
  * Tapping a chip calls `onChange` with the changed draft.
  */
 export function NotePreview({ draft, onChange }) {

@@ -2,7 +2,7 @@ import { MANUAL_URGENT_REASON, MAX_NOTE_LENGTH } from '../../domain/notes/analyz
 import { formatReadings, formatRejectedReading } from '../../domain/vitals/formatReading.js';
 import { isCriticalReading } from '../../domain/vitals/measures.js';
 import { t } from '../../i18n/index.js';
-import { applySubscripts, formatDisplayReading } from '../displayText.js';
+import { typesetVitals, formatDisplayReading } from '../displayText.js';
 
 /** Chip props for a reading. `timeText` is given when the reading has a time of its own. */
 export function getReadingChipProps(reading, { tempUnit, timeText }) {
@@ -16,14 +16,18 @@ export function getReadingChipProps(reading, { tempUnit, timeText }) {
 }
 
 export function getRejectedChipProps(rejectedReading) {
-  const value = applySubscripts(formatRejectedReading(rejectedReading));
+  const value = typesetVitals(formatRejectedReading(rejectedReading));
   const label = t(`notes.rejected.${rejectedReading.reason}`, { value });
-  return { label, tone: 'warning', icon: 'help-circle-outline' };
+  return {
+    label,
+    tone: 'warning',
+    icon: rejectedReading.isCritical ? 'alert' : 'help-circle-outline',
+  };
 }
 
 export function formatUrgentLabel(urgentReason) {
   if (urgentReason === MANUAL_URGENT_REASON) return urgentReason;
-  return t('notes.urgentNote', { reason: applySubscripts(urgentReason) });
+  return t('notes.urgentNote', { reason: typesetVitals(urgentReason) });
 }
 
 export function formatTooLongMessage(text) {
@@ -40,5 +44,5 @@ export function formatSavedMessage({ readings, rejectedReadings, isUrgent }, tem
     const values = rejectedReadings.map(formatRejectedReading).join(', ');
     message = t('notes.withRejected', { message, values });
   }
-  return applySubscripts(message);
+  return typesetVitals(message);
 }

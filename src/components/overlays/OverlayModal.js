@@ -1,10 +1,11 @@
-import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS } from '../../constants/tokens.js';
 import { useCurrentOverlay } from '../../hooks/useOverlay.js';
+import { useServices } from '../../hooks/useServices.js';
 
 // react-native-animatable replaces a duration of 0 with its 1000 ms default.
 const REDUCED_MOTION_DURATION_MS = 1;
@@ -15,6 +16,7 @@ const REDUCED_MOTION_DURATION_MS = 1;
  */
 export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
   const { isOpen, unmountOverlay } = useCurrentOverlay();
+  const { screenReader } = useServices();
   const frame = useSafeAreaFrame();
   const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : MOTION_DURATION_MS;
   return (
@@ -34,7 +36,7 @@ export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
       customBackdrop={
         <Pressable aria-hidden accessible={false} onPress={onDismiss} style={styles.backdrop} />
       }
-      onModalShow={() => AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, 'focus')}
+      onModalShow={() => screenReader.focusView(titleRef.current)}
       onModalHide={unmountOverlay}
       {...modalProps}
     />

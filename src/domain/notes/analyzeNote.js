@@ -1,3 +1,4 @@
+import difference from 'lodash/difference.js';
 import uniq from 'lodash/uniq.js';
 
 import { detectUrgentFindings } from '../urgency/detectUrgentFindings.js';
@@ -6,6 +7,14 @@ import { parseVitals } from '../vitals/parseVitals.js';
 
 export const MAX_NOTE_LENGTH = 10_000;
 export const MANUAL_URGENT_REASON = 'Marked urgent';
+
+/** The fields of a note that the nurse edits. */
+export const EMPTY_NOTE_DRAFT = {
+  text: '',
+  excludedReadingKeys: [],
+  isMarkedUrgent: false,
+  dismissedReasons: [],
+};
 
 export function isNoteTooLong(text) {
   return text.trim().length > MAX_NOTE_LENGTH;
@@ -23,10 +32,15 @@ function addReadingKeys(readings, excludedReadingKeys) {
 }
 
 /**
- * Returns what saving a note stores. `excludedReadingKeys` names the readings that the nurse left
- * out. `urgencyOverride` is the nurse's own mark (true) or unmark (false), or null for neither.
+ * Returns what saving a note stores, given the nurse's own choices: the readings left out, a
+ * manual mark, and the reasons that an unmark dismissed. A different finding still flags the note.
  */
-export function analyzeNote({ text, excludedReadingKeys = [], urgencyOverride = null }) {
+export function analyzeNote({
+  text,
+  excludedReadingKeys = [],
+  isMarkedUrgent = false,
+  dismissedReasons = [],
+}) {
   const { readings, rejectedReadings } = parseVitals(text);
   const parsedReadings = addReadingKeys(readings, excludedReadingKeys);
   const criticalRanges = rejectedReadings.filter(({ isCritical }) => isCritical);
@@ -34,22 +48,19 @@ export function analyzeNote({ text, excludedReadingKeys = [], urgencyOverride = 
     ...detectUrgentFindings(text).map(({ reason }) => reason),
     ...criticalRanges.map(formatRejectedReading),
   ]);
-  const isUrgent = urgencyOverride ?? detectedReasons.length > 0;
+  const activeReasons = difference(detectedReasons, dismissedReasons);
+  const isUrgent = isMarkedUrgent || activeReasons.length > 0;
   return {
     parsedReadings,
     readings: parsedReadings.filter(({ isExcluded }) => !isExcluded),
     rejectedReadings,
     detectedReasons,
     isUrgent,
-    urgentReason: isUrgent ? detectedReasons.join(', ') || MANUAL_URGENT_REASON : null,
+    urgentReason: isUrgent ? activeReasons.join(', ') || MANUAL_URGENT_REASON : null,
   };
 }
 
-/**
- * Returns the `urgencyOverride` that inverts an analysed note's urgency. Removing a mark from a
- * note with no finding gives null, so that a finding typed later still flags it.
- */
-export function getToggledUrgencyOverride({ isUrgent, detectedReasons }) {
-  if (!isUrgent) return true;
-  return detectedReasons.length > 0 ? false : null;
+/** Returns the changes to a note's fields that invert the urgency in its `analysis`. */
+export function getUrgencyToggleChanges({ isUrgent, detectedReasons }) {
+  return { isMarkedUrgent: !isUrgent, dismissedReasons: isUrgent ? detectedReasons : [] };
 }

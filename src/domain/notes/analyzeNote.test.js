@@ -1,4 +1,4 @@
-import { analyzeNote, getToggledUrgencyOverride } from './analyzeNote.js';
+import { analyzeNote, getUrgencyToggleChanges } from './analyzeNote.js';
 
 test('states each urgent reason once', () => {
   expect(analyzeNote({ text: 'Fall at 02:00, bleeding since the fall' })).toMatchObject({
@@ -29,9 +29,9 @@ test('an excluded reading stays excluded when text is typed before it', () => {
   expect(readings).toMatchObject([{ measure: 'respiratoryRate' }]);
 });
 
-test('a finding still flags a note whose manual mark was removed before it was typed', () => {
-  const urgencyOverride = getToggledUrgencyOverride(
-    analyzeNote({ text: 'Awake', urgencyOverride: true }),
+test('a different finding flags a note that was unmarked', () => {
+  const changes = getUrgencyToggleChanges(analyzeNote({ text: 'Had a fall' }));
+  expect(analyzeNote({ ...changes, text: 'Had a fall, then a seizure' }).urgentReason).toBe(
+    'Seizure',
   );
-  expect(analyzeNote({ text: 'Awake, then a seizure', urgencyOverride }).isUrgent).toBe(true);
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { applySubscripts, formatCompactTime } from '../../components/displayText.js';
+import { typesetVitals, formatCompactTime } from '../../components/displayText.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/tokens.js';
@@ -42,7 +42,7 @@ function VitalTile({ measure, reading, options }) {
       <View style={styles.label}>
         {isCritical && <Icon name="alert" size={11} color={captionColor} />}
         <Text variant="labelSmall" color={captionColor}>
-          {applySubscripts(label)}
+          {typesetVitals(label)}
         </Text>
       </View>
       <Text variant="titleMedium" weight="bold" color={reading ? onContainer : accent}>

@@ -1,6 +1,6 @@
 import { Banner } from '../../components/Banner.js';
 import { ListCard } from '../../components/Card.js';
-import { applySubscripts, formatPatientTitle, joinParts } from '../../components/displayText.js';
+import { typesetVitals, formatPatientTitle, joinParts } from '../../components/displayText.js';
 import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
@@ -26,7 +26,7 @@ function UrgentFlagsSheet({ patient, flags, now }) {
             key={id}
             accessible
             leading={<IconTile icon={FLAG_ICONS[kind]} tone="urgent" />}
-            title={applySubscripts(summary)}
+            title={typesetVitals(summary)}
             subtitle={joinParts(t(`notes.flagKinds.${kind}`), time && formatEventTime(time, now))}
           />
         ))}
@@ -58,7 +58,7 @@ export function UrgentBanner({ record }) {
       <TextSpan weight="semibold">{t('patients.urgentCount', { count: flags.length })}</TextSpan>
       {' · '}
       {time && `${formatEventTime(time, options.now)} `}
-      {applySubscripts(summary)}
+      {typesetVitals(summary)}
     </Banner>
   );
 }

@@ -6,7 +6,7 @@ import { BedAvatar } from '../../components/BedAvatar.js';
 import { Card } from '../../components/Card.js';
 import { Chip } from '../../components/Chip.js';
 import {
-  applySubscripts,
+  typesetVitals,
   formatAgeAndSex,
   formatPatientTitle,
   joinParts,
@@ -26,7 +26,7 @@ function UrgentFlagLine({ flag }) {
     <>
       <Divider bold />
       <Text variant="bodySmall" tone="urgent" style={styles.flag}>
-        <TextSpan weight="semibold">{applySubscripts(flag.summary)}</TextSpan>
+        <TextSpan weight="semibold">{typesetVitals(flag.summary)}</TextSpan>
         {flag.time && ` · ${formatEventTime(flag.time, now)}`}
       </Text>
     </>

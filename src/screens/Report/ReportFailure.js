@@ -4,29 +4,41 @@ import { BottomBar } from '../../components/BottomBar.js';
 import { Button } from '../../components/Button.js';
 import { ButtonRow } from '../../components/ButtonRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useGenerateReport } from '../../hooks/useGenerateReport.js';
 import { t } from '../../i18n/index.js';
 import { addOfflineReport } from '../../store/thunks/reportThunks.js';
 
-export function ReportFailure({ patientId }) {
+const UNREACHABLE_FAILURE = { textKey: 'unreachable', icon: 'cloud-off-outline', canRetry: true };
+const FAILURES_BY_CODE = {
+  INVALID_MODEL_OUTPUT: { textKey: 'malformed', icon: 'file-alert-outline', canRetry: true },
+  RECORD_TOO_LONG: { textKey: 'tooLong', icon: 'text-box-multiple-outline', canRetry: false },
+};
+
+export function ReportFailure({ patientId, errorCode }) {
   const dispatch = useDispatch();
   const generateReport = useGenerateReport(patientId);
+  const { textKey, icon, canRetry } = FAILURES_BY_CODE[errorCode] ?? UNREACHABLE_FAILURE;
+  const title = t(`reports.failures.${textKey}.title`);
+  useAnnouncement(title);
   return (
     <>
       <EmptyState
-        icon="cloud-off-outline"
+        icon={icon}
         tone="warning"
-        title={t('reports.unreachableTitle')}
-        message={t('reports.unreachableMessage')}
+        title={title}
+        message={t(`reports.failures.${textKey}.message`)}
       />
       <BottomBar>
         <ButtonRow>
-          <Button
-            variant="tonal"
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={generateReport}
-          />
+          {canRetry && (
+            <Button
+              variant="tonal"
+              icon="refresh"
+              label={t('common.retry')}
+              onPress={generateReport}
+            />
+          )}
           <Button
             label={t('reports.buildOffline')}
             onPress={() => dispatch(addOfflineReport(patientId))}

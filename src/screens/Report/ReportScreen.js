@@ -30,7 +30,9 @@ export function ReportScreen({ route }) {
     <Screen>
       <ScreenHeader title={formatPatientTitle(record.patient)} subtitle={subtitle} />
       {request?.status === 'pending' && <ReportProgress record={record} />}
-      {request?.status === 'failed' && <ReportFailure patientId={patientId} />}
+      {request?.status === 'failed' && (
+        <ReportFailure patientId={patientId} errorCode={request.errorCode} />
+      )}
       {report && <ReportView key={report.id} report={report} record={record} />}
     </Screen>
   );

@@ -1,50 +1,61 @@
-import { Banner } from '../../components/Banner.js';
+import { useDeferredValue } from 'react';
+
 import { BottomBar } from '../../components/BottomBar.js';
 import { Button } from '../../components/Button.js';
 import { ButtonRow } from '../../components/ButtonRow.js';
+import { OutdatedReportBanner } from '../../components/OutdatedReportBanner.js';
 import { ScreenContent } from '../../components/Screen.js';
-import { Text } from '../../components/Text.js';
-import { formatReportText } from '../../domain/sbar/formatReportText.js';
-import { SECTION_KEYS, URGENT_PREFIX } from '../../domain/sbar/sections.js';
+import { SECTION_KEYS } from '../../domain/sbar/sections.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useGenerateReport } from '../../hooks/useGenerateReport.js';
-import { useTextExport } from '../../hooks/useTextExport.js';
+import { useOpenOverlay } from '../../hooks/useOverlay.js';
+import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
+import { useReportExport } from '../../hooks/useReportExport.js';
 import { t } from '../../i18n/index.js';
+import { ClaimsBanner } from './ClaimsBanner.js';
 import { SectionCard } from './SectionCard.js';
-
-function ReportLine({ line }) {
-  if (!line.startsWith(URGENT_PREFIX)) return <Text>{line}</Text>;
-  const text = line.slice(URGENT_PREFIX.length).trim();
-  return (
-    <Banner accessible aria-label={t('reports.urgentItem', { text })} tone="urgent" icon="alert">
-      {text}
-    </Banner>
-  );
-}
+import { SectionEditSheet } from './SectionEditSheet.js';
+import { SectionText } from './SectionText.js';
+import { useClaimMatcher } from './useClaimMatcher.js';
 
 export function ReportView({ report, record }) {
+  const openOverlay = useOpenOverlay();
   const generateReport = useGenerateReport(report.patientId);
-  const { copyText, shareText } = useTextExport();
-  const reportText = formatReportText(report, record.patient);
+  const isEditable = useIsPatientEditable(report.patientId);
+  const { copyReport, shareReport } = useReportExport(report);
+  const matchClaims = useClaimMatcher(report, record);
+  // Deferred, so that matching claims never delays typing in a section.
+  const deferredReport = useDeferredValue(report);
+  useAnnouncement(t('reports.ready'));
+
+  function editSection(sectionKey) {
+    openOverlay(
+      <SectionEditSheet patient={record.patient} reportId={report.id} sectionKey={sectionKey} />,
+    );
+  }
+
   return (
     <>
+      <ClaimsBanner report={deferredReport} patient={record.patient} matchClaims={matchClaims} />
       <ScreenContent>
+        <OutdatedReportBanner report={report} />
         {SECTION_KEYS.map((sectionKey) => (
-          <SectionCard key={sectionKey} sectionKey={sectionKey}>
-            {report[sectionKey].split('\n').map((line, lineIndex) => (
-              <ReportLine key={lineIndex} line={line} />
-            ))}
+          <SectionCard
+            key={sectionKey}
+            sectionKey={sectionKey}
+            onEdit={isEditable && (() => editSection(sectionKey))}
+          >
+            <SectionText text={deferredReport[sectionKey]} matchClaims={matchClaims} />
           </SectionCard>
         ))}
       </ScreenContent>
       <BottomBar>
         <ButtonRow>
-          <Button variant="tonal" label={t('reports.regenerate')} onPress={generateReport} />
-          <Button variant="tonal" label={t('common.share')} onPress={() => shareText(reportText)} />
-          <Button
-            icon="content-copy"
-            label={t('common.copy')}
-            onPress={() => copyText(reportText)}
-          />
+          {isEditable && (
+            <Button variant="tonal" label={t('reports.regenerate')} onPress={generateReport} />
+          )}
+          <Button variant="tonal" label={t('common.share')} onPress={shareReport} />
+          <Button icon="content-copy" label={t('common.copy')} onPress={copyReport} />
         </ButtonRow>
       </BottomBar>
     </>

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { RADIUS, SPACING } from '../../constants/tokens.js';
 import { t } from '../../i18n/index.js';
 
-export function SectionCard({ sectionKey, children }) {
+export function SectionCard({ sectionKey, onEdit, children }) {
   const { colors } = useTheme();
   const title = t(`reports.sections.${sectionKey}`);
   return (
@@ -20,6 +21,15 @@ export function SectionCard({ sectionKey, children }) {
         <Text role="heading" variant="titleMedium" style={styles.title}>
           {title}
         </Text>
+        {onEdit && (
+          <IconButton
+            icon="pencil-outline"
+            tone="neutral"
+            label={t('reports.editSection', { section: title })}
+            onPress={onEdit}
+            style={styles.edit}
+          />
+        )}
       </View>
       {children}
     </Card>
@@ -29,5 +39,6 @@ export function SectionCard({ sectionKey, children }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   letter: { minWidth: 26, alignItems: 'center', padding: 3, borderRadius: RADIUS.chip },
+  edit: { margin: -SPACING.md },
   title: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { EMPTY_NOTE_DRAFT } from '../../domain/notes/analyzeNote.js';
+
 const EMPTY_ARRAY = [];
-const EMPTY_NOTE_DRAFT = { text: '' };
 
 function createEntityArraySelector(sliceName) {
   return (state, patientId) => state.activeShift[sliceName][patientId] ?? EMPTY_ARRAY;
@@ -13,6 +14,13 @@ export const selectVitals = createEntityArraySelector('vitals');
 export const selectMedications = createEntityArraySelector('medications');
 export const selectTasks = createEntityArraySelector('tasks');
 export const selectReports = createEntityArraySelector('reports');
+
+/** False for a deleted patient, and for one whose shift has ended. */
+export const selectIsPatientEditable = (state, patientId) =>
+  patientId in state.activeShift.patients;
+
+export const selectRecordRevision = (state, patientId) =>
+  state.activeShift.recordRevisions[patientId];
 
 export const selectNoteDraft = (state, patientId) =>
   state.activeShift.noteDrafts[patientId] ?? EMPTY_NOTE_DRAFT;

@@ -1,4 +1,10 @@
-import { selectReports } from './patientSelectors.js';
+import { formatReportText } from '../../domain/sbar/formatReportText.js';
+import {
+  selectNotes,
+  selectPatient,
+  selectRecordRevision,
+  selectReports,
+} from './patientSelectors.js';
 
 export const selectReportRequest = (state, patientId) => state.reportRequests[patientId];
 
@@ -6,4 +12,19 @@ export const selectReportRequest = (state, patientId) => state.reportRequests[pa
 export function selectReport(state, patientId, reportId) {
   const reports = selectReports(state, patientId);
   return reportId ? reports.find(({ id }) => id === reportId) : reports.at(-1);
+}
+
+export function selectIsReportOutdated(state, report) {
+  return report.recordRevision !== selectRecordRevision(state, report.patientId);
+}
+
+/** The text that Copy and Share give. */
+export function selectReportText(state, report) {
+  const isOutdated = selectIsReportOutdated(state, report);
+  return formatReportText(report, selectPatient(state, report.patientId), { isOutdated });
+}
+
+export function selectNewNoteCount(state, report) {
+  return selectNotes(state, report.patientId).filter((note) => note.createdAt > report.createdAt)
+    .length;
 }

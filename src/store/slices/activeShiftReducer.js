@@ -4,6 +4,7 @@ import { medicationsSlice } from './medicationsSlice.js';
 import { noteDraftsSlice } from './noteDraftsSlice.js';
 import { notesSlice } from './notesSlice.js';
 import { patientsSlice } from './patientsSlice.js';
+import { recordRevisionsSlice } from './recordRevisionsSlice.js';
 import { reportsSlice } from './reportsSlice.js';
 import { shiftSlice } from './shiftSlice.js';
 import { tasksSlice } from './tasksSlice.js';
@@ -19,4 +20,5 @@ export const activeShiftReducer = combineSlices(
   medicationsSlice,
   tasksSlice,
   reportsSlice,
+  recordRevisionsSlice,
 );

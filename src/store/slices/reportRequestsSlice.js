@@ -4,8 +4,8 @@ import { createPatientDataSlice } from './createPatientDataSlice.js';
 export const reportRequestsSlice = createPatientDataSlice({
   name: 'reportRequests',
   reducers: {
-    reportRequestStarted(state, { payload: patientId }) {
-      state[patientId] = { status: 'pending' };
+    reportRequestStarted(state, { payload: { patientId, recordRevision } }) {
+      state[patientId] = { status: 'pending', recordRevision };
     },
     reportRequestFailed(state, { payload: { patientId, errorCode } }) {
       state[patientId] = { status: 'failed', errorCode };

@@ -6,7 +6,10 @@ export const reportsSlice = createPatientDataSlice({
     reportSaved(state, { payload: report }) {
       upsertEntity(state, report);
     },
+    reportSectionEdited(state, { payload: { report, sectionKey, text } }) {
+      upsertEntity(state, { ...report, [sectionKey]: text, edited: true });
+    },
   },
 });
 
-export const { reportSaved } = reportsSlice.actions;
+export const { reportSaved, reportSectionEdited } = reportsSlice.actions;

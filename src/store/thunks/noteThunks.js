@@ -1,4 +1,10 @@
-import { analyzeNote, getToggledUrgencyOverride } from '../../domain/notes/analyzeNote.js';
+import pick from 'lodash/pick.js';
+
+import {
+  analyzeNote,
+  EMPTY_NOTE_DRAFT,
+  getUrgencyToggleChanges,
+} from '../../domain/notes/analyzeNote.js';
 import { groupReadingsIntoEntries } from '../../domain/vitals/groupReadingsIntoEntries.js';
 import { selectNoteDraft } from '../selectors/patientSelectors.js';
 import { noteDraftChanged, noteDraftCleared } from '../slices/noteDraftsSlice.js';
@@ -34,12 +40,11 @@ export function addNote(fields) {
     const savedAt = new Date().toISOString();
     return dispatch(
       saveNote({
+        ...EMPTY_NOTE_DRAFT,
         id: createId(),
         source: 'typed',
         audioUri: null,
         transcriptStatus: 'done',
-        excludedReadingKeys: [],
-        urgencyOverride: null,
         createdAt: savedAt,
         updatedAt: savedAt,
         ...fields,
@@ -53,7 +58,7 @@ export function updateNote(note, changes) {
 }
 
 export function toggleNoteUrgency(note) {
-  return updateNote(note, { urgencyOverride: getToggledUrgencyOverride(analyzeNote(note)) });
+  return updateNote(note, getUrgencyToggleChanges(analyzeNote(note)));
 }
 
 export function moveNote(note, patientId) {
@@ -75,11 +80,14 @@ export function sendNoteDraft(patientId) {
 /** Undoes `sendNoteDraft`. Text typed since then stays, after the note's text. */
 export function revertNoteToDraft(note) {
   return (dispatch, getState) => {
-    const { patientId, excludedReadingKeys, urgencyOverride } = note;
-    const text = `${note.text}\n${selectNoteDraft(getState(), patientId).text}`.trim();
-    dispatch(
-      noteDraftChanged({ patientId, draft: { text, excludedReadingKeys, urgencyOverride } }),
-    );
+    const { patientId } = note;
+    const newerDraft = selectNoteDraft(getState(), patientId);
+    const draft = {
+      ...(newerDraft.text ? newerDraft : pick(note, Object.keys(EMPTY_NOTE_DRAFT))),
+      text: `${note.text}\n${newerDraft.text}`.trim(),
+      isMarkedUrgent: note.isMarkedUrgent || newerDraft.isMarkedUrgent,
+    };
+    dispatch(noteDraftChanged({ patientId, draft }));
     dispatch(noteDeleted(note));
   };
 }

@@ -2,8 +2,12 @@ import { buildOfflineReport } from '../../domain/sbar/buildOfflineReport.js';
 import { buildSbarRequest } from '../../domain/sbar/buildSbarRequest.js';
 import { composeAiReport } from '../../domain/sbar/composeAiReport.js';
 import { hasLoggedEntries } from '../../domain/sbar/hasLoggedEntries.js';
-import { hasAllSections } from '../../domain/sbar/sections.js';
-import { selectPatient, selectPatientRecord } from '../selectors/patientSelectors.js';
+import {
+  selectIsPatientEditable,
+  selectPatientRecord,
+  selectRecordRevision,
+} from '../selectors/patientSelectors.js';
+import { selectReportRequest } from '../selectors/reportSelectors.js';
 import { selectTempUnit } from '../selectors/settingsSelectors.js';
 import {
   reportRequestCleared,
@@ -11,72 +15,7 @@ import {
   reportRequestStarted,
 } from '../slices/reportRequestsSlice.js';
 import { reportSaved } from '../slices/reportsSlice.js';
-
-const REPORT_TIMEOUT_MS = 30_000;
-const INVALID_OUTPUT_CODE = 'INVALID_MODEL_OUTPUT';
-
-/** Resolves to `{ sections }` or `{ errorCode }`. */
-async function requestSections(reportService, payload, signal) {
-  try {
-    const sections = await reportService.generate(payload, { signal });
-    return hasAllSections(sections) ? { sections } : { errorCode: INVALID_OUTPUT_CODE };
-  } catch (error) {
-    return { errorCode: error.code ?? 'UNREACHABLE' };
-  }
-}
-
-/** Retries malformed output once. Both attempts share one timeout. */
-async function requestSectionsWithRetry(reportService, payload, abortController) {
-  const timeoutId = setTimeout(() => abortController.abort(), REPORT_TIMEOUT_MS);
-  let result = await requestSections(reportService, payload, abortController.signal);
-  if (result.errorCode === INVALID_OUTPUT_CODE) {
-    result = await requestSections(reportService, payload, abortController.signal);
-  }
-  clearTimeout(timeoutId);
-  return result;
-}
-
-function getReportOptions(state) {
-  return { now: new Date(), tempUnit: selectTempUnit(state) };
-}
-
-function addReport({ patientId, sections, origin, now }) {
-  return (dispatch, getState, { createId }) => {
-    const createdAt = now.toISOString();
-    dispatch(
-      reportSaved({ id: createId(), patientId, ...sections, origin, edited: false, createdAt }),
-    );
-  };
-}
-
-/** Does nothing while the patient has a pending request, or has no note or vitals. */
-export function generateReport(patientId) {
-  return async (dispatch, getState, { reportService, reportAbortControllers }) => {
-    const record = selectPatientRecord(getState(), patientId);
-    if (reportAbortControllers.has(patientId) || !hasLoggedEntries(record)) return;
-
-    const options = getReportOptions(getState());
-    const payload = buildSbarRequest(record, options);
-    const abortController = new AbortController();
-    reportAbortControllers.set(patientId, abortController);
-    dispatch(reportRequestStarted(patientId));
-
-    const result = await requestSectionsWithRetry(reportService, payload, abortController);
-
-    const isCancelled = reportAbortControllers.get(patientId) !== abortController;
-    if (isCancelled) return;
-    reportAbortControllers.delete(patientId);
-    if (!selectPatient(getState(), patientId)) return;
-
-    if (result.errorCode) {
-      dispatch(reportRequestFailed({ patientId, errorCode: result.errorCode }));
-      return;
-    }
-    const sections = composeAiReport(result.sections, record, options);
-    dispatch(addReport({ patientId, sections, origin: 'ai', now: options.now }));
-    dispatch(reportRequestCleared(patientId));
-  };
-}
+import { requestSections } from './requestSections.js';
 
 export function cancelReportRequest(patientId) {
   return (dispatch, getState, { reportAbortControllers }) => {
@@ -86,11 +25,64 @@ export function cancelReportRequest(patientId) {
   };
 }
 
+/** Saves `buildSections(record, options)` for the current record, and closes the request. */
+function addReport({ patientId, origin, recordRevision }, buildSections) {
+  return (dispatch, getState, { createId }) => {
+    const options = { now: new Date(), tempUnit: selectTempUnit(getState()) };
+    const sections = buildSections(selectPatientRecord(getState(), patientId), options);
+    const createdAt = options.now.toISOString();
+    dispatch(
+      reportSaved({
+        id: createId(),
+        patientId,
+        ...sections,
+        origin,
+        edited: false,
+        createdAt,
+        recordRevision,
+      }),
+    );
+    dispatch(cancelReportRequest(patientId));
+  };
+}
+
 export function addOfflineReport(patientId) {
   return (dispatch, getState) => {
-    const options = getReportOptions(getState());
-    const sections = buildOfflineReport(selectPatientRecord(getState(), patientId), options);
-    dispatch(addReport({ patientId, sections, origin: 'offline', now: options.now }));
-    dispatch(cancelReportRequest(patientId));
+    const recordRevision = selectRecordRevision(getState(), patientId);
+    dispatch(addReport({ patientId, origin: 'offline', recordRevision }, buildOfflineReport));
+  };
+}
+
+/**
+ * Requests an AI report. Does nothing without a note or vitals, or while a request for the same
+ * record is pending; a pending request for an older record is replaced.
+ */
+export function generateReport(patientId) {
+  return async (dispatch, getState, { reportService, reportAbortControllers }) => {
+    const state = getState();
+    const record = selectPatientRecord(state, patientId);
+    const recordRevision = selectRecordRevision(state, patientId);
+    const isPending = selectReportRequest(state, patientId)?.recordRevision === recordRevision;
+    if (isPending || !hasLoggedEntries(record)) return;
+
+    const payload = buildSbarRequest(record, { now: new Date(), tempUnit: selectTempUnit(state) });
+    const abortController = new AbortController();
+    reportAbortControllers.get(patientId)?.abort();
+    reportAbortControllers.set(patientId, abortController);
+    dispatch(reportRequestStarted({ patientId, recordRevision }));
+
+    const { sections, errorCode } = await requestSections(reportService, payload, abortController);
+
+    const isCancelled = reportAbortControllers.get(patientId) !== abortController;
+    if (isCancelled) return;
+    if (!selectIsPatientEditable(getState(), patientId)) {
+      dispatch(cancelReportRequest(patientId));
+    } else if (errorCode) {
+      dispatch(reportRequestFailed({ patientId, errorCode }));
+    } else {
+      const buildSections = (currentRecord, options) =>
+        composeAiReport(sections, currentRecord, options);
+      dispatch(addReport({ patientId, origin: 'ai', recordRevision }, buildSections));
+    }
   };
 }
