@@ -39,9 +39,12 @@ test.each([
   ['an invented time', '2', 'Resident paged at 02:50.', '02:50'],
   ['the time of another entry', '2', 'Repeat lactate at 07:30.', '07:30'],
   ['the wrong half of the day', '2', 'CT at 7:30 PM.', '7:30 PM'],
-  ['a corrected dose', '12', 'Lantus 28 units given.', '28 units'],
+  ['a corrected dose', '12', 'Lantus 28 units at 22:00.', '28 units'],
+  ['an oxygen flow stated as a volume', '4A', '2,000 mL fluid restriction.', '2,000 mL'],
   ['an invented event', '2', 'He had a seizure.', 'seizure'],
   ['an event that the note denies', '4A', 'She reports chest pain.', 'chest pain'],
+  ['a symptom that the note denies', '4A', 'She is short of breath.', 'short of breath'],
+  ['a symptom from an if-then plan', '9', 'She vomited.', 'vomited'],
   ['the denial of a recorded event', '9', 'No falls overnight.', 'falls'],
   ['a wrong allergen', '2', 'Allergic to sulfa.', 'sulfa'],
   ['a wrong reaction', '2', 'Penicillin allergy (anaphylaxis).', 'anaphylaxis'],
@@ -67,6 +70,10 @@ test.each([
   ['2', 'Allergic to PCN, cefepime started.'],
   ['4A', 'Denies chest pain. Net negative 1.4 L. K 3.3, now 3.9.'],
   ['9', 'Unwitnessed fall at 02:20, no further falls. Last Eliquis at 9 pm.'],
+  ['11B', 'J.P. is a 44-year-old in bed 11B.'],
+  ['2', 'Call a rapid response if systolic drops below 90.'],
+  ['9', 'It is unknown whether she lost consciousness.'],
+  ['11B', "Ride at ten o'clock."],
   ['11B', 'Allergies and code status are not recorded.'],
   ['12', 'Glargine 18 units at 22:00, not 28.'],
 ])('accepts for bed %s: %s', (bed, text) => {
@@ -89,6 +96,13 @@ test('marks a denial that a later note contradicts', () => {
     buildNote({ text: 'c/o chest pain' }),
   ];
   expect(listMarkedTexts('No chest pain.', buildPatientRecord({ notes }))).toEqual(['chest pain']);
+});
+
+test('accepts a past event in a note that is quoted after its time', () => {
+  const notes = [buildNote({ text: 'Fell at home last winter' })];
+  expect(listMarkedTexts('06:15 Fell at home last winter', buildPatientRecord({ notes }))).toEqual(
+    [],
+  );
 });
 
 describe.each(['C', 'F'])('the offline report in °%s', (tempUnit) => {

@@ -6,7 +6,7 @@ import { resolveContexts } from '../../text/context.js';
 import { matchQuantityUnit } from '../../text/units.js';
 import { createWordSet } from '../../text/vocabulary.js';
 import { annotateNote } from '../../vitals/parser/annotateNote.js';
-import { isConnector } from '../../vitals/parser/connectors.js';
+import { hasWord, isConnector } from '../../vitals/parser/connectors.js';
 import { findSubjects } from './subjects.js';
 
 const CHARTING_WORDS = createWordSet(`given gave give received administered dose doses due next
@@ -14,6 +14,7 @@ const CHARTING_WORDS = createWordSet(`given gave give received administered dose
   prn needed every q x urgent but will should peak peaked lowest highest nadir most recent recently`);
 const ORDER_WORDS = createWordSet(`if unless should call notify page escalate report hold keep
   maintain titrate goal goals target aim parameter parameters threshold`);
+const TITLES = createWordSet('dr doctor mr mrs');
 const PAIR_SEPARATORS = createWordSet('/ over');
 const SEGMENT_SEPARATORS = createWordSet('and after before');
 
@@ -62,6 +63,26 @@ function splitPairRanges({ tokens, quantities }) {
   return result;
 }
 
+// "44-year-old" is no vital sign, whichever label precedes it.
+function markHyphenatedUnit(tokens, quantity) {
+  const { unit, end } = quantity;
+  const isHyphenated =
+    tokens[end]?.text === '-' && tokens[end].startIndex === tokens[end - 1].endIndex;
+  return !unit && isHyphenated && matchQuantityUnit(tokens, end + 1)
+    ? { ...quantity, unit: 'other' }
+    : quantity;
+}
+
+// The "P" of "J.P." is not a pulse, and the "K" of "Dr K" is not potassium.
+function isInitial(tokens, { start }) {
+  const [previous, token] = [tokens[start - 1], tokens[start]];
+  const followsInitial =
+    previous?.text === '.' &&
+    previous.endIndex === token.startIndex &&
+    /^[a-z]$/.test(tokens[start - 2]?.text);
+  return token.text.length === 1 && (followsInitial || TITLES.has(previous?.text));
+}
+
 /**
  * Extends `annotateNote` with arrays that map a token index to its subject (or null), segment,
  * sentence and line. A segment is the part of a clause between conjunctions.
@@ -71,11 +92,12 @@ export function annotateText(text, extraDrugNames) {
   const { tokens } = note;
   const subjectAt = Array(tokens.length).fill(null);
   for (const subject of findSubjects(tokens, extraDrugNames)) {
-    subjectAt.fill(subject, subject.start, subject.end);
+    if (!isInitial(tokens, subject)) subjectAt.fill(subject, subject.start, subject.end);
   }
   return {
     ...note,
-    quantities: splitPairRanges(note),
+    labels: note.labels.filter((label) => !isInitial(tokens, label)),
+    quantities: splitPairRanges(note).map((quantity) => markHyphenatedUnit(tokens, quantity)),
     subjectAt,
     segmentAt: indexSpans(tokens, isSegmentSeparator),
     sentenceAt: indexSpans(tokens, isSentenceSeparator),
@@ -87,17 +109,17 @@ export function annotateText(text, extraDrugNames) {
 // Bounds the work for each claim in dictation that has no punctuation.
 const MAX_CONTEXT_LENGTH = 30;
 
+function getNearbyBounds({ start, end }, index) {
+  return [Math.max(start, index - MAX_CONTEXT_LENGTH), Math.min(end, index + MAX_CONTEXT_LENGTH)];
+}
+
 /** Returns the token indices of `span` that are near `index`. */
 export function listNearbyIndices(span, index) {
-  return range(
-    Math.max(span.start, index - MAX_CONTEXT_LENGTH),
-    Math.min(span.end, index + MAX_CONTEXT_LENGTH),
-    1,
-  );
+  return range(...getNearbyBounds(span, index), 1);
 }
 
 export function hasNearbyWord({ tokens }, span, index, words) {
-  return listNearbyIndices(span, index).some((nearbyIndex) => words.has(tokens[nearbyIndex].text));
+  return hasWord(tokens.slice(...getNearbyBounds(span, index)), words);
 }
 
 /** Returns whether `span` gives a goal, a condition or a call parameter near `index`. */

@@ -1,77 +1,102 @@
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 
-import { createWordSet } from '../../text/vocabulary.js';
+import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
 import { listEventMentions } from '../../urgency/listEventMentions.js';
-import { hasNearbyWord } from './annotateText.js';
+import { hasNearbyWord, hasOrderWord } from './annotateText.js';
 import { isCriticalClaim } from './vitalClaims.js';
 
-const NEGATION_TAGS = createWordSet('negated denied negatedVerb');
-const HISTORY_TAGS = createWordSet('history historyModifier');
-const HYPOTHESIS_TAGS = createWordSet('conditional hypothetical');
+// In order of precedence.
+const SCOPE_TAGS_BY_ASSERTION = {
+  hypothetical: createWordSet('conditional hypothetical'),
+  negated: createWordSet('negated denied negatedVerb'),
+  history: createWordSet('history historyModifier'),
+};
 const RECURRENCE_WORDS = createWordSet('further more other new repeat recurrent additional active');
+const CONDITION_WORDS = createWordSet('if unless should');
+const QUESTION_WORDS = createWordSet('whether');
 const COMPARATORS = createWordSet('< > ≤ ≥ below under above than');
 // A summary that any critical vital supports.
 const DETERIORATION = 'Deterioration';
+// These are not urgent events, so they are checked only when the record names them.
+const SYMPTOMS = createVocabulary({
+  dyspnea: 'sob|dyspnea|dyspnoea|breathless|breathlessness, short|shortness of breath',
+  vomiting: 'vomit|vomits|vomited|vomiting|emesis, threw|throwing up',
+  nausea: 'nausea|nauseated|nauseous',
+  headache: 'headache|headaches',
+  dizziness: 'dizzy|dizziness|lightheaded',
+});
 
-// "Rapid response for SBP <90"
-function isCallParameter(annotation, end) {
+function findScopeAssertion({ getContexts }, start) {
+  const { scopes } = getContexts()[start];
+  return Object.keys(SCOPE_TAGS_BY_ASSERTION).find((assertion) =>
+    scopes.some(({ tag }) => SCOPE_TAGS_BY_ASSERTION[assertion].has(tag)),
+  );
+}
+
+// Urgent flags treat doubtful wording as an event, but it claims nothing: "unknown whether she
+// fell", "call a rapid response if", "rapid response for SBP <90".
+function isUnasserted(annotation, start, end) {
   const { tokens, segmentAt } = annotation;
+  const segment = segmentAt[start];
+  const isFollowedBy = (words) => hasNearbyWord(annotation, { ...segment, start: end }, end, words);
   return (
-    tokens[end]?.text === 'for' &&
-    !tokens[end - 1].text.endsWith('ed') &&
-    hasNearbyWord(annotation, segmentAt[end], end, COMPARATORS)
+    hasNearbyWord(annotation, { ...segment, end: start }, start, QUESTION_WORDS) ||
+    (isFollowedBy(CONDITION_WORDS) && hasOrderWord(annotation, { ...segment, end }, start)) ||
+    (isFollowedBy(COMPARATORS) &&
+      tokens[end]?.text === 'for' &&
+      !tokens[end - 1].text.endsWith('ed'))
   );
 }
 
 function getAssertion(annotation, { isAffirmed, start, end }) {
-  const { tokens, getContexts } = annotation;
-  if (isAffirmed) return isCallParameter(annotation, end) ? 'hypothetical' : 'affirmed';
+  if (isAffirmed) return isUnasserted(annotation, start, end) ? 'hypothetical' : 'affirmed';
   // "no further falls" agrees with a recorded fall.
-  if (RECURRENCE_WORDS.has(tokens[start - 1]?.text)) return 'hypothetical';
-  const hasScope = (tags) => getContexts()[start].scopes.some(({ tag }) => tags.has(tag));
-  if (hasScope(HYPOTHESIS_TAGS)) return 'hypothetical';
-  if (hasScope(NEGATION_TAGS)) return 'negated';
-  return hasScope(HISTORY_TAGS) ? 'history' : 'hypothetical';
+  if (RECURRENCE_WORDS.has(annotation.tokens[start - 1]?.text)) return 'hypothetical';
+  return findScopeAssertion(annotation, start) ?? 'hypothetical';
 }
 
-/** Returns a claim for each urgent event, with its `reason` and its `assertion`. */
+/**
+ * Returns a claim for each urgent event and symptom. `assertion` is 'affirmed', 'negated',
+ * 'history' or 'hypothetical'.
+ */
 export function findEventClaims(annotation) {
   const { text, tokens } = annotation;
   const getTokenIndex = (startIndex) => sortedIndexBy(tokens, { startIndex }, 'startIndex');
-  return listEventMentions(text).map(({ reason, isAffirmed, startIndex, endIndex }) => {
-    const start = getTokenIndex(startIndex);
-    const end = getTokenIndex(endIndex);
-    const assertion = getAssertion(annotation, { isAffirmed, start, end });
-    return { type: 'event', reason, assertion, start, end };
+  const eventClaims = listEventMentions(text).map(
+    ({ reason, isAffirmed, startIndex, endIndex }) => {
+      const [start, end] = [startIndex, endIndex].map(getTokenIndex);
+      const assertion = getAssertion(annotation, { isAffirmed, start, end });
+      return { type: 'event', reason, assertion, start, end };
+    },
+  );
+  const symptomClaims = findPhrases(SYMPTOMS, tokens).map(({ tag, start, end }) => {
+    const assertion = findScopeAssertion(annotation, start) ?? 'affirmed';
+    return { type: 'event', reason: tag, assertion, isSymptom: true, start, end };
   });
+  return [...eventClaims, ...symptomClaims];
 }
 
 /** Returns whether the record can confirm or contradict the claim. */
-export function isCheckableEvent({ reason, assertion }, { facts }) {
+export function isCheckableEvent({ reason, assertion, isSymptom }, { facts }) {
+  const mentions = facts.event.filter((fact) => fact.reason === reason);
+  if (isSymptom) return assertion === 'affirmed' && mentions.length > 0;
   if (assertion !== 'negated') return assertion !== 'hypothetical';
-  return facts.event.some(
-    (fact) => fact.reason === reason && ['affirmed', 'negated'].includes(fact.assertion),
-  );
+  return mentions.some((fact) => ['affirmed', 'negated'].includes(fact.assertion));
 }
 
 /** Returns the fact that states the claim's event in the same way, or undefined. */
 export function findEventFact(claim, { facts }) {
   const mentions = facts.event.filter(({ reason }) => reason === claim.reason);
+  if (claim.assertion === 'history')
+    return mentions.find(({ assertion }) => assertion !== 'negated');
+
   const affirmation = mentions.find(({ assertion }) => assertion === 'affirmed');
-  switch (claim.assertion) {
-    case 'affirmed':
-      return (
-        affirmation ??
-        (claim.reason === DETERIORATION ? facts.vital.find(isCriticalClaim) : undefined)
-      );
-    case 'history':
-      return mentions.find(({ assertion }) => assertion !== 'negated');
-    default:
-      // A denial from before the event holds only for its own time.
-      return mentions.find(
-        ({ assertion, entry }) =>
-          assertion === 'negated' &&
-          (!(affirmation?.entry.time > entry.time) || claim.citesEntry(entry)),
-      );
+  if (claim.assertion === 'negated') {
+    // A denial from before the event holds only for its own time.
+    const isOutdated = (entry) => affirmation?.entry.time > entry.time && !claim.citesEntry(entry);
+    return mentions.find(({ assertion, entry }) => assertion === 'negated' && !isOutdated(entry));
   }
+  if (!affirmation && claim.reason === DETERIORATION) return facts.vital.find(isCriticalClaim);
+  // A time before a quoted note makes its past event read as current: "05:00 Fell last winter".
+  return affirmation ?? mentions.find(({ entry }) => claim.quotesEntry(entry));
 }

@@ -71,9 +71,12 @@ function indexMinutesByLine({ lineAt }, claims) {
 
 /**
  * Returns `{ claims, topics }` for a report's text or a record entry's. Every claim has a `type`
- * ('vital', 'time', 'number', 'term' or 'event'), a text range, and three functions: `getTopics()`
- * lists the topics near it, `hasSubject()` says whether a drug, test, vital or event is among them,
- * and `citesEntry(entry)` says whether its line gives the time of `entry`. Claims may overlap.
+ * ('vital', 'time', 'number', 'term' or 'event'), a text range, and these functions:
+ * - `getTopics()` lists the topics near it.
+ * - `hasSubject()` says whether a drug, test, vital or event is among them.
+ * - `citesEntry(entry)` says whether its line gives the time of `entry`.
+ * - `quotesEntry(entry)` says whether its line holds the whole text of a note.
+ * Claims may overlap.
  */
 export function extractClaims(text, { extraDrugNames = [], isAllergyField = false } = {}) {
   const annotation = annotateText(text, extraDrugNames);
@@ -84,6 +87,11 @@ export function extractClaims(text, { extraDrugNames = [], isAllergyField = fals
   ];
   const { topicsAt, isSubject } = indexTopics(annotation, claims);
   const minutesByLine = indexMinutesByLine(annotation, claims);
+
+  function getLineText(index) {
+    const { startIndex, endIndex } = getTextRange(tokens, lineAt[index]);
+    return text.slice(startIndex, endIndex);
+  }
 
   function addContext(claim) {
     const { start } = claim;
@@ -96,6 +104,7 @@ export function extractClaims(text, { extraDrugNames = [], isAllergyField = fals
     return Object.assign(claim, getTextRange(tokens, claim), {
       getTopics: () => getIndices().flatMap((index) => topicsAt[index]),
       hasSubject: () => getIndices().some((index) => isSubject[index]),
+      quotesEntry: (entry) => entry.kind === 'note' && getLineText(start).includes(entry.text),
       citesEntry: ({ minute }) => Boolean(minutesByLine.get(lineAt[start])?.has(minute)),
     });
   }

@@ -5,7 +5,6 @@ import once from 'lodash/once.js';
 
 import { formatMedication } from '../../medications/formatMedication.js';
 import { analyzeNote } from '../../notes/analyzeNote.js';
-import { listNotesWithText } from '../../notes/listNotesWithText.js';
 import { formatCalendarDate, formatClockTime, formatEventTime } from '../../time/formatTime.js';
 import { sortNewestFirst } from '../../time/sortByTime.js';
 import { formatReadings } from '../../vitals/formatReading.js';
@@ -36,7 +35,8 @@ function listPatientEntries(patient, now) {
 
 // Every entry is rendered as text, so the record and the report are read by the same rules.
 function listEntries({ patient, notes, vitals, medications, tasks }, { now, tempUnit }) {
-  const formatTime = (label, time) => (time ? `, ${label} ${formatEventTime(time, now)}` : '');
+  const formatTime = (label, time) =>
+    time ? `, ${label} ${formatEventTime(new Date(time), now)}` : '';
   const timelineEntries = [
     ...notes.map(({ createdAt, text }) => ({ kind: 'note', time: createdAt, text })),
     ...vitals.map((entry) => ({
@@ -69,15 +69,16 @@ function listTimestampClaims({ time, minute }) {
   const range = { startIndex: 0, endIndex: 0 };
   return [
     { type: 'time', minutes: [minute], ...range },
-    { type: 'term', key: `date ${formatCalendarDate(time).toLowerCase()}`, ...range },
+    { type: 'term', key: `date ${formatCalendarDate(new Date(time)).toLowerCase()}`, ...range },
   ];
 }
 
 // A note's readings may be absent from `vitals`.
-function listAllVitals({ notes, vitals }) {
+function listAllVitals({ notes, vitals }, vitalFacts) {
+  const textsWithVitals = new Set(vitalFacts.map(({ entry }) => entry.text));
   const linkedNoteIds = new Set(compact(vitals.map(({ noteId }) => noteId)));
-  const noteVitals = listNotesWithText(notes)
-    .filter(({ id }) => !linkedNoteIds.has(id))
+  const noteVitals = notes
+    .filter(({ id, text }) => textsWithVitals.has(text) && !linkedNoteIds.has(id))
     .flatMap((note) => groupReadingsIntoEntries(analyzeNote(note).readings, note.createdAt));
   return [...noteVitals, ...vitals];
 }
@@ -99,6 +100,6 @@ export function indexRecord(patientRecord, options) {
   return {
     facts,
     extraDrugNames,
-    getLatestReadings: once(() => getLatestReadings(listAllVitals(patientRecord))),
+    getLatestReadings: once(() => getLatestReadings(listAllVitals(patientRecord, facts.vital))),
   };
 }

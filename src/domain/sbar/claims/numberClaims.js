@@ -8,6 +8,7 @@ import { hasNearbyWord, hasOrderWord, isContentWord, listNearbyIndices } from '.
 import { isStatedAsLatest } from './isStatedAsLatest.js';
 import { acceptsUnit, includesSubject } from './subjects.js';
 
+const LEAD_IN_LENGTH = 4;
 const MAX_FOLLOWING_DISTANCE = 3;
 // A unitless integer up to this is common enough to occur in any record by chance.
 const MAX_COUNT = 10;
@@ -53,11 +54,18 @@ function listPrecedingSubjects(annotation, { start, end }) {
   return subjects;
 }
 
+// "2 L NC" and "on 2 L", but not "received 2 L".
+function isOxygenFlow({ tokens, supportAt }, { start }) {
+  const support = supportAt[start];
+  return support !== null && (support.end - support.start > 2 || tokens[start - 1]?.text === 'on');
+}
+
 function listSubjects(annotation, amount) {
   if (amount.unit === 'age') return [{ name: 'age', kind: 'identifier' }];
   const identifier = findIdentifier(annotation, amount);
   if (identifier) return [identifier];
   const following = findFollowingSubject(annotation, amount);
+  if (!following && isOxygenFlow(annotation, amount)) return [{ name: 'oxygen', kind: 'support' }];
   const preceding = listPrecedingSubjects(annotation, amount).filter(
     ({ start }) => !following || start >= annotation.segmentAt[amount.start].start,
   );
@@ -86,14 +94,25 @@ function isResult({ value }, [subject]) {
   return subject?.kind === 'result';
 }
 
+function getLeadIn(tokens, start) {
+  return tokens
+    .slice(Math.max(start - LEAD_IN_LENGTH, 0), start)
+    .map(({ text }) => text)
+    .join(' ');
+}
+
 function buildClaim(annotation, amount) {
   const { tokens, segmentAt, sentenceAt } = annotation;
-  const { start, end } = amount;
+  const { value, baseValue, unit, per, start, end } = amount;
   const subjects = listSubjects(annotation, amount);
   const letter = getBedLetter(annotation, amount, subjects);
   return {
-    ...amount,
     type: 'number',
+    value,
+    baseValue,
+    unit,
+    per,
+    start,
     end: letter ? end + 1 : end,
     letter,
     subjects: subjects.map(({ name }) => name),
@@ -101,6 +120,7 @@ function buildClaim(annotation, amount) {
     isResult: isResult(amount, subjects),
     isLatest: isStatedAsLatest(annotation, start),
     isInOrder: hasOrderWord(annotation, segmentAt[start], start),
+    leadIn: getLeadIn(tokens, start),
     isDecade: tokens[start].isDecade,
     isIdiom: isIdiom(annotation, amount, subjects),
     isNegated: RETRACTION_WORDS.has(tokens[start - 1]?.text),
@@ -189,7 +209,8 @@ export function findNumberFact(claim, { facts }) {
   const numberFact = candidates.find((fact) => {
     if (!hasSameSubject(claim, fact)) return false;
     if (!fact.unit && hasOtherUnitElsewhere(claim, facts.number)) return false;
-    if (claim.isNegated || claim.isInCorrection || claim.citesEntry(fact.entry)) return true;
+    const isQuotation = claim.citesEntry(fact.entry) && claim.leadIn.endsWith(fact.leadIn);
+    if (isQuotation || claim.isNegated || claim.isInCorrection) return true;
     const isOutdated = claim.isLatest && claim.isResult && isSuperseded(fact, facts.number);
     return !isOutdated && !isRetracted(fact, candidates);
   });

@@ -5,6 +5,7 @@ import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabul
 const MINUTES_PER_DAY = 1440;
 const MINUTES_PER_HALF_DAY = 720;
 const TIME_PREPOSITIONS = createWordSet('at @ by due until since');
+const O_CLOCK = "o'clock";
 const MERIDIEMS = createWordSet('am pm');
 // "since 22:00" and "as of 07:00" bound a period and do not date the values near them.
 const PERIOD_PREPOSITIONS = createWordSet('since of');
@@ -24,7 +25,8 @@ function buildTimeClaim({ tokens }, { clockTime: { hours, minutes }, start, end 
   const { text } = tokens[start];
   const previousText = tokens[start - 1]?.text;
   const minute = hours * 60 + minutes;
-  const lacksMeridiem = /^[1-9]$/.test(text) && !MERIDIEMS.has(tokens[end - 1].text);
+  const suffix = tokens[end - 1].text;
+  const lacksMeridiem = suffix === O_CLOCK || (/^[1-9]$/.test(text) && !MERIDIEMS.has(suffix));
   return {
     type: 'time',
     minutes: lacksMeridiem ? [minute, (minute + MINUTES_PER_HALF_DAY) % MINUTES_PER_DAY] : [minute],
@@ -37,10 +39,12 @@ function buildTimeClaim({ tokens }, { clockTime: { hours, minutes }, start, end 
   };
 }
 
-// "last dose 2100" has none of the cues that `findClockTimes` requires.
+// "last dose 2100" and "ten o'clock" have none of the cues that `findClockTimes` requires.
 function findBareTimes({ tokens, quantities }) {
   return quantities.flatMap(({ start, unit }) => {
     const { text, value, startIndex, endIndex } = tokens[start];
+    if (tokens[start + 1]?.text === O_CLOCK)
+      return { clockTime: { hours: value, minutes: 0 }, start, end: start + 2 };
     const isTime = !unit && endIndex - startIndex === 4 && /^(?:1\d|2[0-3])[0-5]\d$/.test(text);
     const clockTime = { hours: Math.floor(value / 100), minutes: value % 100 };
     return isTime ? { clockTime, start, end: start + 1 } : [];

@@ -52,8 +52,8 @@ function listLinks(annotation) {
   const readings = removeNonReadings(annotation, addSurroundings(annotation, links));
   const readingStarts = new Set(readings.map(({ quantity }) => quantity.start));
   const parsedLinks = links.map((link) => ({
-    ...link,
     isReading: readingStarts.has(link.quantity.start),
+    ...link,
   }));
   return sortBy([...parsedLinks, ...inferredLinks], 'quantity.start');
 }
@@ -100,7 +100,6 @@ export function findVitalClaims(annotation) {
     const sentence = sentenceAt[start];
     const followsOrder = hasOrderWord(annotation, { ...sentence, end: start }, start);
     return splitQuantity(annotation, link).map((part) => ({
-      ...part,
       type: 'vital',
       measure: link.measure,
       isDecade: tokens[part.start].isDecade,
@@ -109,6 +108,7 @@ export function findVitalClaims(annotation) {
       isInOrder: hasOrderWord(annotation, sentence, start),
       hasComparator: Boolean(findComparator(annotation, link.quantity)),
       isLatest: isStatedAsLatest(annotation, start, measureAt),
+      ...part,
     }));
   });
 }
