@@ -46,8 +46,17 @@ export default defineConfig({
     {
       command: 'node dev/server.js',
       url: `http://${HOST}:${API_PORT}/health`,
-      // Blank values override the developer's .env, so the backend always uses the fake model.
-      env: { HOST, PORT: String(API_PORT), LLM_BASE_URL: '', LLM_MODEL: '', LLM_API_KEY: '' },
+      // Blank values override the developer's .env, so the backend always uses the fake models.
+      env: {
+        HOST,
+        PORT: String(API_PORT),
+        LLM_BASE_URL: '',
+        LLM_MODEL: '',
+        LLM_API_KEY: '',
+        STT_BASE_URL: '',
+        STT_MODEL: '',
+        STT_API_KEY: '',
+      },
     },
     {
       command: [

@@ -1,10 +1,17 @@
 import cors from '@fastify/cors';
 
 import { buildServer } from '../server/buildServer.js';
-import { parseLanguageModelConfig, parseServerConfig, readEnvironment } from '../server/config.js';
+import {
+  parseLanguageModelConfig,
+  parseServerConfig,
+  parseSpeechModelConfig,
+  readEnvironment,
+} from '../server/config.js';
 import { startServer } from '../server/startServer.js';
 import { createLanguageModel } from '../server/upstream/createLanguageModel.js';
+import { createSpeechModel } from '../server/upstream/createSpeechModel.js';
 import { createFakeLanguageModel } from './fakes/createFakeLanguageModel.js';
+import { createFakeSpeechModel } from './fakes/createFakeSpeechModel.js';
 
 // Loopback and private networks only, so that a public web page cannot spend the developer's key.
 const PREVIEW_ORIGIN_PATTERNS = [
@@ -24,11 +31,27 @@ function selectLanguageModel(environment) {
   return createFakeLanguageModel();
 }
 
+function selectSpeechModel(environment) {
+  const modelConfig = parseSpeechModelConfig(environment);
+  if (modelConfig) {
+    console.log(`Transcripts come from the model "${modelConfig.STT_MODEL}".`);
+    return createSpeechModel(modelConfig);
+  }
+  console.log(
+    'Transcripts come from a stand-in, not a speech model. Set STT_BASE_URL and STT_MODEL in .env to use one.',
+  );
+  return createFakeSpeechModel();
+}
+
 try {
   // Listening on all interfaces lets a phone on the same network connect.
   const environment = { HOST: '0.0.0.0', LOG_LEVEL: 'warn', ...readEnvironment() };
   const config = parseServerConfig(environment);
-  const server = buildServer({ config, languageModel: selectLanguageModel(environment) });
+  const server = buildServer({
+    config,
+    languageModel: selectLanguageModel(environment),
+    speechModel: selectSpeechModel(environment),
+  });
   server.register(cors, { origin: PREVIEW_ORIGIN_PATTERNS });
   await startServer(server, config);
   console.log(`Development server listening at ${server.listeningOrigin}`);

@@ -3,6 +3,7 @@ import Fastify, { LogController } from 'fastify';
 
 import { ApiError, sendError } from './errors.js';
 import { registerSbarRoute } from './sbar/registerSbarRoute.js';
+import { registerTranscribeRoute } from './transcribe/registerTranscribeRoute.js';
 
 const REQUEST_UPLOAD_TIMEOUT_MS = 30_000;
 
@@ -23,10 +24,11 @@ async function logResponse(request, reply) {
 }
 
 /**
- * Returns a Fastify instance that is not listening yet. `config` comes from `parseServerConfig`,
- * and `languageModel` has the interface that `createLanguageModel` returns.
+ * Returns a Fastify instance that is not listening yet. `config` comes from `parseServerConfig`.
+ * `languageModel` and the optional `speechModel` have the interfaces that `createLanguageModel` and
+ * `createSpeechModel` return.
  */
-export function buildServer({ config, languageModel, logStream }) {
+export function buildServer({ config, languageModel, speechModel, logStream }) {
   const server = Fastify({
     logger: { level: config.LOG_LEVEL, stream: logStream },
     // Fastify's own request log contains the client address and the raw URL.
@@ -50,10 +52,12 @@ export function buildServer({ config, languageModel, logStream }) {
 
   server.register(rateLimit, {
     global: false,
+    timeWindow: '1 minute',
     errorResponseBuilder: (request, { max, after }) =>
       new ApiError('RATE_LIMITED', `Limit of ${max} requests exceeded; retry in ${after}`),
   });
   server.register(registerSbarRoute, { config, languageModel });
+  server.register(registerTranscribeRoute, { config, speechModel });
   server.get('/health', async () => ({ status: 'ok' }));
 
   return server;

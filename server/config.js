@@ -7,6 +7,11 @@ import { envSchema } from 'env-schema';
 const ENV_FILE_URL = new URL('../.env', import.meta.url);
 const NAMED_ADDRESS_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
+const BASE_URL = { type: 'string', format: 'http(s) URL that ends in /v1' };
+const API_KEY = { type: 'string', format: 'printable ASCII without spaces' };
+// The maximum keeps the server's deadline ahead of the app's 30 s timeout.
+const UPSTREAM_TIMEOUT_MS = { type: 'integer', minimum: 1, maximum: 29_000, default: 25_000 };
+
 const SERVER_SCHEMA = {
   type: 'object',
   properties: {
@@ -16,12 +21,18 @@ const SERVER_SCHEMA = {
     TRUST_PROXY: { type: 'string', format: 'comma-separated IP addresses or CIDR ranges' },
     LLM_CONTEXT_TOKENS: { type: 'integer', minimum: 2048, default: 32_768 },
     LLM_MAX_OUTPUT_TOKENS: { type: 'integer', minimum: 256, default: 1024 },
-    // The maximum keeps the server's deadline ahead of the app's 30 s timeout.
-    SBAR_TIMEOUT_MS: { type: 'integer', minimum: 1, maximum: 29_000, default: 25_000 },
+    SBAR_TIMEOUT_MS: UPSTREAM_TIMEOUT_MS,
     SBAR_BODY_LIMIT_BYTES: { type: 'integer', minimum: 1024, default: 524_288 },
     SBAR_RATE_LIMIT_PER_MINUTE: { type: 'integer', minimum: 1, default: 600 },
     SBAR_MAX_CONCURRENT_CALLS: { type: 'integer', minimum: 1, default: 256 },
     SBAR_MAX_DAILY_CALLS: { type: 'integer', minimum: 1, default: 10_000 },
+    TRANSCRIBE_TIMEOUT_MS: UPSTREAM_TIMEOUT_MS,
+    // The default holds 5 minutes of 32-bit stereo at 48 kHz.
+    TRANSCRIBE_BODY_LIMIT_BYTES: { type: 'integer', minimum: 1024, default: 120_000_000 },
+    TRANSCRIBE_MAX_BUFFERED_BYTES: { type: 'integer', minimum: 2048, default: 268_435_456 },
+    TRANSCRIBE_RATE_LIMIT_PER_MINUTE: { type: 'integer', minimum: 1, default: 6000 },
+    TRANSCRIBE_MAX_CONCURRENT_CALLS: { type: 'integer', minimum: 1, default: 256 },
+    TRANSCRIBE_MAX_DAILY_CALLS: { type: 'integer', minimum: 1, default: 200_000 },
   },
 };
 
@@ -29,11 +40,17 @@ const LANGUAGE_MODEL_SCHEMA = {
   type: 'object',
   required: ['LLM_BASE_URL', 'LLM_MODEL'],
   properties: {
-    LLM_BASE_URL: { type: 'string', format: 'http(s) URL that ends in /v1' },
+    LLM_BASE_URL: BASE_URL,
     LLM_MODEL: { type: 'string' },
-    LLM_API_KEY: { type: 'string', format: 'printable ASCII without spaces' },
+    LLM_API_KEY: API_KEY,
     LLM_TEMPERATURE: { type: 'number', minimum: 0, maximum: 2 },
   },
+};
+
+const SPEECH_MODEL_SCHEMA = {
+  type: 'object',
+  required: ['STT_BASE_URL', 'STT_MODEL'],
+  properties: { STT_BASE_URL: BASE_URL, STT_MODEL: { type: 'string' }, STT_API_KEY: API_KEY },
 };
 
 // Ajv quotes the format's name in its error message and never the value, which may be a key.
@@ -86,10 +103,26 @@ export function parseServerConfig(environment) {
         `LLM_CONTEXT_TOKENS (${config.LLM_CONTEXT_TOKENS})`,
     );
   }
+  // `createUploadLimiter` gives large uploads half of the buffer.
+  if (config.TRANSCRIBE_MAX_BUFFERED_BYTES < 2 * config.TRANSCRIBE_BODY_LIMIT_BYTES) {
+    throw new Error(
+      `TRANSCRIBE_MAX_BUFFERED_BYTES (${config.TRANSCRIBE_MAX_BUFFERED_BYTES}) must be at least ` +
+        `twice TRANSCRIBE_BODY_LIMIT_BYTES (${config.TRANSCRIBE_BODY_LIMIT_BYTES})`,
+    );
+  }
   return config;
 }
 
 /** Returns the `config` for `createLanguageModel`, or throws as `parseServerConfig` does. */
 export function parseLanguageModelConfig(environment) {
   return parseSettings(LANGUAGE_MODEL_SCHEMA, environment);
+}
+
+/**
+ * Returns the `config` for `createSpeechModel`, or null if none of its variables is set. Throws as
+ * `parseServerConfig` does if they are incomplete or invalid.
+ */
+export function parseSpeechModelConfig(environment) {
+  const hasSetting = Object.keys(SPEECH_MODEL_SCHEMA.properties).some((name) => environment[name]);
+  return hasSetting ? parseSettings(SPEECH_MODEL_SCHEMA, environment) : null;
 }

@@ -4,7 +4,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { parseLanguageModelConfig, parseServerConfig, readEnvironment } from './config.js';
+import {
+  parseLanguageModelConfig,
+  parseServerConfig,
+  parseSpeechModelConfig,
+  readEnvironment,
+} from './config.js';
 
 const MODEL_SETTINGS = { LLM_BASE_URL: 'http://127.0.0.1:8080/v1', LLM_MODEL: 'test-model' };
 
@@ -53,6 +58,8 @@ for (const [name, value] of [
   ['LLM_MAX_OUTPUT_TOKENS', '32768'],
   ['SBAR_TIMEOUT_MS', '30000'],
   ['SBAR_MAX_DAILY_CALLS', '0'],
+  ['TRANSCRIBE_TIMEOUT_MS', '30000'],
+  ['TRANSCRIBE_MAX_BUFFERED_BYTES', '1000000'],
 ]) {
   test(`refuses ${name}=${value} by name`, () => {
     assert.throws(() => parseServerConfig({ [name]: value }), new RegExp(name));
@@ -70,5 +77,21 @@ for (const [name, value] of [
       () => parseLanguageModelConfig({ ...MODEL_SETTINGS, [name]: value }),
       ({ message }) => message.includes(name) && !message.includes(value),
     );
+  });
+}
+
+test('returns no speech model config without an STT setting', () => {
+  assert.equal(parseSpeechModelConfig(MODEL_SETTINGS), null);
+});
+
+for (const [settings, expectedName] of [
+  [{ STT_BASE_URL: 'http://127.0.0.1/v1' }, 'STT_MODEL'],
+  [{ STT_MODEL: 'test' }, 'STT_BASE_URL'],
+  [{ STT_API_KEY: 'test-key' }, 'STT_BASE_URL'],
+  [{ STT_BASE_URL: 'localhost', STT_MODEL: 'test' }, 'STT_BASE_URL'],
+  [{ STT_BASE_URL: 'http://127.0.0.1/v1', STT_MODEL: 'test', STT_API_KEY: 'a b' }, 'STT_API_KEY'],
+]) {
+  test(`names ${expectedName} when refusing ${JSON.stringify(settings)}`, () => {
+    assert.throws(() => parseSpeechModelConfig(settings), new RegExp(expectedName));
   });
 }

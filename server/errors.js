@@ -2,6 +2,7 @@ const STATUS_BY_CODE = {
   INVALID_REQUEST: 400,
   NOT_FOUND: 404,
   RECORD_TOO_LONG: 413,
+  AUDIO_TOO_LONG: 413,
   UNSUPPORTED_MEDIA_TYPE: 415,
   RATE_LIMITED: 429,
   // Appears only in the log, because the client has already closed the connection.
@@ -12,6 +13,7 @@ const STATUS_BY_CODE = {
   UPSTREAM_BUSY: 503,
   SERVER_BUSY: 503,
   DAILY_LIMIT_REACHED: 503,
+  STT_NOT_CONFIGURED: 503,
   UPSTREAM_TIMEOUT: 504,
 };
 
@@ -38,7 +40,7 @@ function convertToApiError(error, request) {
       return new ApiError('INVALID_REQUEST', 'Request URL or body is malformed');
     case 413:
       return new ApiError(
-        'RECORD_TOO_LONG',
+        request.routeOptions.config.bodyLimitErrorCode ?? 'RECORD_TOO_LONG',
         `Request body exceeds ${request.routeOptions.bodyLimit} bytes`,
       );
     case 415:

@@ -6,23 +6,30 @@ import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 
-import { createSbarRequest, SECTIONS } from './testing/fixtures.js';
+import { createWav } from './testing/createWav.js';
+import { createSbarRequest, SECTIONS, TRANSCRIPTION } from './testing/fixtures.js';
 import { startUpstream } from './testing/startBackend.js';
 
 const ENTRY_PATH = fileURLToPath(new URL('./index.js', import.meta.url));
+// Blank values override the developer's .env.
+const BLANK_SETTINGS = { LLM_API_KEY: '', STT_BASE_URL: '', STT_MODEL: '', STT_API_KEY: '' };
 
 function spawnServer(testContext, settings) {
-  const env = { HOST: '127.0.0.1', PORT: '0', LLM_MODEL: 'test', LLM_API_KEY: '', ...settings };
+  const env = { HOST: '127.0.0.1', PORT: '0', LLM_MODEL: 'test', ...BLANK_SETTINGS, ...settings };
   const child = spawn(process.execPath, [ENTRY_PATH], { env });
   testContext.after(() => child.kill());
   return child;
 }
 
+async function readOrigin(child) {
+  const [firstLogLine] = await once(createInterface(child.stdout), 'line');
+  return /http:[^"]+/.exec(firstLogLine)[0];
+}
+
 test('serves a report from the configured model server', async (t) => {
   const upstream = await startUpstream(t);
   const child = spawnServer(t, { LLM_BASE_URL: upstream.baseUrl, LOG_LEVEL: 'info' });
-  const [firstLogLine] = await once(createInterface(child.stdout), 'line');
-  const [origin] = /http:[^"]+/.exec(firstLogLine);
+  const origin = await readOrigin(child);
 
   const response = await fetch(`${origin}/sbar`, {
     method: 'POST',
@@ -31,6 +38,23 @@ test('serves a report from the configured model server', async (t) => {
   });
 
   assert.deepEqual(await response.json(), SECTIONS);
+});
+
+test('serves a transcript from the configured speech model', async (t) => {
+  const { baseUrl } = await startUpstream(t);
+  const child = spawnServer(t, {
+    LLM_BASE_URL: baseUrl,
+    STT_BASE_URL: baseUrl,
+    STT_MODEL: 'test',
+    LOG_LEVEL: 'info',
+  });
+
+  const response = await fetch(`${await readOrigin(child)}/transcribe`, {
+    method: 'POST',
+    body: new Blob([createWav()], { type: 'audio/wav' }),
+  });
+
+  assert.deepEqual(await response.json(), TRANSCRIPTION);
 });
 
 test('exits with a message that names a missing setting', async (t) => {

@@ -22,7 +22,7 @@ export async function registerSbarRoute(server, { config, languageModel }) {
   });
   const routeOptions = {
     bodyLimit: config.SBAR_BODY_LIMIT_BYTES,
-    config: { rateLimit: { max: config.SBAR_RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' } },
+    config: { rateLimit: { max: config.SBAR_RATE_LIMIT_PER_MINUTE } },
     schema: { body: SBAR_REQUEST_SCHEMA, response: { 200: SECTIONS_SCHEMA } },
   };
 

@@ -4,11 +4,11 @@ import { request as createHttpRequest } from 'node:http';
 import { test } from 'node:test';
 
 import { createNotes, createSbarRequest, SECTIONS } from '../testing/fixtures.js';
-import { assertErrorResponse, startBackend } from '../testing/startBackend.js';
-
-function writeUnfinishedResponse(response) {
-  response.writeHead(200).write(' ');
-}
+import {
+  assertErrorResponse,
+  startBackend,
+  writeUnfinishedResponse,
+} from '../testing/startBackend.js';
 
 for (const [description, overrides] of [
   ['only a note', { vitals: [], medications: [], tasks: [], age: null }],

@@ -5,6 +5,8 @@ export const SECTIONS = {
   recommendation: 'Call rapid response if systolic stays under 90.',
 };
 
+export const TRANSCRIPTION = { text: 'Blood pressure is 120 over 80.' };
+
 export function createNotes(noteCount) {
   return Array.from({ length: noteCount }, () => ({
     time: '03:10',
