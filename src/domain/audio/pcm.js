@@ -3,8 +3,12 @@ import sumBy from 'lodash/sumBy.js';
 
 const MAX_PCM16_VALUE = 32767;
 
-export function convertToPcm16(floatSample) {
-  return Math.round(Math.max(-1, Math.min(1, floatSample)) * MAX_PCM16_VALUE);
+export function convertToPcm16(floatSamples) {
+  const samples = new Int16Array(floatSamples.length);
+  for (let index = 0; index < samples.length; index += 1) {
+    samples[index] = Math.round(Math.max(-1, Math.min(1, floatSamples[index])) * MAX_PCM16_VALUE);
+  }
+  return samples;
 }
 
 export function getSegmentDurationMs({ samples, sampleRate }) {

@@ -1,5 +1,6 @@
 import { concatenateSegments, getSegmentDurationMs } from '../../domain/audio/pcm.js';
 import { decodeWav, encodeWav } from '../../domain/audio/wav.js';
+import { createSerialQueue } from './createSerialQueue.js';
 
 const RECORDINGS_DIRECTORY = 'recordings';
 const SEGMENT_FILE_PATTERN = /^\d+\.wav$/;
@@ -17,14 +18,8 @@ function getSegmentPath(audioUri, segmentIndex) {
 export function createAudioStore(fileSystem) {
   // For each recording that accepts writes: the segments whose write is pending or has failed.
   const unwrittenSegmentsByUri = new Map();
-  let lastMutation = Promise.resolve();
-
   // Mutations run in call order, so that a write in progress cannot outlive a deletion.
-  function enqueueMutation(mutate) {
-    const mutation = lastMutation.then(mutate);
-    lastMutation = Promise.allSettled([mutation]);
-    return mutation;
-  }
+  const enqueueMutation = createSerialQueue();
 
   /**
    * Returns `writeSegment(segmentIndex, segment)`, which does nothing after `deleteRecording`.
