@@ -21,7 +21,7 @@ const IMPORT_ZONES = [
   { target: 'server', from: 'src', message: 'The app and the server share no code.' },
   {
     target: ['index.js', 'src', 'server'],
-    from: ['dev', 'e2e', 'scripts', 'test'],
+    from: ['dev', 'e2e', 'scripts', 'speech', 'test'],
     message: 'Production code imports no development code.',
   },
 ];
@@ -89,7 +89,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['**/*.cjs', '*.config.js', '{e2e,scripts,server}/**/*.js', 'dev/server.js'],
+    files: ['**/*.cjs', '*.config.js', '{e2e,scripts,server,speech}/**/*.js', 'dev/server.js'],
     languageOptions: { globals: globals.node },
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
