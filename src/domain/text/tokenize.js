@@ -7,6 +7,7 @@ const CHARACTER_VARIANTS = [
   [/[‐‑‒–—−]/g, '-'],
   [/[⁄∕\\]/g, '/'],
   [/[º˚]/g, '°'],
+  [/[⇒⇨⟶⟹➔➜➝➞➡⮕]/g, '→'],
   [/İ/g, 'i'], // the only letter whose lower case is longer
   [/(?<=\d)·(?=\d)/g, '.'],
   [/\r(?!\n)|[\u2028\u2029]/g, '\n'],
@@ -25,7 +26,7 @@ const NUMBER_PATTERNS = [
   /(?<= )\.\d+/, // no leading zero
   /\d+(?:\.\d+|'?s\b)?/, // 38.5, 80s
 ];
-const SYMBOL_PATTERNS = [/\.{2,}|[-=]{1,2}>|\n|[^\s"'“”*_\u00ad\u200b-\u200f\u2060]/];
+const SYMBOL_PATTERNS = [/\.{2,}|[-=]{1,2}>|\n|[^\s"'“”*_\u00ad\u200b-\u200f\u2060\ufe0f]/];
 const TOKEN_PATTERN = new RegExp(
   [WORD_PATTERNS, NUMBER_PATTERNS, SYMBOL_PATTERNS]
     .map((patterns) => `(${patterns.map(({ source }) => source).join('|')})`)

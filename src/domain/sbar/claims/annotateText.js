@@ -15,7 +15,6 @@ const CHARTING_WORDS = createWordSet(`given gave give received administered dose
 const ORDER_WORDS = createWordSet(`if unless should call notify page escalate report hold keep
   maintain titrate goal goals target aim parameter parameters threshold`);
 const TITLES = createWordSet('dr doctor mr mrs');
-const PAIR_SEPARATORS = createWordSet('/ over');
 const SEGMENT_SEPARATORS = createWordSet('and after before');
 
 // Maps each token index to the `{ start, end }` span that holds it.
@@ -30,37 +29,6 @@ function indexSpans(tokens, isSeparator) {
 
 function isSegmentSeparator(token) {
   return isClauseSeparator(token) || SEGMENT_SEPARATORS.has(token.text);
-}
-
-// The parser reads "128/76 to 86/50" as 128 over the range 76 to 86.
-function splitPairRange(tokens, quantity, nextQuantity) {
-  const { denominators, end } = quantity;
-  const hasSecondPair =
-    denominators?.length === 2 &&
-    nextQuantity?.start === end + 1 &&
-    PAIR_SEPARATORS.has(tokens[end].text);
-  if (!hasSecondPair) return null;
-  const pair = { ...quantity, isRange: false };
-  return [
-    { ...pair, denominators: [denominators[0]], end: end - 2 },
-    {
-      ...pair,
-      numbers: [denominators[1]],
-      denominators: nextQuantity.numbers,
-      start: end - 1,
-      end: nextQuantity.end,
-    },
-  ];
-}
-
-function splitPairRanges({ tokens, quantities }) {
-  const result = [];
-  for (const quantity of quantities) {
-    const pairs = result.length > 0 && splitPairRange(tokens, result.at(-1), quantity);
-    if (pairs) result.splice(-1, 1, ...pairs);
-    else result.push(quantity);
-  }
-  return result;
 }
 
 // "44-year-old" is no vital sign, whichever label precedes it.
@@ -97,7 +65,7 @@ export function annotateText(text, extraDrugNames) {
   return {
     ...note,
     labels: note.labels.filter((label) => !isInitial(tokens, label)),
-    quantities: splitPairRanges(note).map((quantity) => markHyphenatedUnit(tokens, quantity)),
+    quantities: note.quantities.map((quantity) => markHyphenatedUnit(tokens, quantity)),
     subjectAt,
     segmentAt: indexSpans(tokens, isSegmentSeparator),
     sentenceAt: indexSpans(tokens, isSentenceSeparator),

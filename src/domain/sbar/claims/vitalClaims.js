@@ -71,7 +71,8 @@ function getValues({ measure, quantity: { unit } }, numbers, denominators) {
 
 // The bounds of a range come from different readings, so each is a claim.
 function splitQuantity({ tokens }, link) {
-  const { numbers, denominators, start, end } = link.quantity;
+  const { numbers, denominators, pairs, start, end } = link.quantity;
+  if (pairs) return pairs.flatMap((quantity) => splitQuantity({ tokens }, { ...link, quantity }));
   if (numbers.length === 1 && (denominators?.length ?? 1) === 1) {
     return [{ ...getValues(link, numbers, denominators), start, end }];
   }

@@ -1,5 +1,6 @@
 import { findClockTimes } from '../../text/clockTimes.js';
 import { tokenize } from '../../text/tokenize.js';
+import { normalizeChangeSymbols } from './changes.js';
 import { findLabels } from './labels.js';
 import { findOxygenSupports } from './oxygenSupport.js';
 import { findQuantities } from './quantities.js';
@@ -24,15 +25,16 @@ export function annotateNote(text) {
   const supportAt = indexSpans(tokens, findOxygenSupports(tokens));
   const isQualifier = tokens.map((_, index) => Boolean(timeAt[index] ?? supportAt[index]));
   const isReserved = isQualifier.map((isSet, index) => isSet || labelAt[index] !== null);
+  const quantities = findQuantities(tokens, isReserved);
   return {
     text,
-    tokens,
+    tokens: normalizeChangeSymbols(tokens, quantities),
     clockTimes,
     labelAt,
     timeAt,
     supportAt,
     isQualifier,
     labels: allLabels.filter(({ start }) => !isQualifier[start]),
-    quantities: findQuantities(tokens, isReserved),
+    quantities,
   };
 }

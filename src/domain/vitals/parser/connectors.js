@@ -35,6 +35,8 @@ const DESCRIPTORS = createWordSet(`has have had been be being it that this which
   remains remained remaining stays staying holding running hovering maintained maintaining sits
   dropped dropping drops dipped dipping dips fell falling rose rising climbed climbing jumped crept
   came come comes coming went gone going goes improved improving increased decreased reduced
+  changed declined worsened slid slipped drifted plummeted plunged tanked crashed sank shot soared
+  surged risen fallen slowed lowered
   settled recovered eased trending ranging ranges ranged between mid upper reached hit spiked
   taken checked check recorded noted reported reports states rating level value score rate
   today tonight overnight morning afternoon evening am pm time last latest current first second

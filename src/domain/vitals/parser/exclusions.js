@@ -33,7 +33,10 @@ const LEADING_CUES = createVocabulary({
     keep|maintain|titrate|want|wants|until|notify, needed for`,
 });
 const GOAL_ADJECTIVES = createWordSet('acceptable tolerable desired ideal');
-const COMPLETED_ACTIONS = createWordSet('given gave administered held');
+const COMPLETED_ACTIONS = createWordSet('given gave administered held took received medicated');
+const AS_NEEDED_WORDS = createWordSet('prn needed');
+const STANDING_ORDER_WORDS = createWordSet(`q every hourly hrly daily bid bd tid tds qid qds order
+  orders ordered prescribed written available has have may can use`);
 const PRESENT_WORDS = createWordSet('now today currently is');
 const UNAMBIGUOUS_CUE_WORDS = new Set([
   ...GOAL.split('|'),
@@ -77,11 +80,27 @@ function hasGoalAdjective(prefix, infix) {
   );
 }
 
-function isParameter({ prefix, infix, suffix }) {
+// "oxycodone prn for pain 9/10" gives the reason for one dose. An order has a frequency, a range
+// or a comparator.
+function isDoseReason(note, { prefix, suffix, quantity }) {
+  const orderCues = findPhrases(LEADING_CUES, prefix).filter(({ tag }) => tag === 'order');
+  return (
+    orderCues.length > 0 &&
+    orderCues.every(({ start }) => AS_NEEDED_WORDS.has(prefix[start].text)) &&
+    !hasWord([...prefix, ...suffix], STANDING_ORDER_WORDS) &&
+    !quantity.isRange &&
+    !findComparator(note, quantity)
+  );
+}
+
+function isParameter(note, link) {
+  const { measure, prefix, infix, suffix } = link;
   const prefixTags = listCueTags(prefix.slice(-MAX_CUE_DISTANCE));
   // "PRN given for pain 8" and "wants water, temp is 39" report a reading.
   const isReport =
-    hasWord([...prefix, ...suffix], COMPLETED_ACTIONS) || hasWord(infix, PRESENT_WORDS);
+    hasWord([...prefix, ...suffix], COMPLETED_ACTIONS) ||
+    hasWord(infix, PRESENT_WORDS) ||
+    (measure === 'pain' && isDoseReason(note, link));
   return (
     hasGoalAdjective(prefix, infix) ||
     [...prefixTags, ...listCueTags(infix)].includes('goal') ||
@@ -146,7 +165,7 @@ function markAmbiguous(link) {
 
 /**
  * Removes goals, call and hold parameters, settings, maximums and values from earlier days. A
- * critical value that may still be a current reading stays, marked `isAmbiguous`.
+ * critical value or a dose's reason that may be a current reading stays, marked `isAmbiguous`.
  */
 export function removeNonReadings(note, links) {
   if (links.length === 0) return links;
@@ -163,14 +182,15 @@ export function removeNonReadings(note, links) {
       listedMeasures.push(link.measure);
       return isAmbiguous ? markAmbiguous(link) : [];
     }
-    const isListHead = isConditional(contexts, link) || isParameter(link);
+    const isListHead = isConditional(contexts, link) || isParameter(note, link);
     listedMeasures = isListHead && link.hasLabel && link.prefix.length > 0 ? [link.measure] : [];
-    const isExcluded =
-      isListHead ||
-      isReferenceValue(link, links[index + 1]) ||
-      isFromEarlierDay(note, contexts, link);
-    if (!isExcluded) return link;
-    isAmbiguous = isPossibleCriticalReading(note, contexts, link);
+    const isReference =
+      isReferenceValue(link, links[index + 1]) || isFromEarlierDay(note, contexts, link);
+    if (!isListHead && !isReference) return link;
+    // "prn for temp 38.5" is written for both a given dose and an order's threshold.
+    const mayBeDoseReason =
+      !isReference && !isConditional(contexts, link) && isDoseReason(note, link);
+    isAmbiguous = mayBeDoseReason || isPossibleCriticalReading(note, contexts, link);
     return isAmbiguous ? markAmbiguous(link) : [];
   });
 }

@@ -1,4 +1,6 @@
+import { getTokensFrom } from '../../text/clauses.js';
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
+import { isPlausibleQuantity } from './values.js';
 
 const SATURATION = 'sat|sats|saturation|saturations';
 const TEMPERATURE = 'temp|temps|temperature|temperatures';
@@ -49,6 +51,9 @@ const WEAK_LABELS = createWordSet(`p pr t r sat pressure pressures apical sinus 
 const UNIT_DEPENDENT_LABELS =
   createWordSet(`o2 oxygen stats cp headache ache aching discomfort hurts
   hurting sore soreness cramping painful pains`);
+const SPIKE_WORDS = createWordSet('spiked spiking');
+const AUXILIARY_WORDS = createWordSet('is was has had been keeps kept just then suddenly briefly');
+const MAX_SPIKE_VALUE_DISTANCE = 3;
 const MAX_PAIN_SCORE = 10;
 const MAX_DURATION_HOURS = 48;
 const DURATION_PREFIXES = createWordSet('in for q x every last past next first within after post');
@@ -73,10 +78,25 @@ function isHourUnit(tokens, { start }) {
   return RATE_PREFIXES.has(previous?.text) || isDuration;
 }
 
+// "spiked" implies a temperature, except in "HR spiked to 104" and "SBP 140 spiked to 190".
+function isSpikeOfOtherMeasure(tokens, { start, end }, previousPhrase) {
+  if (!previousPhrase || !SPIKE_WORDS.has(tokens[start].text)) return false;
+  const gap = tokens.slice(previousPhrase.end, start);
+  if (gap.every(({ text }) => AUXILIARY_WORDS.has(text))) return true;
+  const number = getTokensFrom(tokens, end, MAX_SPIKE_VALUE_DISTANCE).find(
+    ({ kind }) => kind === 'number',
+  );
+  const followsValue = gap.at(-1).kind === 'number';
+  return (
+    followsValue && Boolean(number) && !isPlausibleQuantity('tempC', { numbers: [number.value] })
+  );
+}
+
 /** Returns `{ measure, start, end, isWeak, needsUnit }` for each label in `tokens`. */
 export function findLabels(tokens) {
   return findPhrases(LABELS, tokens)
     .filter((phrase) => !isHourUnit(tokens, phrase))
+    .filter((phrase, index, phrases) => !isSpikeOfOtherMeasure(tokens, phrase, phrases[index - 1]))
     .map(({ tag, start, end }) => {
       const word = end - start === 1 ? tokens[start].text : null;
       const needsUnit = UNIT_DEPENDENT_LABELS.has(word);

@@ -1,11 +1,11 @@
-import { getTokensBefore, isClauseSeparator } from '../../text/clauses.js';
+import { isClauseSeparator } from '../../text/clauses.js';
 import { matchQuantityUnit } from '../../text/units.js';
 import { createVocabulary, createWordSet, matchPhrase, scanTokens } from '../../text/vocabulary.js';
-import { hasWord } from './connectors.js';
+import { followsRangeWord, isChange } from './changes.js';
 import { isSideAbbreviation } from './oxygenSupport.js';
 
 const UNITS = createVocabulary({
-  other: `%|percent of|fio2|burns|dextrose|better|improved, beats run|of, beat run,
+  other: `%|percent of|fio2|burns|dextrose|better, beats run|of, beat run,
     being|means|meaning|equals the? no|none|worst|most|least|severe|highest|lowest|unbearable|mild,
     is|as the? no|none|worst, %|percent o2|oxygen via|by|through|delivered, out of #,
     degree|degrees of|angle|flexion|head|outside|out`,
@@ -30,42 +30,51 @@ const PAIR_SEPARATORS = createVocabulary({
   pair: `/ /? #, over|by|on about|comma? #, .|-|comma over comma? #, systolic over|/ #,
     diastolic|dbp|dia is|of|was|:? #, and|with|/|comma a|the? diastolic|dbp is|of|was? #`,
 });
+const PAIR_SYMBOLS = createWordSet('/ over');
 const PRONOUN_PREFIXES = createWordSet('the this that which right left last first other no good');
 const MAX_GRADE = 4;
 const MAX_DAY_OF_MONTH = 31;
 const RANGE_SEPARATORS = createWordSet('- to or ~');
-const RANGE_WORDS = createWordSet(
-  'ranging ranges ranged range between anywhere varies varying scale',
-);
 const IDENTIFIER_PREFIXES = createWordSet('x q # bed room rm number day type every times');
 // These units are also labels or abbreviations when a number follows: "RR 18 HR 72", "Mg 1.4".
 const LABEL_LIKE_UNITS = createWordSet('hr mg day d h');
 const DURATION_FOLLOWERS = createWordSet('ago post after before prior later of history hx )');
 
-function isRangeSeparator(tokens, index) {
-  const [first, separator, second] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+// Returns whether `quantity` and the number after the next token are the ends of a range.
+function startsRange(tokens, quantity) {
+  const { start, end, numbers } = quantity;
+  const [separator, second] = [tokens[end], tokens[end + 1]];
   if (second?.kind !== 'number') return false;
-  const leadIn = getTokensBefore(tokens, index - 1, 3);
   // "eight, nine out of ten"
-  if (separator.text === ',')
-    return second.value === first.value + 1 && matchUnit(tokens, index + 2).unit === 'score';
-  if (separator.text === 'and') return hasWord(leadIn, RANGE_WORDS);
+  if (separator.text === ',' && !quantity.unit)
+    return second.value === numbers[0] + 1 && matchUnit(tokens, end + 2).unit === 'score';
+  if (separator.text === 'and') return followsRangeWord(tokens, start);
   if (!RANGE_SEPARATORS.has(separator.text)) return false;
   // In "HR 130 - 5 mg given" the dash is punctuation.
-  if (second.value < first.value && hasOtherUnit(tokens, index + 2)) return false;
-  if (separator.text !== 'to' || hasWord(leadIn, RANGE_WORDS)) return true;
-  // "from 88 to 120" and "120 to 88" describe a change, which is two values.
-  return tokens[index - 2]?.text !== 'from' && first.value < second.value;
+  if (second.value < numbers[0] && hasOtherUnit(tokens, end + 2)) return false;
+  return separator.text !== 'to' || !isChange(tokens, quantity, second.value);
+}
+
+function readNumber(tokens, start) {
+  const { value, isDecade } = tokens[start];
+  return { numbers: [value], isRange: isDecade, start, end: start + 1 };
 }
 
 function matchNumbers(tokens, start, isReserved) {
-  const hasSecondNumber = !isReserved[start + 2] && isRangeSeparator(tokens, start + 1);
-  const numberTokens = hasSecondNumber ? [tokens[start], tokens[start + 2]] : [tokens[start]];
-  return {
-    numbers: numberTokens.map(({ value }) => value),
-    isRange: hasSecondNumber || tokens[start].isDecade,
-    end: hasSecondNumber ? start + 3 : start + 1,
-  };
+  const first = readNumber(tokens, start);
+  if (isReserved[start + 2] || !startsRange(tokens, first)) return first;
+  const numbers = [...first.numbers, tokens[start + 2].value];
+  return { numbers, isRange: true, start, end: start + 3 };
+}
+
+// "min" before a lower number is a minimum, not minutes: "HR 130 min 110".
+function isMinimumLabel(tokens, index) {
+  return (
+    tokens[index]?.text === 'min' &&
+    tokens[index + 1]?.value < tokens[index - 1].value &&
+    !matchPhrase(SCORE_SUFFIXES, tokens, index + 2) &&
+    !matchQuantityUnit(tokens, index + 2)
+  );
 }
 
 function hasOtherUnit(tokens, index) {
@@ -75,6 +84,7 @@ function hasOtherUnit(tokens, index) {
   if (token?.text === 'of') return true;
   if (token?.text === '+') return tokens[index - 1].value <= MAX_GRADE;
   if (!matchQuantityUnit(tokens, index) || isSideAbbreviation(tokens, index)) return false;
+  if (isMinimumLabel(tokens, index)) return false;
   if (!LABEL_LIKE_UNITS.has(token.text)) return true;
   const next = tokens[index + 1];
   if (token.text !== 'hr') return next?.kind !== 'number';
@@ -91,7 +101,12 @@ function matchUnit(tokens, index) {
 function matchPair(tokens, first, isReserved) {
   const separator = matchPhrase(PAIR_SEPARATORS, tokens, first.end);
   if (!separator || isReserved[separator.end - 1]) return null;
-  const second = matchNumbers(tokens, separator.end - 1, isReserved);
+  const secondStart = separator.end - 1;
+  // In "128/76 to 86/50" the 86 starts another pair.
+  const precedesPair = PAIR_SYMBOLS.has(tokens[secondStart + 3]?.text);
+  const second = precedesPair
+    ? readNumber(tokens, secondStart)
+    : matchNumbers(tokens, secondStart, isReserved);
   const { unit, end } = matchUnit(tokens, second.end);
   if (unit === 'percent') return null;
   return {
@@ -104,13 +119,29 @@ function matchPair(tokens, first, isReserved) {
 
 // "88%-92%" and "3/10 - 4/10" repeat the unit.
 function extendRange(tokens, quantity) {
-  const { start, end, unit, numbers } = quantity;
+  const { end, unit, numbers } = quantity;
   const second = tokens[end + 1];
-  const isAscending = RANGE_SEPARATORS.has(tokens[end]?.text) && second?.value > numbers[0];
-  if (!unit || !isAscending || tokens[start - 1]?.text === 'from') return quantity;
+  const isAscending = second?.value > numbers[0];
+  if (!unit || !isAscending || !startsRange(tokens, quantity)) return quantity;
   const secondUnit = matchUnit(tokens, end + 2);
   if (secondUnit.unit !== unit) return quantity;
   return { ...quantity, numbers: [numbers[0], second.value], isRange: true, end: secondUnit.end };
+}
+
+// "110/60-130/80"
+function extendPairRange(tokens, firstPair, isReserved) {
+  if (firstPair.isRange || !startsRange(tokens, firstPair)) return firstPair;
+  const numerator = readNumber(tokens, firstPair.end + 1);
+  const secondPair = { ...numerator, ...matchPair(tokens, numerator, isReserved) };
+  if (!secondPair.denominators) return firstPair;
+  return {
+    ...firstPair,
+    numbers: [...firstPair.numbers, ...secondPair.numbers],
+    denominators: [...firstPair.denominators, ...secondPair.denominators],
+    pairs: [firstPair, secondPair],
+    isRange: true,
+    end: secondPair.end,
+  };
 }
 
 // "bed 12", "x2", "L4", "the left one"
@@ -151,14 +182,14 @@ function matchQuantity(tokens, start, isReserved) {
   if (isIdentifier(tokens, quantity, isReserved) || isScaleDefinition(tokens, quantity)) {
     return { ...quantity, unit: 'other' };
   }
-  return extendRange(tokens, quantity);
+  return pair ? extendPairRange(tokens, quantity, isReserved) : extendRange(tokens, quantity);
 }
 
 /**
  * Returns `{ numbers, denominators, unit, isRange, start, end }` for each numeric expression.
  * `numbers` holds one value or both ends of a range; `denominators` is the same for the second
  * half of a pair. `unit` is 'other' for a dose, duration, date or count. Tokens for which
- * `isReserved[index]` is true are skipped.
+ * `isReserved[index]` is true are skipped. A range of two whole pairs also has them in `pairs`.
  */
 export function findQuantities(tokens, isReserved) {
   return scanTokens(tokens, (index) => matchQuantity(tokens, index, isReserved));
