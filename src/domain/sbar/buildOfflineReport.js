@@ -24,12 +24,12 @@ function formatSituation(patient, entries) {
   ]);
 }
 
-/** Returns the four sections of a report built from the record alone, without a model. */
-export function buildOfflineReport(patientRecord, options) {
+/** Returns the sections that replace a model's narrative: notes, vital ranges and medications. */
+export function buildOfflineNarrative(patientRecord, options) {
   const { patient, vitals, medications, tasks } = patientRecord;
   const { now, tempUnit } = options;
   const entries = listReportEntries(patientRecord);
-  const sections = {
+  return {
     situation: formatSituation(patient, entries),
     background: joinLines([
       ...listMedicationLines(medications, 'active', now),
@@ -42,5 +42,9 @@ export function buildOfflineReport(patientRecord, options) {
     ]),
     recommendation: listOpenTasks(tasks).length === 0 ? 'No open tasks recorded.' : '',
   };
-  return addRecordFacts(sections, patientRecord, options);
+}
+
+/** Returns the four sections of a report built from the record alone, without a model. */
+export function buildOfflineReport(patientRecord, options) {
+  return addRecordFacts(buildOfflineNarrative(patientRecord, options), patientRecord, options);
 }

@@ -1,4 +1,5 @@
 import { listNotesWithText } from '../notes/listNotesWithText.js';
+import { isUnfinishedVoiceNote, isUntranscribedVoiceNote } from '../notes/voiceNotes.js';
 import { listOpenTasks } from '../tasks/listOpenTasks.js';
 import { formatEventTime } from '../time/formatTime.js';
 import { sortOldestFirst } from '../time/sortByTime.js';
@@ -8,6 +9,13 @@ import { redactIdentifiers } from './redactIdentifiers.js';
 
 function formatOptionalTime(time, now) {
   return time ? formatEventTime(time, now) : null;
+}
+
+// The label tells the model that the nurse has not checked the transcript.
+function formatNoteText(note) {
+  const text = redactIdentifiers(note.text);
+  if (isUntranscribedVoiceNote(note)) return `Unconfirmed voice note, partial transcript: ${text}`;
+  return isUnfinishedVoiceNote(note) ? `Unconfirmed voice note: ${text}` : text;
 }
 
 /**
@@ -24,7 +32,7 @@ export function buildSbarRequest(patientRecord, { now, tempUnit }) {
     currentTime: formatEventTime(now, now),
     notes: listNotesWithText(notes).map((note) => ({
       time: formatEventTime(note.createdAt, now),
-      text: redactIdentifiers(note.text),
+      text: formatNoteText(note),
       isUrgent: note.isUrgent,
     })),
     vitals: sortOldestFirst(vitals, 'recordedAt').map((entry) => ({

@@ -88,7 +88,12 @@ test('leaves the stored note unchanged', () => {
   expect(note.text).toBe(IDENTIFYING_TEXT);
 });
 
-test('sends an unconfirmed voice note like any note', () => {
-  const draftRequest = buildRequest({ notes: [buildNote({ source: 'voice', isDraft: true })] });
-  expect(draftRequest).toEqual(buildRequest({ notes: [buildNote()] }));
+test.each([
+  [{ isDraft: true }, 'Unconfirmed voice note: HR 130'],
+  [{ transcriptStatus: 'failed' }, 'Unconfirmed voice note, partial transcript: HR 130'],
+  [{ transcriptStatus: 'pending' }, 'Unconfirmed voice note, partial transcript: HR 130'],
+  [{ transcriptStatus: 'done' }, 'HR 130'],
+])('sends a voice note with %j as %j', (fields, expectedText) => {
+  const notes = [buildNote({ source: 'voice', text: 'HR 130', ...fields })];
+  expect(buildRequest({ notes }).notes[0].text).toBe(expectedText);
 });

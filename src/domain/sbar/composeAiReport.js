@@ -1,26 +1,44 @@
 import { addRecordFacts } from './addRecordFacts.js';
+import { buildOfflineNarrative } from './buildOfflineReport.js';
 import { insertCheckMarks, removeCheckMarks } from './checkMarks.js';
 import { createClaimMatcher } from './claims/matchClaims.js';
 import { convertToPlainText } from './convertToPlainText.js';
 import { SECTION_KEYS } from './sections.js';
 
 const URGENT_PREFIX_PATTERN = /^(?:[^\w\n]{0,8}urgent *: *)+/gim;
+const MIN_DISTINCT_WORD_COUNT = 20;
 
 // Only the phone writes urgent lines and check marks, so a model's own are removed.
 function normalizeModelText(text) {
   return removeCheckMarks(convertToPlainText(text)).trim().replace(URGENT_PREFIX_PATTERN, '');
 }
 
+// True for a short reply that cites no number, time or event from the shift's entries.
+function isUninformative(checkedSections) {
+  const citesShift = checkedSections
+    .flatMap(({ claims }) => claims)
+    .some(({ source }) => source !== null && source.kind !== 'patient');
+  const words = checkedSections.flatMap(({ text }) => text.toLowerCase().match(/[a-z]+/g) ?? []);
+  return !citesShift && new Set(words).size < MIN_DISTINCT_WORD_COUNT;
+}
+
 /**
  * Returns the sections to save for a model's reply, with a check mark after each unsupported claim.
- * No critical fact depends on the model.
+ * No critical fact depends on the model, and the offline narrative follows an uninformative reply.
  */
 export function composeAiReport(modelSections, patientRecord, options) {
   const matchClaims = createClaimMatcher(patientRecord, options);
-  const markedSections = SECTION_KEYS.map((key) => {
+  const checkedSections = SECTION_KEYS.map((key) => {
     const text = normalizeModelText(modelSections[key]);
-    const unsupportedClaims = matchClaims(text).filter(({ source }) => source === null);
-    return [key, insertCheckMarks(text, unsupportedClaims)];
+    return { key, text, claims: matchClaims(text) };
   });
-  return addRecordFacts(Object.fromEntries(markedSections), patientRecord, options);
+  const offlineNarrative = isUninformative(checkedSections)
+    ? buildOfflineNarrative(patientRecord, options)
+    : null;
+  const sectionEntries = checkedSections.map(({ key, text, claims }) => {
+    const unsupportedClaims = claims.filter(({ source }) => source === null);
+    const markedText = insertCheckMarks(text, unsupportedClaims);
+    return [key, offlineNarrative ? `${markedText}\n${offlineNarrative[key]}` : markedText];
+  });
+  return addRecordFacts(Object.fromEntries(sectionEntries), patientRecord, options);
 }

@@ -1,3 +1,8 @@
+import {
+  buildScenarioRecord,
+  scoreReport,
+  WARD_SCENARIOS,
+} from '../../../dev/demo/wardScenarios.js';
 import { buildNote, buildPatientRecord, buildVitalEntry } from '../../../test/factories.js';
 import { addRecordFacts } from './addRecordFacts.js';
 import { composeAiReport } from './composeAiReport.js';
@@ -12,14 +17,37 @@ const modelSections = {
 
 function composeSituation(situation) {
   const record = buildPatientRecord({ notes: [buildNote({ text: 'lactate 3.4' })] });
-  return composeAiReport({ ...modelSections, situation }, record, options).situation;
+  return composeAiReport(
+    { ...modelSections, assessment: 'Lactate 3.4.', situation },
+    record,
+    options,
+  ).situation;
 }
 
-test('adds the facts of the record to the narrative', () => {
+test.each([
+  ['cites the shift', 'HR reached 124.'],
+  [
+    'has no numbers',
+    'The patient slept well, ate breakfast and walked to the bathroom without help. Her wound looks clean, so she hopes to go home after rounds.',
+  ],
+])('adds only the facts of the record to a narrative that %s', (_, situation) => {
   const record = buildPatientRecord({ vitals: [buildVitalEntry({ heartRate: 124 })] });
-  expect(composeAiReport(modelSections, record, options)).toEqual(
-    addRecordFacts(modelSections, record, options),
+  const sections = { ...modelSections, situation };
+  expect(composeAiReport(sections, record, options)).toEqual(
+    addRecordFacts(sections, record, options),
   );
+});
+
+test.each(WARD_SCENARIOS)('a reply of "Stable." loses no fact of $id', (scenario) => {
+  const record = buildScenarioRecord(scenario, new Date('2027-01-08T19:00'));
+  const text = Object.values(composeAiReport(modelSections, record, options)).join('\n');
+  expect(scoreReport(scenario, text).missingFacts).toEqual([]);
+});
+
+test('quotes the notes after a short reply whose only number is invented', () => {
+  const record = buildPatientRecord({ notes: [buildNote({ text: 'lactate 3.4' })] });
+  const report = composeAiReport({ ...modelSections, situation: 'HR 72.' }, record, options);
+  expect(report.assessment).toContain('lactate 3.4');
 });
 
 test('marks each unsupported claim and no other', () => {

@@ -1,5 +1,10 @@
 import { buildScenarioRecord, WARD_SCENARIOS } from '../../../dev/demo/wardScenarios.js';
-import { buildMedication, buildNote, buildPatientRecord } from '../../../test/factories.js';
+import {
+  buildMedication,
+  buildNote,
+  buildPatient,
+  buildPatientRecord,
+} from '../../../test/factories.js';
 import { buildOfflineReport } from './buildOfflineReport.js';
 import { findUnsupportedClaims } from './findUnsupportedClaims.js';
 
@@ -109,5 +114,31 @@ describe.each(['C', 'F'])('the offline report in °%s', (tempUnit) => {
   test.each(records)('has no unsupported claim for bed $patient.bed', (record) => {
     const sections = Object.values(buildOfflineReport(record, { now, tempUnit }));
     expect(sections.flatMap((text) => listMarkedTexts(text, record, tempUnit))).toEqual([]);
+  });
+});
+
+describe.each([
+  ['NEWS2 7', 'NEWS was 7.', 'NEWS was 2.'],
+  ['3 wet diapers. PEWS 2', 'PEWS is 2.', 'PEWS is 3.'],
+  ['CIWA 14, now 6', 'CIWA is now 6.', 'CIWA is now 14.'],
+  ['ALT 120 AST 260', 'AST is 260.', 'ALT is 260.'],
+  ['Mg 1.4', 'Magnesium was 1.4.', 'Potassium was 1.4.'],
+  ['vit K 5 mg given', 'Vitamin K 5 mg was given.', 'Potassium 5 mg was given.'],
+  ['3 year old', 'A 3-year-old.', 'A 3-month-old.'],
+  ['grade 2 sore', 'A stage 2 ulcer.', 'A grade 3 ulcer.'],
+  ['DNACPR', 'She is not for resuscitation.', 'She is for resuscitation.'],
+  ['found on floor, denies hitting head', 'She fell, with no head strike.', 'She hit her head.'],
+])('with the note "%s"', (text, faithfulText, incorrectText) => {
+  const record = buildPatientRecord({
+    patient: buildPatient({ codeStatus: '' }),
+    notes: [buildNote({ text })],
+  });
+
+  test(`accepts "${faithfulText}"`, () => {
+    expect(listMarkedTexts(faithfulText, record)).toEqual([]);
+  });
+
+  test(`marks "${incorrectText}"`, () => {
+    expect(listMarkedTexts(incorrectText, record)).toHaveLength(1);
   });
 });

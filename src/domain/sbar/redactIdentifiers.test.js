@@ -142,3 +142,16 @@ test.each(WARD_SCENARIOS)('keeps every note of $id', ({ notes }) => {
   const texts = notes.map(({ text }) => text);
   expect(texts.map(redactIdentifiers)).toEqual(texts);
 });
+
+test.each([
+  ['wife Ensure at bedside', 'wife Ensure at bedside'],
+  ['dad EpiPen at bedside', 'dad EpiPen at bedside'],
+  ['baby Oliver slept well', 'baby [name] slept well'],
+  ['granny Susan updated', 'granny [name] updated'],
+  ['parents John and Lisa at bedside', 'parents [name] and [name] at bedside'],
+  ['resident Mary Walsh DOB 2/2/40', 'resident [name] DOB [birth date]'],
+  ['baby aspirin 81 mg', 'baby aspirin 81 mg'],
+  ['mum breast fed, dad bottle fed', 'mum breast fed, dad bottle fed'],
+])('redacts only the names in "%s"', (text, expectedText) => {
+  expect(redactIdentifiers(text)).toBe(expectedText);
+});

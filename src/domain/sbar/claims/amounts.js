@@ -21,6 +21,8 @@ const UNIT_ROWS = [
   ['minute', 10080, 'wk|wks|week|weeks'],
   ['interval', 60, 'hourly|hrly'],
   ['age', 1, 'yo|y/o|yom|yof, year|years|yr|yrs old, y . o'],
+  ['age', 1 / 12, 'month|months old'],
+  ['age', 1 / 52, 'week|weeks old'],
   ['percent', 1, '%|percent'],
   ['grade', 1, '+'],
 ];

@@ -1,6 +1,7 @@
 // Each line is one drug. Its first name is the canonical one.
 const SYNONYM_LINES = `acetaminophen|paracetamol|tylenol|apap|panadol
   albuterol|salbutamol|ventolin
+  alfentanil
   alprazolam|xanax
   amiodarone|amio|cordarone
   amlodipine|norvasc
@@ -9,12 +10,15 @@ const SYNONYM_LINES = `acetaminophen|paracetamol|tylenol|apap|panadol
   atorvastatin|lipitor
   azithromycin|zithromax|azithro
   bumetanide|bumex
+  buprenorphine|suboxone
   carvedilol|coreg
   cefazolin|ancef
   cefepime|maxipime
   ceftriaxone|rocephin
+  chlordiazepoxide|librium
   ciprofloxacin|cipro
   clopidogrel|plavix
+  cyclizine
   dexamethasone|decadron
   diazepam|valium
   digoxin|lanoxin
@@ -25,21 +29,29 @@ const SYNONYM_LINES = `acetaminophen|paracetamol|tylenol|apap|panadol
   famotidine|pepcid
   furosemide|frusemide|lasix
   gabapentin|neurontin
+  glycopyrronium|glycopyrrolate|robinul
   haloperidol|haldol
   hydrocodone|norco|vicodin
   hydromorphone|dilaudid
+  hyoscine|scopolamine|buscopan
   ibuprofen|motrin|advil
+  ipratropium|atrovent
+  ketamine
   ketorolac|toradol
+  lactulose
   levetiracetam|keppra
   levofloxacin|levaquin
+  levomepromazine|nozinan
   levothyroxine|synthroid
   lisinopril|zestril|prinivil
   lorazepam|ativan
+  methadone
   methylprednisolone|solumedrol|medrol
   metoclopramide|reglan
   metoprolol|lopressor|toprol
   metronidazole|flagyl
   midazolam|versed
+  morphine|oramorph|zomorph
   naloxone|narcan
   nitroglycerin|nitro|ntg|gtn
   norepinephrine|noradrenaline|levophed|norepi
@@ -47,11 +59,17 @@ const SYNONYM_LINES = `acetaminophen|paracetamol|tylenol|apap|panadol
   oxycodone|oxy|roxicodone|oxycontin|percocet
   pantoprazole|protonix
   penicillin|penicillins|pcn
+  phenobarbital|phenobarb
+  phenytoin|dilantin
   piperacillin|zosyn|tazocin|tazobactam|tazo
+  prochlorperazine|compazine|stemetil
+  promethazine|phenergan
   quetiapine|seroquel
   rivaroxaban|xarelto
   spironolactone|aldactone
   sulfa|sulpha|sulfonamide|sulfonamides
+  thiamine
+  tranexamic|txa
   vancomycin|vanc|vanco
   warfarin|coumadin`;
 
@@ -64,6 +82,7 @@ const GENERIC_NAME_PATTERN = new RegExp(
 /** Phrases for `createVocabulary`, keyed by canonical name. "insulin" covers "insulin lispro". */
 export const DRUG_PHRASES = {
   ...Object.fromEntries(SYNONYM_LINES.split(/\s+/).map((names) => [names.split('|')[0], names])),
+  phytomenadione: 'phytomenadione|phytonadione, vit|vitamin k',
   insulin: 'insulin',
   'insulin aspart': 'aspart|novolog|novorapid insulin?, insulin aspart',
   'insulin glargine': 'glargine|lantus|basaglar insulin?, insulin glargine',

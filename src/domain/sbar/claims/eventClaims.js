@@ -1,3 +1,4 @@
+import reject from 'lodash/reject.js';
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
@@ -24,6 +25,13 @@ const SYMPTOMS = createVocabulary({
   nausea: 'nausea|nauseated|nauseous',
   headache: 'headache|headaches',
   dizziness: 'dizzy|dizziness|lightheaded',
+});
+// Urgent flags count a head strike as a fall, but a patient who fell can deny a head strike.
+const FALL = 'Fall';
+const HEAD_STRIKE = 'Head strike';
+const HEAD_STRIKES = createVocabulary({
+  [HEAD_STRIKE]: `head strike, headstrike,
+    hit|hitting|strike|struck|striking|banged|banging|bumped|bumping his|her|their|the? head`,
 });
 
 function findScopeAssertion({ getContexts }, start) {
@@ -55,6 +63,15 @@ function getAssertion(annotation, { isAffirmed, start, end }) {
   return findScopeAssertion(annotation, start) ?? 'hypothetical';
 }
 
+function findPhraseClaims(annotation, vocabulary) {
+  return findPhrases(vocabulary, annotation.tokens).map(({ tag, start, end }) => {
+    const assertion =
+      findScopeAssertion(annotation, start) ??
+      (isUnasserted(annotation, start, end) ? 'hypothetical' : 'affirmed');
+    return { type: 'event', reason: tag, assertion, start, end };
+  });
+}
+
 /**
  * Returns a claim for each urgent event and symptom. `assertion` is 'affirmed', 'negated',
  * 'history' or 'hypothetical'.
@@ -62,6 +79,7 @@ function getAssertion(annotation, { isAffirmed, start, end }) {
 export function findEventClaims(annotation) {
   const { text, tokens } = annotation;
   const getTokenIndex = (startIndex) => sortedIndexBy(tokens, { startIndex }, 'startIndex');
+  const headStrikeClaims = findPhraseClaims(annotation, HEAD_STRIKES);
   const eventClaims = listEventMentions(text).map(
     ({ reason, isAffirmed, startIndex, endIndex }) => {
       const [start, end] = [startIndex, endIndex].map(getTokenIndex);
@@ -69,11 +87,12 @@ export function findEventClaims(annotation) {
       return { type: 'event', reason, assertion, start, end };
     },
   );
-  const symptomClaims = findPhrases(SYMPTOMS, tokens).map(({ tag, start, end }) => {
-    const assertion = findScopeAssertion(annotation, start) ?? 'affirmed';
-    return { type: 'event', reason: tag, assertion, isSymptom: true, start, end };
-  });
-  return [...eventClaims, ...symptomClaims];
+  const symptomClaims = findPhraseClaims(annotation, SYMPTOMS).map((claim) => ({
+    ...claim,
+    isSymptom: true,
+  }));
+  const isHeadStrike = ({ start }) => headStrikeClaims.some((claim) => claim.start === start);
+  return [...reject(eventClaims, isHeadStrike), ...headStrikeClaims, ...symptomClaims];
 }
 
 /** Returns whether the record can confirm or contradict the claim. */
@@ -87,6 +106,9 @@ export function isCheckableEvent({ reason, assertion, isSymptom }, { facts }) {
 /** Returns the fact that states the claim's event in the same way, or undefined. */
 export function findEventFact(claim, { facts }) {
   const mentions = facts.event.filter(({ reason }) => reason === claim.reason);
+  // A note may describe the strike only by its injury: "fell, lump on forehead".
+  if (claim.reason === HEAD_STRIKE && mentions.length === 0)
+    return findEventFact({ ...claim, reason: FALL }, { facts });
   if (claim.assertion === 'history')
     return mentions.find(({ assertion }) => assertion !== 'negated');
 

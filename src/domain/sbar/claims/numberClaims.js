@@ -118,6 +118,7 @@ function buildClaim(annotation, amount) {
     subjects: subjects.map(({ name }) => name),
     isVolume: subjects.every(({ kind }) => kind === 'volume'),
     isResult: isResult(amount, subjects),
+    isCount: !unit && isContentWord(annotation, end),
     isLatest: isStatedAsLatest(annotation, start),
     isInOrder: hasOrderWord(annotation, segmentAt[start], start),
     leadIn: getLeadIn(tokens, start),
@@ -162,6 +163,8 @@ function hasSameSubject(claim, fact) {
   }
   if (fact.subjects.length > 0)
     return claim.subjects.some((name) => includesSubject(fact.subjects, name));
+  // The 3 of "3 wet diapers, PEWS 2" is not the score.
+  if (claim.isResult && fact.isCount && fact.value <= MAX_COUNT) return false;
   return claim.isVolume || claim.subjects.some((name) => fact.entry.topics.has(name));
 }
 
@@ -190,14 +193,15 @@ function hasOtherUnitElsewhere(claim, numberFacts) {
   );
 }
 
-function isSuperseded({ subjects, entry }, numberFacts) {
+function isSuperseded({ subjects, entry, start }, numberFacts) {
   return numberFacts.some(
     (other) =>
       other.isResult &&
       !other.isInOrder &&
       other.subjects[0] === subjects[0] &&
       other.entry.kind === 'note' &&
-      other.entry.time > entry.time,
+      (other.entry.time > entry.time ||
+        (other.entry === entry && other.start > start && other.isLatest)),
   );
 }
 

@@ -33,6 +33,24 @@ const SUBJECT_KINDS = {
       bnp: 'bnp',
       crp: 'crp',
       ph: 'ph',
+      alt: 'alt',
+      ast: 'ast',
+      alp: 'alp, alk phos',
+      bilirubin: 'bili|bilirubin|sbr',
+      lipase: 'lipase',
+      amylase: 'amylase',
+      ammonia: 'ammonia',
+      ketones: 'ketone|ketones',
+      hematocrit: 'hct|hematocrit|haematocrit',
+      ptt: 'ptt|aptt',
+      gfr: 'gfr|egfr',
+      warningScore: 'news|mews|pews|ews, early warning score',
+      ciwa: 'ciwa ar?',
+      cows: 'cows',
+      rass: 'rass',
+      nihss: 'nihss',
+      braden: 'braden',
+      waterlow: 'waterlow',
       gcs: 'gcs|glasgow',
       map: 'map, mean arterial',
       ef: 'ef|lvef, ejection fraction',
@@ -55,6 +73,11 @@ const SUBJECT_KINDS = {
     units: ['interval'],
     phrases: {
       ct: 'ct',
+      endoscopy: 'ogd|egd|endoscopy|gastroscopy',
+      colonoscopy: 'colonoscopy',
+      ultrasound: 'ultrasound|uss',
+      ecg: 'ecg|ekg',
+      bloodCount: 'fbc|cbc, full|complete blood count',
       mri: 'mri',
       echo: 'echo|echocardiogram',
       xray: 'xray|xrays|film|films|cxr, x ray|rays',
@@ -72,7 +95,7 @@ const SUBJECT_KINDS = {
       onset: 'since|at the? age of?',
       day: 'pod|day',
       type: 'type',
-      stage: 'stage|ckd',
+      stage: 'stage|grade|ckd',
       orientation: 'a&o|a/o|ao|aao|oriented|orientated x|×|times?, a & ox, aox|aaox|ox',
     },
   },
@@ -91,12 +114,36 @@ export function listUnknownDrugNames(medications) {
     .map(([{ text }]) => text);
 }
 
+// "Mg 1.4", but not "2 mg 0800".
+function isMagnesiumSymbol(tokens, index) {
+  return (
+    tokens[index].text === 'mg' &&
+    tokens[index - 1]?.kind !== 'number' &&
+    tokens[index + 1]?.kind === 'number'
+  );
+}
+
+// The "2" of "NEWS2" is part of the name.
+function getSubjectEnd(tokens, { tag, end }) {
+  const next = tokens[end];
+  const hasVersion =
+    tag === 'warningScore' && next?.text === '2' && next.startIndex === tokens[end - 1].endIndex;
+  return hasVersion ? end + 1 : end;
+}
+
 /** Returns `{ name, kind, start, end }` for each subject. Synonyms have the same `name`. */
 export function findSubjects(tokens, extraDrugNames) {
   return scanTokens(tokens, (start) => {
     const phrase = matchPhrase(SUBJECTS, tokens, start);
     if (phrase)
-      return { name: phrase.tag, kind: KINDS_BY_NAME.get(phrase.tag), start, end: phrase.end };
+      return {
+        name: phrase.tag,
+        kind: KINDS_BY_NAME.get(phrase.tag),
+        start,
+        end: getSubjectEnd(tokens, phrase),
+      };
+    if (isMagnesiumSymbol(tokens, start))
+      return { name: 'magnesium', kind: 'electrolyte', start, end: start + 1 };
     const { text } = tokens[start];
     const isDrug = extraDrugNames.includes(text) || isGenericDrugName(text);
     return isDrug ? { name: text, kind: 'drug', start, end: start + 1 } : null;

@@ -8,7 +8,8 @@ export function joinAlternatives(alternatives) {
 export const RELATIVE = joinAlternatives(raw`
   (?:step|grand|god)?-?(?:son|daughter|mother|father|child)(?:[-\s]in[-\s]law)?s?
   (?:sister|brother)(?:[-\s]in[-\s]law)?s? wife husband spouse partner dtr mum mom dad grandma
-  grandpa niece nephew aunt(?:ie|y)? uncle cousin (?:boy|girl)?friend fianc[eé]e? neighbou?r carer
+  grandpa gran granny grand?dad nan nann?a nanny mummy mommy daddy (?:grand)?parents? sibling
+  niece nephew aunt(?:ie|y)? uncle cousin (?:boy|girl)?friend fianc[eé]e? neighbou?r carer
   caregiver guardian proxy [mdl]?poa hcp nok next\sof\skin (?:emergency|family)\scontact`);
 
 const UNIT = joinAlternatives(raw`mls? cc mg mcg g kg grams? units? iu meq mmol kcal lit(?:er|re)s?

@@ -9,7 +9,7 @@ const MAX_NAME_WORD_COUNT = 4;
 // Bounds the work per cue, which keeps the total linear in the text length.
 const MAX_LOOKAHEAD_LENGTH = 160;
 
-const PATIENT = joinAlternatives('patient pt client');
+const PATIENT = joinAlternatives('patient pt client baby infant');
 const NAME_OWNER = joinAlternatives(`(?:${PATIENT}|${RELATIVE})(?:['’]?s)? his her their first last
   full preferred maiden legal family`);
 // Surgeons in the UK and Australia are titled Mr, Mrs, Ms or Miss.
@@ -28,7 +28,7 @@ const TITLE_CUE = raw`${NOT_AFTER_SURGEON_CUE}(?:m[rx]\.?|(?<!\b\d{3}\s)ms\.?|${
 const PERSON_CUE = joinAlternatives(raw`${RELATIVE}(?:\sis)?(?:\snamed)? goes\sby known\sas
   answers\sto call\s(?:him|her)`);
 // A family history puts a diagnosis after these: "mother Lupus".
-const PARENT_PATTERN = /mother|father|mum|mom|dad/i;
+const PARENT_PATTERN = /mother|father|mum|mom|dad|parent/i;
 
 const CUE_PATTERN = new RegExp(
   raw`\b(?:(?<explicit>${EXPLICIT_CUE})|(?<title>${TITLE_CUE})|(?<person>${PERSON_CUE})|${PATIENT}(?:\sis)?)(?<gap>[^\S\n]{0,3}[:,(="“-][^\S\n]{0,3}|[^\S\n]{1,4}|(?<=\.))`,
@@ -38,6 +38,11 @@ const WORD_BEFORE_RELATIVE_PATTERN = new RegExp(
   raw`\b[a-z]{2,20}(?=(?:, (?:his|her) | \()${RELATIVE}\b)`,
   'gi',
 );
+// "daughters [name] and Claire"
+const WORD_AFTER_NAME_PATTERN = /(?<=\[name\] (?:and|&) )[a-z]{2,20}\b/gi;
+// "Mary Walsh DOB [birth date]"
+const WORDS_BEFORE_IDENTIFIER_PATTERN =
+  /\b([A-Z][a-z]{1,20}) [A-Z][a-z]{2,20}(?=[ ,(]{1,3}(?:DOB|dob|MRN|NHS)\b[^[]{1,12}\[)/g;
 
 function isNameContinuation(word, previousWord, { explicit, title, gap }) {
   const isNameField = /name/i.test(explicit ?? '');
@@ -135,9 +140,16 @@ function redactNamesAfterCues(text) {
   return redactedText + text.slice(copiedIndex);
 }
 
+function redactGivenName(word) {
+  return GIVEN_NAMES.has(word.toLowerCase()) ? PLACEHOLDER : word;
+}
+
 /** Replaces each name beside a title, a name label or a word for a patient or relative. */
 export function redactNames(text) {
-  return redactNamesAfterCues(text).replace(WORD_BEFORE_RELATIVE_PATTERN, (word) =>
-    GIVEN_NAMES.has(word.toLowerCase()) ? PLACEHOLDER : word,
-  );
+  return redactNamesAfterCues(text)
+    .replace(WORDS_BEFORE_IDENTIFIER_PATTERN, (words, firstWord) =>
+      GIVEN_NAMES.has(firstWord.toLowerCase()) ? PLACEHOLDER : words,
+    )
+    .replace(WORD_BEFORE_RELATIVE_PATTERN, redactGivenName)
+    .replace(WORD_AFTER_NAME_PATTERN, redactGivenName);
 }
