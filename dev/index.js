@@ -6,14 +6,12 @@ import { Platform } from 'react-native';
 import { createApp } from '../src/App.js';
 import { createServices } from '../src/services/createServices.js';
 import { createStore } from '../src/store/createStore.js';
-import { DateTimePicker } from './browser/DateTimePicker.js';
-import { screenReader } from './browser/screenReader.js';
-import { shareText } from './browser/shareText.js';
+import { createBrowserServices } from './browser/createBrowserServices.js';
 import { getApiUrl } from './getApiUrl.js';
 import { createSwitchableServices } from './menu/createSwitchableServices.js';
 import { DevLayout } from './menu/DevLayout.js';
 
-const browserServices = Platform.OS === 'web' ? { DateTimePicker, screenReader, shareText } : {};
+const browserServices = Platform.OS === 'web' ? createBrowserServices() : {};
 const { services, setServiceMode } = createSwitchableServices({
   ...createServices({ apiUrl: getApiUrl() }),
   ...browserServices,

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeAudioPlayer } from '../dev/fakes/createFakeAudioPlayer.js';
+import { createFakeMicrophone } from '../dev/fakes/createFakeMicrophone.js';
 import { createFakeReportService } from '../dev/fakes/createFakeReportService.js';
+import { createFakeTranscriber } from '../dev/fakes/createFakeTranscriber.js';
+import { createMemoryFileSystem } from '../dev/fakes/createMemoryFileSystem.js';
 import { createMemoryStorage } from '../dev/fakes/createMemoryStorage.js';
+import { createAudioStore } from '../src/services/audio/createAudioStore.js';
 import { createStore } from '../src/store/createStore.js';
 import { medicationSaved } from '../src/store/slices/medicationsSlice.js';
 import { noteSaved } from '../src/store/slices/notesSlice.js';
@@ -20,6 +25,10 @@ export function createTestServices(overrides) {
     storage: createMemoryStorage(),
     createId: randomUUID,
     reportService: createFakeReportService(),
+    microphone: createFakeMicrophone(),
+    transcriber: createFakeTranscriber(),
+    audioStore: createAudioStore(createMemoryFileSystem()),
+    audioPlayer: createFakeAudioPlayer(),
     ...overrides,
   };
 }

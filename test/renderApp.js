@@ -7,6 +7,7 @@ import { selectPatientRecord, selectReports } from '../src/store/selectors/patie
 import { flushStoredData } from '../src/store/thunks/storageThunks.js';
 import { createLoadedStore, createTestServices, seedActiveShift } from './createTestStore.js';
 import { buildPatient } from './factories.js';
+import { installFakeAppState } from './fakeAppState.js';
 import { advanceTime, pressButton } from './userActions.js';
 
 const DEFAULT_NOW = new Date('2027-01-09T06:40');
@@ -25,9 +26,11 @@ function installFakeClock(now) {
  */
 export async function renderApp({ now = DEFAULT_NOW, activeShift, services: overrides } = {}) {
   installFakeClock(now);
+  installFakeAppState();
   jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
   const services = createTestServices({
     screenReader: { announceMessage: jest.fn(), focusView: jest.fn() },
+    keepScreenAwake: () => jest.fn(),
     shareText: jest.fn(),
     DateTimePicker: DateTimeWheel,
     ...overrides,

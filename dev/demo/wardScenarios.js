@@ -3,7 +3,8 @@ import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
 import uniqueId from 'lodash/uniqueId.js';
 
-import { analyzeNote, EMPTY_NOTE_DRAFT } from '../../src/domain/notes/analyzeNote.js';
+import { analyzeNote } from '../../src/domain/notes/analyzeNote.js';
+import { EMPTY_NOTE_DRAFT } from '../../src/domain/notes/noteDraft.js';
 import { groupReadingsIntoEntries } from '../../src/domain/vitals/groupReadingsIntoEntries.js';
 import { buildVitalValues, getEntryReadings } from '../../src/domain/vitals/vitalEntries.js';
 import scenarios from './wardScenarios.json' with { type: 'json' };

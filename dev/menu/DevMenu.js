@@ -12,13 +12,13 @@ import { SPACING } from '../../src/constants/tokens.js';
 import { useStartup } from '../../src/hooks/useStartup.js';
 import { DemoWardButton } from './DemoWardButton.js';
 import { ServiceModeSelector } from './ServiceModeSelector.js';
-import { REAL_MODE, SWITCHABLE_SERVICES } from './switchableServices.js';
+import { DEFAULT_MODE, SWITCHABLE_SERVICES } from './switchableServices.js';
 
-const INITIAL_MODES = mapValues(SWITCHABLE_SERVICES, () => REAL_MODE);
+const INITIAL_MODES = mapValues(SWITCHABLE_SERVICES, () => DEFAULT_MODE);
 
 function formatFakeModes(modes) {
   return Object.entries(modes)
-    .filter(([, mode]) => mode !== REAL_MODE)
+    .filter(([, mode]) => mode !== DEFAULT_MODE)
     .map(([serviceName, mode]) => `${SWITCHABLE_SERVICES[serviceName].label}: ${mode}`)
     .join(' · ');
 }
@@ -73,7 +73,7 @@ export function DevMenu({ onServiceModeChange }) {
             <ServiceModeSelector
               key={serviceName}
               label={label}
-              modes={[REAL_MODE, ...fakeModes]}
+              modes={[DEFAULT_MODE, ...fakeModes]}
               selectedMode={modes[serviceName]}
               onSelect={(mode) => selectMode(serviceName, mode)}
             />

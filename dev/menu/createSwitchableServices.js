@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 
-import { REAL_MODE, SWITCHABLE_SERVICES } from './switchableServices.js';
+import { DEFAULT_MODE, SWITCHABLE_SERVICES } from './switchableServices.js';
 
 /**
  * Returns `services` in which each switchable service delegates to the implementation that
@@ -16,7 +16,7 @@ export function createSwitchableServices(realServices) {
   function setServiceMode(serviceName, mode) {
     const { createFake } = SWITCHABLE_SERVICES[serviceName];
     selectedServices[serviceName] =
-      mode === REAL_MODE ? realServices[serviceName] : createFake({ mode });
+      mode === DEFAULT_MODE ? realServices[serviceName] : createFake({ mode });
   }
 
   const proxies = mapValues(SWITCHABLE_SERVICES, (entry, serviceName) => createProxy(serviceName));

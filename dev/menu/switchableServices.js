@@ -1,6 +1,8 @@
+import { createFakeMicrophone } from '../fakes/createFakeMicrophone.js';
 import { createFakeReportService } from '../fakes/createFakeReportService.js';
+import { createFakeTranscriber } from '../fakes/createFakeTranscriber.js';
 
-export const REAL_MODE = 'real';
+export const DEFAULT_MODE = 'default';
 
 /** One row of the dev menu for each key of `createServices()`'s result that has a fake. */
 export const SWITCHABLE_SERVICES = {
@@ -9,4 +11,10 @@ export const SWITCHABLE_SERVICES = {
     fakeModes: ['fixed', 'slow', 'unreachable', 'malformed'],
     createFake: createFakeReportService,
   },
+  transcriber: {
+    label: 'Transcriber',
+    fakeModes: ['working', 'failing', 'silent'],
+    createFake: createFakeTranscriber,
+  },
+  microphone: { label: 'Microphone', fakeModes: ['denied'], createFake: createFakeMicrophone },
 };

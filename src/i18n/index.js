@@ -8,13 +8,16 @@ import { reports } from './reports.js';
 import { shifts } from './shifts.js';
 import { storage } from './storage.js';
 import { time } from './time.js';
+import { voice } from './voice.js';
 
 const i18n = createInstance();
 
 i18n.init({
   lng: 'en',
   resources: {
-    en: { translation: { common, notes, patients, privacy, reports, shifts, storage, time } },
+    en: {
+      translation: { common, notes, patients, privacy, reports, shifts, storage, time, voice },
+    },
   },
   // The text is not HTML; escaping would turn "120/80" into "120&#x2F;80".
   interpolation: { escapeValue: false },

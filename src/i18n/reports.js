@@ -51,6 +51,7 @@ export const reports = {
   fixClaim: 'Save correction',
   acceptClaim: 'It’s right',
   sources: 'Sources',
+  seeSources: 'See sources',
   sourcesExplanation:
     'Each number, time and urgent event in the report, with an entry that holds it. This can’t tell you whether the wording around them is right, or what was left out.',
   noSource: 'Not found in your entries',

@@ -11,6 +11,7 @@ import { playAudioFile } from './audio/playAudioFile.js';
 import { createBackendClient } from './createBackendClient.js';
 import { createReportService } from './createReportService.js';
 import { DateTimeWheel } from './DateTimeWheel.js';
+import { keepScreenAwake } from './keepScreenAwake.js';
 import { screenReader } from './screenReader.js';
 
 /** Builds the phone's real services. */
@@ -25,6 +26,7 @@ export function createServices({ apiUrl }) {
     audioStore,
     audioPlayer: createAudioPlayer({ audioStore, playAudioFile }),
     transcriber: createTranscriber({ microphone, audioStore, backendClient }),
+    keepScreenAwake,
     screenReader,
     shareText: (message) => Share.share({ message }),
     DateTimePicker: DateTimeWheel,

@@ -1,7 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit';
 
+import { audioCleanupMiddleware } from './audioCleanupMiddleware.js';
 import { createPersistence } from './persistence/createPersistence.js';
 import { activeShiftReducer } from './slices/activeShiftReducer.js';
+import { dictationSlice } from './slices/dictationSlice.js';
 import { reportRequestsSlice } from './slices/reportRequestsSlice.js';
 import { settingsSlice } from './slices/settingsSlice.js';
 import { storageSlice } from './slices/storageSlice.js';
@@ -19,6 +21,7 @@ export function createStore(services) {
     reducer: {
       settings: persistence.persistSlice('settings', settingsSlice.reducer),
       activeShift: persistence.persistSlice('activeShift', activeShiftReducer),
+      dictation: dictationSlice.reducer,
       reportRequests: reportRequestsSlice.reducer,
       storage: storageSlice.reducer,
     },
@@ -28,7 +31,7 @@ export function createStore(services) {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(audioCleanupMiddleware),
     devTools: false,
   });
   return store;

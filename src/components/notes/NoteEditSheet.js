@@ -1,41 +1,35 @@
 import isEqual from 'lodash/isEqual.js';
-import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
-import { EMPTY_NOTE_DRAFT, isNoteTooLong } from '../../domain/notes/analyzeNote.js';
+import { canSaveNote, getNoteDraft } from '../../domain/notes/noteDraft.js';
 import { useCurrentOverlay } from '../../hooks/useOverlay.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
-import { useToast } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
-import { selectTempUnit } from '../../store/selectors/settingsSelectors.js';
 import { saveNote, updateNote } from '../../store/thunks/noteThunks.js';
 import { Button } from '../Button.js';
 import { formatPatientTitle } from '../displayText.js';
 import { SheetTextArea } from '../fields/SheetTextArea.js';
 import { TimeField } from '../fields/TimeField.js';
 import { Sheet } from '../overlays/Sheet.js';
-import { playHaptic } from '../playHaptic.js';
-import { formatSavedMessage } from './noteDisplay.js';
+import { useSavedNoteToast } from './useSavedNoteToast.js';
 import { NotePreview } from './NotePreview.js';
 
 export function NoteEditSheet({ note }) {
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const showSavedToast = useSavedNoteToast();
   const { closeOverlay } = useCurrentOverlay();
   const patient = usePatient(note.patientId);
-  const tempUnit = useSelector(selectTempUnit);
-  const initialDraft = pick(note, Object.keys(EMPTY_NOTE_DRAFT));
+  const initialDraft = getNoteDraft(note);
   const [draft, setDraft] = useState(initialDraft);
   const form = useForm({ defaultValues: { createdAt: note.createdAt } });
   const isBlank = draft.text.trim() === '';
 
   function saveChanges({ createdAt }) {
     const { analysis } = dispatch(updateNote(note, { ...draft, createdAt }));
-    playHaptic();
     closeOverlay();
-    showToast(formatSavedMessage(analysis, tempUnit), { onUndo: () => dispatch(saveNote(note)) });
+    showSavedToast(analysis, { onUndo: () => dispatch(saveNote(note)) });
   }
 
   return (
@@ -46,7 +40,7 @@ export function NoteEditSheet({ note }) {
       footer={
         <Button
           label={t('notes.send')}
-          disabled={isBlank || isNoteTooLong(draft.text)}
+          disabled={!canSaveNote(draft.text)}
           onPress={form.handleSubmit(saveChanges)}
         />
       }

@@ -2,11 +2,8 @@ import xor from 'lodash/xor.js';
 import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import {
-  analyzeNote,
-  getUrgencyToggleChanges,
-  isNoteTooLong,
-} from '../../domain/notes/analyzeNote.js';
+import { analyzeNote, getUrgencyToggleChanges } from '../../domain/notes/analyzeNote.js';
+import { isNoteTooLong } from '../../domain/notes/noteDraft.js';
 import { t } from '../../i18n/index.js';
 import { selectTempUnit } from '../../store/selectors/settingsSelectors.js';
 import { Banner } from '../Banner.js';

@@ -1,5 +1,6 @@
-import { MANUAL_URGENT_REASON, MAX_NOTE_LENGTH } from '../../domain/notes/analyzeNote.js';
-import { formatReadings, formatRejectedReading } from '../../domain/vitals/formatReading.js';
+import { MANUAL_URGENT_REASON } from '../../domain/notes/analyzeNote.js';
+import { MAX_NOTE_LENGTH } from '../../domain/notes/noteDraft.js';
+import { formatRejectedReading } from '../../domain/vitals/formatReading.js';
 import { isCriticalReading } from '../../domain/vitals/measures.js';
 import { t } from '../../i18n/index.js';
 import { typesetVitals, formatDisplayReading } from '../displayText.js';
@@ -32,17 +33,4 @@ export function formatUrgentLabel(urgentReason) {
 
 export function formatTooLongMessage(text) {
   return t('notes.tooLong', { excessLength: text.trim().length - MAX_NOTE_LENGTH });
-}
-
-/** Returns the toast for a saved note: "Saved note + Temp 39.0 °C". */
-export function formatSavedMessage({ readings, rejectedReadings, isUrgent }, tempUnit) {
-  let message = t(isUrgent ? 'notes.savedUrgent' : 'notes.saved');
-  if (readings.length > 0) {
-    message = t('notes.withVitals', { message, vitals: formatReadings(readings, tempUnit) });
-  }
-  if (rejectedReadings.length > 0) {
-    const values = rejectedReadings.map(formatRejectedReading).join(', ');
-    message = t('notes.withRejected', { message, values });
-  }
-  return typesetVitals(message);
 }

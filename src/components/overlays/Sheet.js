@@ -43,11 +43,12 @@ function SheetHeader({ titleRef, title, subtitle, onDismiss }) {
  * Put a text field first, where the keyboard cannot hide it; longer forms use FormScreen.
  * Dismissing it asks first when `hasUnsavedChanges` is set.
  */
-export function Sheet({ title, subtitle, footer, hasUnsavedChanges, children }) {
+export function Sheet({ title, subtitle, footer, hasUnsavedChanges, followsContentEnd, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { closeOverlay } = useCurrentOverlay();
   const titleRef = useRef(null);
+  const scrollViewRef = useRef(null);
   const confirmDiscard = useDiscardConfirmation();
 
   async function dismissSheet() {
@@ -73,7 +74,14 @@ export function Sheet({ title, subtitle, footer, hasUnsavedChanges, children }) 
             subtitle={subtitle}
             onDismiss={dismissSheet}
           />
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            ref={scrollViewRef}
+            onContentSizeChange={
+              followsContentEnd ? () => scrollViewRef.current.scrollToEnd() : undefined
+            }
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}

@@ -3,22 +3,10 @@ import uniq from 'lodash/uniq.js';
 
 import { detectUrgentFindings } from '../urgency/detectUrgentFindings.js';
 import { formatReading, formatRejectedReading } from '../vitals/formatReading.js';
+import { isCriticalReading } from '../vitals/measures.js';
 import { parseVitals } from '../vitals/parseVitals.js';
 
-export const MAX_NOTE_LENGTH = 10_000;
 export const MANUAL_URGENT_REASON = 'Marked urgent';
-
-/** The fields of a note that the nurse edits. */
-export const EMPTY_NOTE_DRAFT = {
-  text: '',
-  excludedReadingKeys: [],
-  isMarkedUrgent: false,
-  dismissedReasons: [],
-};
-
-export function isNoteTooLong(text) {
-  return text.trim().length > MAX_NOTE_LENGTH;
-}
 
 // A key holds no text position, so it stays valid while the surrounding text is edited.
 function addReadingKeys(readings, excludedReadingKeys) {
@@ -40,19 +28,26 @@ export function analyzeNote({
   excludedReadingKeys = [],
   isMarkedUrgent = false,
   dismissedReasons = [],
+  isDraft = false,
 }) {
   const { readings, rejectedReadings } = parseVitals(text);
   const parsedReadings = addReadingKeys(readings, excludedReadingKeys);
   const criticalRanges = rejectedReadings.filter(({ isCritical }) => isCritical);
+  const includedReadings = parsedReadings.filter(({ isExcluded }) => !isExcluded);
+  // An unconfirmed voice note has no vitals entries yet, so its critical readings flag the note.
+  const unconfirmedReadings = isDraft ? includedReadings.filter(isCriticalReading) : [];
   const detectedReasons = uniq([
     ...detectUrgentFindings(text).map(({ reason }) => reason),
     ...criticalRanges.map(formatRejectedReading),
+    ...unconfirmedReadings.map((reading) =>
+      formatReading(reading, reading.enteredTempF ? 'F' : 'C'),
+    ),
   ]);
   const activeReasons = difference(detectedReasons, dismissedReasons);
   const isUrgent = isMarkedUrgent || activeReasons.length > 0;
   return {
     parsedReadings,
-    readings: parsedReadings.filter(({ isExcluded }) => !isExcluded),
+    readings: includedReadings,
     rejectedReadings,
     detectedReasons,
     isUrgent,

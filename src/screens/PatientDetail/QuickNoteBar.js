@@ -1,22 +1,21 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, IconButton } from '../../components/Button.js';
 import { TextInput } from '../../components/fields/TextInput.js';
-import { formatSavedMessage } from '../../components/notes/noteDisplay.js';
+import { useSavedNoteToast } from '../../components/notes/useSavedNoteToast.js';
 import { NotePreview } from '../../components/notes/NotePreview.js';
-import { playHaptic } from '../../components/playHaptic.js';
 import { RADIUS, SPACING } from '../../constants/tokens.js';
-import { isNoteTooLong } from '../../domain/notes/analyzeNote.js';
+import { canSaveNote } from '../../domain/notes/noteDraft.js';
 import { useGenerateReport } from '../../hooks/useGenerateReport.js';
-import { useToast } from '../../hooks/useToast.js';
+import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
 import { selectNoteDraft } from '../../store/selectors/patientSelectors.js';
-import { selectTempUnit } from '../../store/selectors/settingsSelectors.js';
 import { noteDraftChanged } from '../../store/slices/noteDraftsSlice.js';
 import { revertNoteToDraft, sendNoteDraft } from '../../store/thunks/noteThunks.js';
+import { VoiceNoteSheet } from '../VoiceNote/VoiceNoteSheet.js';
 
 // Generate takes Send's position, so it waits until a double tap on Send is over.
 const SEND_CONFIRMATION_MS = 400;
@@ -24,9 +23,10 @@ const SEND_CONFIRMATION_MS = 400;
 export function QuickNoteBar({ patientId }) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const showSavedToast = useSavedNoteToast();
   const generateReport = useGenerateReport(patientId);
-  const tempUnit = useSelector(selectTempUnit);
+  const openOverlay = useOpenOverlay();
+  const inputRef = useRef(null);
   const draft = useSelector((state) => selectNoteDraft(state, patientId));
   const [isJustSent, setIsJustSent] = useState(false);
   const hasText = draft.text.trim() !== '';
@@ -41,12 +41,16 @@ export function QuickNoteBar({ patientId }) {
     dispatch(noteDraftChanged({ patientId, draft: changedDraft }));
   }
 
+  async function dictateNote() {
+    const shouldTypeInstead = await openOverlay(<VoiceNoteSheet patientId={patientId} />);
+    if (shouldTypeInstead) inputRef.current.focus();
+  }
+
   function sendNote() {
     const { note, analysis } = dispatch(sendNoteDraft(patientId));
     setIsJustSent(true);
     Keyboard.dismiss();
-    playHaptic();
-    showToast(formatSavedMessage(analysis, tempUnit), {
+    showSavedToast(analysis, {
       onUndo: () => dispatch(revertNoteToDraft(note)),
     });
   }
@@ -64,6 +68,7 @@ export function QuickNoteBar({ patientId }) {
       )}
       <View style={styles.row}>
         <TextInput
+          ref={inputRef}
           multiline
           aria-label={t('notes.quickNote')}
           placeholder={t('notes.quickNote')}
@@ -76,11 +81,23 @@ export function QuickNoteBar({ patientId }) {
             variant="filled"
             icon="arrow-up"
             label={t('notes.send')}
-            disabled={!hasText || isNoteTooLong(draft.text)}
+            disabled={!canSaveNote(draft.text)}
             onPress={sendNote}
           />
         ) : (
-          <Button label={t('reports.generate')} onPress={generateReport} />
+          <>
+            <IconButton
+              variant="tonal"
+              icon="microphone"
+              label={t('voice.dictate')}
+              onPress={dictateNote}
+            />
+            <Button
+              label={t('reports.generate')}
+              onPress={generateReport}
+              style={styles.generate}
+            />
+          </>
         )}
       </View>
     </View>
@@ -96,5 +113,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
+  generate: { maxWidth: '45%' },
   input: { flex: 1, maxHeight: 110, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.button },
 });

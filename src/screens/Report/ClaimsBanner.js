@@ -34,7 +34,14 @@ export const ClaimsBanner = memo(function ClaimsBanner({ report, patient, matchC
   };
   const reviewAction = {
     actionLabel: t('reports.review'),
-    onPress: () => openOverlay(<ReviewSheet patient={patient} reportId={report.id} />),
+    onPress: () =>
+      openOverlay(
+        <ReviewSheet
+          patient={patient}
+          reportId={report.id}
+          onOpenSources={sourcesAction.onPress}
+        />,
+      ),
   };
 
   return (

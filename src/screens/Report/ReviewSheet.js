@@ -32,7 +32,7 @@ function MarkedSentence({ text, mark }) {
 }
 
 /** Steps through the `[check]` marks. The nurse corrects or accepts each claim, which removes its mark. */
-export function ReviewSheet({ patient, reportId }) {
+export function ReviewSheet({ patient, reportId, onOpenSources }) {
   const dispatch = useDispatch();
   const { closeOverlay } = useCurrentOverlay();
   const report = useSelector((state) => selectReport(state, patient.id, reportId));
@@ -85,6 +85,7 @@ export function ReviewSheet({ patient, reportId }) {
             onChangeText={setCorrection}
           />
           <MarkedSentence text={report[mark.sectionKey]} mark={mark} />
+          <Button variant="text" label={t('reports.seeSources')} onPress={onOpenSources} />
         </>
       )}
     </Sheet>

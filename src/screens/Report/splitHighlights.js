@@ -1,5 +1,4 @@
-import sortBy from 'lodash/sortBy.js';
-
+import { splitTextRuns } from '../../components/splitTextRuns.js';
 import { listCheckMarks } from '../../domain/sbar/checkMarks.js';
 
 // "Allergies:", or the time that starts a quoted entry.
@@ -21,15 +20,5 @@ export function splitHighlights(line, claims) {
       .map((claim) => ({ ...claim, kind: 'critical' })),
     { kind: 'label', startIndex: 0, endIndex: LINE_LABEL_PATTERN.exec(line)?.[0].length ?? 0 },
   ];
-  const runs = [];
-  let index = 0;
-  for (const { kind, startIndex, endIndex } of sortBy(ranges, 'startIndex')) {
-    if (startIndex < index) continue;
-    runs.push(
-      { text: line.slice(index, startIndex) },
-      { kind, text: line.slice(startIndex, endIndex) },
-    );
-    index = endIndex;
-  }
-  return [...runs, { text: line.slice(index) }].filter(({ text }) => text !== '');
+  return splitTextRuns(line, ranges);
 }

@@ -4,6 +4,7 @@ import { BedAvatar } from '../../components/BedAvatar.js';
 import { formatPatientTitle, joinParts } from '../../components/displayText.js';
 import { NoteEditSheet } from '../../components/notes/NoteEditSheet.js';
 import { ActionSheet } from '../../components/overlays/ActionSheet.js';
+import { useConfirmation } from '../../components/overlays/ConfirmationDialog.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
@@ -12,12 +13,21 @@ import { usePatientSummaries } from '../../hooks/usePatientSummaries.js';
 import { useToast } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
 import { noteDeleted } from '../../store/slices/notesSlice.js';
-import { moveNote, saveNote, toggleNoteUrgency } from '../../store/thunks/noteThunks.js';
+import {
+  moveNote,
+  saveNote,
+  toggleNoteUrgency,
+  updateNote,
+} from '../../store/thunks/noteThunks.js';
+import { useVoiceNoteDiscard } from '../VoiceNote/useVoiceNoteDiscard.js';
+import { VoiceDraftSheet } from '../VoiceNote/VoiceDraftSheet.js';
 
 export function NoteActionsSheet({ note }) {
   const dispatch = useDispatch();
   const openOverlay = useOpenOverlay();
   const showToast = useToast();
+  const confirmAction = useConfirmation();
+  const discardVoiceNote = useVoiceNoteDiscard(note);
   const subtitle = joinParts(
     formatPatientTitle(usePatient(note.patientId)),
     formatEventTime(note.createdAt, useNow()),
@@ -49,11 +59,30 @@ export function NoteActionsSheet({ note }) {
     showToast(t('notes.deleted'), { onUndo: () => dispatch(saveNote(note)) });
   }
 
+  async function deleteRecording() {
+    const isConfirmed = await confirmAction({
+      title: t('voice.deleteRecordingTitle'),
+      message: t('voice.deleteRecordingMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed) dispatch(updateNote(note, { audioUri: null, transcriptStatus: 'done' }));
+  }
+
+  function editNote() {
+    openOverlay(
+      note.isDraft ? (
+        <VoiceDraftSheet patientId={note.patientId} noteId={note.id} />
+      ) : (
+        <NoteEditSheet note={note} />
+      ),
+    );
+  }
+
   const actions = [
     {
       icon: 'pencil-outline',
       title: t('notes.edit'),
-      onPress: () => openOverlay(<NoteEditSheet note={note} />),
+      onPress: editNote,
     },
     {
       icon: note.isUrgent ? 'flag-off-outline' : 'flag-outline',
@@ -65,7 +94,19 @@ export function NoteActionsSheet({ note }) {
       title: t('notes.move'),
       onPress: openPatientChoice,
     },
-    { icon: 'trash-can-outline', title: t('notes.delete'), tone: 'urgent', onPress: deleteNote },
+    !note.isDraft &&
+      note.transcriptStatus === 'failed' && {
+        icon: 'microphone-off',
+        title: t('voice.deleteRecording'),
+        tone: 'urgent',
+        onPress: deleteRecording,
+      },
+    {
+      icon: 'trash-can-outline',
+      title: t('notes.delete'),
+      tone: 'urgent',
+      onPress: note.audioUri || note.isDraft ? discardVoiceNote : deleteNote,
+    },
   ];
   return <ActionSheet title={t('notes.note')} subtitle={subtitle} actions={actions} />;
 }

@@ -4,7 +4,9 @@ import { Icon } from '../../components/Icon.js';
 import { formatUrgentLabel } from '../../components/notes/noteDisplay.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/tokens.js';
+import { isUnfinishedVoiceNote } from '../../domain/notes/voiceNotes.js';
 import { t } from '../../i18n/index.js';
+import { formatVoiceStatus } from '../VoiceNote/voiceDisplay.js';
 
 function getUrgencyCaption({ note, vitals }) {
   if (!note?.isUrgent && !vitals.some((entry) => entry.isUrgent)) return null;
@@ -13,6 +15,9 @@ function getUrgencyCaption({ note, vitals }) {
 }
 
 function getSourceCaption({ note, vitals }) {
+  if (note && isUnfinishedVoiceNote(note)) {
+    return { tone: 'warning', icon: 'microphone', text: formatVoiceStatus(note) };
+  }
   if (note?.source === 'voice')
     return { tone: 'neutral', icon: 'microphone', text: t('notes.dictated') };
   if (!note && !vitals[0].isUrgent)

@@ -11,6 +11,8 @@ import { SPACING } from '../../constants/tokens.js';
 import { useDisplayOptions } from '../../hooks/useDisplayOptions.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
+import { RecordingRow } from '../VoiceNote/RecordingRow.js';
+import { VoiceDraftSheet } from '../VoiceNote/VoiceDraftSheet.js';
 import { NoteActionsSheet } from './NoteActionsSheet.js';
 import { TimelineCaptions } from './TimelineCaptions.js';
 import { TimelineReadings } from './TimelineReadings.js';
@@ -28,6 +30,10 @@ function TimelineItemCard({ item }) {
     );
   }
 
+  function openDraft() {
+    openOverlay(<VoiceDraftSheet patientId={note.patientId} noteId={note.id} />);
+  }
+
   return (
     <View style={styles.row}>
       <Text variant="labelMedium" tone={tone ?? 'neutral'} style={styles.time}>
@@ -40,13 +46,18 @@ function TimelineItemCard({ item }) {
         <Card collapsable={false} tone={tone} style={styles.card}>
           <Touchable
             accessibilityHint={t('notes.itemHint')}
-            onPress={openActions}
+            onPress={note?.isDraft ? openDraft : openActions}
             style={styles.content}
           >
             <TimelineCaptions item={item} />
-            {note && <Text>{note.text}</Text>}
+            {Boolean(note?.text) && <Text>{note.text}</Text>}
             <TimelineReadings item={item} options={options} />
           </Touchable>
+          {note?.transcriptStatus === 'failed' && (
+            <View style={styles.recording}>
+              <RecordingRow note={note} />
+            </View>
+          )}
         </Card>
       </GestureDetector>
     </View>
@@ -60,5 +71,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs },
   time: { minWidth: 42, paddingTop: 14 },
   card: { flex: 1, gap: 0, padding: 0 },
+  recording: { marginTop: -SPACING.sm, padding: SPACING.md, paddingTop: 0 },
   content: { gap: 6, padding: SPACING.md },
 });

@@ -1,5 +1,7 @@
 import { getStoredState, persistReducer, persistStore } from 'redux-persist';
 
+import { createWriteQueue } from './createWriteQueue.js';
+
 const STORAGE_VERSION = 1;
 
 /**
@@ -10,6 +12,7 @@ const STORAGE_VERSION = 1;
  * written, and `load` can be called again.
  */
 export function createPersistence(storage) {
+  const writeQueue = createWriteQueue(storage);
   const storedStates = new Map();
   const unreadableKeys = new Set();
   let persistor = null;
@@ -18,7 +21,7 @@ export function createPersistence(storage) {
     storedStates.set(key, undefined);
     const config = {
       key,
-      storage,
+      storage: writeQueue,
       version: STORAGE_VERSION,
       timeout: 0,
       getStoredState: async () => storedStates.get(key),
@@ -45,8 +48,11 @@ export function createPersistence(storage) {
     });
   }
 
+  /** Resolves to whether the current state is stored. */
   async function flush() {
-    await persistor?.flush();
+    if (!persistor) return false;
+    await persistor.flush();
+    return writeQueue.flush();
   }
 
   return { persistSlice, load, flush };

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { EMPTY_NOTE_DRAFT } from '../../domain/notes/analyzeNote.js';
+import { EMPTY_NOTE_DRAFT } from '../../domain/notes/noteDraft.js';
 
 const EMPTY_ARRAY = [];
 

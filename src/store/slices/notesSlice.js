@@ -3,7 +3,7 @@ import { createPatientDataSlice, deleteEntity, upsertEntity } from './createPati
 export const notesSlice = createPatientDataSlice({
   name: 'notes',
   reducers: {
-    /** Payload: `{ note, vitals }`. The vitals slice handles the same action. */
+    /** Payload: `{ note, vitals }`. `vitals` replaces the note's entries, unless it is null. */
     noteSaved(state, { payload }) {
       upsertEntity(state, payload.note);
     },

@@ -20,6 +20,7 @@ export const vitalsSlice = createPatientDataSlice({
   },
   extraReducers(builder) {
     builder.addCase(noteSaved, (state, { payload: { note, vitals } }) => {
+      if (!vitals) return;
       removeNoteVitals(state, note);
       vitals.forEach((entry) => upsertEntity(state, entry));
     });

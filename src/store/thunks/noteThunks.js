@@ -1,10 +1,5 @@
-import pick from 'lodash/pick.js';
-
-import {
-  analyzeNote,
-  EMPTY_NOTE_DRAFT,
-  getUrgencyToggleChanges,
-} from '../../domain/notes/analyzeNote.js';
+import { analyzeNote, getUrgencyToggleChanges } from '../../domain/notes/analyzeNote.js';
+import { EMPTY_NOTE_DRAFT, getNoteDraft } from '../../domain/notes/noteDraft.js';
 import { groupReadingsIntoEntries } from '../../domain/vitals/groupReadingsIntoEntries.js';
 import { selectNoteDraft } from '../selectors/patientSelectors.js';
 import { noteDraftChanged, noteDraftCleared } from '../slices/noteDraftsSlice.js';
@@ -12,11 +7,11 @@ import { noteDeleted, noteSaved } from '../slices/notesSlice.js';
 
 /**
  * Stores a new or changed note, with its urgency and vitals derived again from its text.
- * Returns `{ note, analysis }`.
+ * An unconfirmed voice note (`isDraft`) changes no vitals. Returns `{ note, analysis }`.
  */
 export function saveNote(fields) {
   return (dispatch, getState, { createId }) => {
-    const text = fields.text.trim();
+    const text = fields.isDraft ? fields.text : fields.text.trim();
     const analysis = analyzeNote({ ...fields, text });
     const note = {
       ...fields,
@@ -30,7 +25,7 @@ export function saveNote(fields) {
       patientId: note.patientId,
       noteId: note.id,
     }));
-    dispatch(noteSaved({ note, vitals }));
+    dispatch(noteSaved({ note, vitals: note.isDraft ? null : vitals }));
     return { note, analysis };
   };
 }
@@ -83,7 +78,7 @@ export function revertNoteToDraft(note) {
     const { patientId } = note;
     const newerDraft = selectNoteDraft(getState(), patientId);
     const draft = {
-      ...(newerDraft.text ? newerDraft : pick(note, Object.keys(EMPTY_NOTE_DRAFT))),
+      ...(newerDraft.text ? newerDraft : getNoteDraft(note)),
       text: `${note.text}\n${newerDraft.text}`.trim(),
       isMarkedUrgent: note.isMarkedUrgent || newerDraft.isMarkedUrgent,
     };

@@ -1,0 +1,39 @@
+import { getTranscriptChanges } from './getTranscriptChanges.js';
+
+const FAILED_NOTE = { text: 'Bolus is in.', transcriptText: 'Bolus is in.', isDraft: true };
+
+test.each([
+  ['untouched text is replaced', 'Bolus is in.', 'Bolus is in. HR 118.', 'Bolus is in. HR 118.'],
+  [
+    'typed text gains only the new words',
+    'Bolus done.',
+    'Bolus is in. HR 118.',
+    'Bolus done.\nHR 118.',
+  ],
+  [
+    'typed text is followed by a transcript that changed',
+    'Bolus done.',
+    'Bolus in, HR 118.',
+    'Bolus done.\nBolus in, HR 118.',
+  ],
+])('%s', (description, text, transcript, expectedText) => {
+  const changes = getTranscriptChanges(
+    { ...FAILED_NOTE, text },
+    { status: 'done', text: transcript },
+  );
+  expect(changes.text).toBe(expectedText);
+});
+
+test('a failed retry keeps the text so far', () => {
+  expect(getTranscriptChanges(FAILED_NOTE, { status: 'failed', text: '' })).not.toHaveProperty(
+    'text',
+  );
+});
+
+test('a confirmed note that gains words needs confirming again', () => {
+  const changes = getTranscriptChanges(
+    { ...FAILED_NOTE, isDraft: false },
+    { status: 'done', text: 'Bolus is in. HR 118.' },
+  );
+  expect(changes.isDraft).toBe(true);
+});

@@ -1,0 +1,17 @@
+import difference from 'lodash/difference.js';
+
+import { selectReferencedAudioUris } from '../selectors/dictationSelectors.js';
+
+/** Deletes each recording that no note refers to, once the state without it is stored. */
+export function deleteUnreferencedAudio() {
+  return async (dispatch, getState, { audioStore, flushPersistedState }) => {
+    try {
+      const storedUris = await audioStore.listAudioUris();
+      const unreferencedUris = difference(storedUris, selectReferencedAudioUris(getState()));
+      if (unreferencedUris.length === 0 || !(await flushPersistedState())) return;
+      await Promise.all(unreferencedUris.map((audioUri) => audioStore.deleteRecording(audioUri)));
+    } catch {
+      // The next start runs this again.
+    }
+  };
+}

@@ -1,0 +1,104 @@
+import { getTranscriptChanges } from '../../domain/notes/getTranscriptChanges.js';
+import {
+  selectActiveNote,
+  selectActiveNotes,
+  selectDictation,
+} from '../selectors/dictationSelectors.js';
+import {
+  recordingStarted,
+  recordingStopped,
+  transcriptLagChanged,
+} from '../slices/dictationSlice.js';
+import { noteDeleted } from '../slices/notesSlice.js';
+import { addNote, updateNote } from './noteThunks.js';
+
+const NEW_VOICE_NOTE_FIELDS = {
+  source: 'voice',
+  transcriptStatus: 'pending',
+  transcriptText: '',
+  isDraft: true,
+  isSilent: false,
+  durationMs: 0,
+};
+
+/** Applies `getChanges(note)`, unless the note was deleted or its shift has ended. */
+function updateVoiceNote(noteId, getChanges) {
+  return (dispatch, getState) => {
+    const note = selectActiveNote(getState(), noteId);
+    return note && dispatch(updateNote(note, getChanges(note)));
+  };
+}
+
+function applyTranscript(noteId, result) {
+  return updateVoiceNote(noteId, (note) => getTranscriptChanges(note, result));
+}
+
+/** `stopReason` is null when the nurse stopped it. Does nothing when no recording is running. */
+export function stopDictation(stopReason = null) {
+  return async (dispatch, getState, { transcriber }) => {
+    const { noteId, isRecording } = selectDictation(getState());
+    if (!isRecording) return;
+    dispatch(recordingStopped(stopReason));
+    dispatch(applyTranscript(noteId, await transcriber.stop()));
+  };
+}
+
+/**
+ * Saves an empty voice note with the id `noteId` first, so that a killed app leaves no audio
+ * without a note, and then records into it. Resolves to whether the microphone started.
+ */
+export function startDictation({ patientId, noteId, onProgress }) {
+  return async (dispatch, getState, { transcriber, audioStore, audioPlayer }) => {
+    const audioUri = audioStore.createAudioUri(noteId);
+    const { note } = dispatch(
+      addNote({ ...NEW_VOICE_NOTE_FIELDS, id: noteId, patientId, audioUri }),
+    );
+    dispatch(recordingStarted(noteId));
+
+    function onPartial({ text, isBehind }) {
+      dispatch(updateVoiceNote(noteId, () => ({ text, transcriptText: text })));
+      dispatch(transcriptLagChanged({ noteId, isBehind }));
+    }
+
+    function onInterrupt(reason) {
+      dispatch(stopDictation(reason));
+    }
+
+    try {
+      audioPlayer.stop();
+      await transcriber.start({ audioUri, onPartial, onProgress, onInterrupt });
+      return true;
+    } catch {
+      dispatch(recordingStopped(null));
+      dispatch(noteDeleted(note));
+      return false;
+    }
+  };
+}
+
+export function retryTranscription(noteId) {
+  return async (dispatch, getState, { transcriber }) => {
+    const note = selectActiveNote(getState(), noteId);
+    if (note.transcriptStatus !== 'failed') return;
+    dispatch(updateNote(note, { transcriptStatus: 'pending' }));
+    dispatch(applyTranscript(noteId, await transcriber.retry(note.audioUri)));
+  };
+}
+
+/** Returns `{ note, analysis }`. */
+export function confirmVoiceNote(noteId) {
+  return updateVoiceNote(noteId, () => ({ isDraft: false }));
+}
+
+/** Marks the notes that were pending when the app was killed as failed, which offers Retry. */
+export function recoverInterruptedNotes() {
+  return async (dispatch, getState, { audioStore }) => {
+    const notes = selectActiveNotes(getState()).filter(
+      (note) => note.transcriptStatus === 'pending',
+    );
+    for (const { id, audioUri } of notes) {
+      const durationMs = await audioStore.getDurationMs(audioUri).catch(() => 0);
+      dispatch(applyTranscript(id, { status: 'failed', text: '', durationMs }));
+    }
+  };
+}

@@ -1,0 +1,84 @@
+import { createFakeTranscriber } from '../../../dev/fakes/createFakeTranscriber.js';
+import {
+  createLoadedStore,
+  createTestServices,
+  seedActiveShift,
+} from '../../../test/createTestStore.js';
+import { buildPatient } from '../../../test/factories.js';
+import { selectActiveNote } from '../selectors/dictationSelectors.js';
+import { noteDeleted } from '../slices/notesSlice.js';
+import { patientDeleted } from '../slices/patientsSlice.js';
+import { startDictation, stopDictation } from './dictationThunks.js';
+import { flushStoredData } from './storageThunks.js';
+
+const patientId = buildPatient().id;
+const noteId = 'voice-note';
+
+async function recordTwoSeconds(mode) {
+  const services = createTestServices({ transcriber: createFakeTranscriber({ mode }) });
+  const store = await createLoadedStore(services);
+  seedActiveShift(store);
+  await store.dispatch(startDictation({ patientId, noteId }));
+  const writeSegment = services.audioStore.createSegmentWriter(
+    services.audioStore.createAudioUri(noteId),
+  );
+  await writeSegment(0, { samples: new Int16Array(32_000), sampleRate: 16_000 });
+  return { store, services };
+}
+
+async function countRecordings({ audioStore }) {
+  await jest.advanceTimersByTimeAsync(0);
+  return (await audioStore.listAudioUris()).length;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('audio is deleted once the transcript is stored', async () => {
+  const { store, services } = await recordTwoSeconds('working');
+  await store.dispatch(stopDictation());
+  expect(await countRecordings(services)).toBe(0);
+});
+
+test('audio is kept when the transcript cannot be stored', async () => {
+  const { store, services } = await recordTwoSeconds('working');
+  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  await store.dispatch(stopDictation());
+  expect(await countRecordings(services)).toBe(1);
+});
+
+test('audio is kept when transcription fails', async () => {
+  const { store, services } = await recordTwoSeconds('failing');
+  await store.dispatch(stopDictation());
+  expect(await countRecordings(services)).toBe(1);
+});
+
+test.each([
+  ['note', noteDeleted({ id: noteId, patientId })],
+  ['patient', patientDeleted(patientId)],
+])('audio is deleted with its %s', async (description, action) => {
+  const { store, services } = await recordTwoSeconds('failing');
+  await store.dispatch(stopDictation());
+  store.dispatch(action);
+  expect(await countRecordings(services)).toBe(0);
+});
+
+test('a transcript that arrives for a deleted note is dropped', async () => {
+  const { store } = await recordTwoSeconds('working');
+  const stopping = store.dispatch(stopDictation());
+  store.dispatch(noteDeleted({ id: noteId, patientId }));
+  await stopping;
+  expect(selectActiveNote(store.getState(), noteId)).toBeUndefined();
+});
+
+test('after the app is killed while recording, the note has its audio and can be retried', async () => {
+  const { store, services } = await recordTwoSeconds('working');
+  await store.dispatch(flushStoredData());
+
+  const restartedStore = await createLoadedStore(services);
+
+  expect(selectActiveNote(restartedStore.getState(), noteId)).toMatchObject({
+    transcriptStatus: 'failed',
+    durationMs: 2000,
+  });
+  expect(await countRecordings(services)).toBe(1);
+});
