@@ -1,31 +1,50 @@
-import { useDispatch } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
 
 import { formatPatientTitle, joinParts } from '../../components/displayText.js';
+import { NoteEditSheet } from '../../components/notes/NoteEditSheet.js';
 import { ActionSheet } from '../../components/overlays/ActionSheet.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
 import { useNow } from '../../hooks/useNow.js';
+import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
-import { useToast } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
-import { vitalEntryDeleted, vitalEntrySaved } from '../../store/slices/vitalsSlice.js';
+import { selectNotes } from '../../store/selectors/patientSelectors.js';
+import { useVitalEntryDeletion } from '../Vitals/useVitalEntryDeletion.js';
+import { VoiceDraftSheet } from '../VoiceNote/VoiceDraftSheet.js';
 
 export function VitalEntryActionsSheet({ entry }) {
-  const dispatch = useDispatch();
-  const showToast = useToast();
+  const { patientId, noteId } = entry;
+  const navigation = useNavigation();
+  const openOverlay = useOpenOverlay();
+  const deleteEntry = useVitalEntryDeletion(entry);
+  const note = useSelector((state) =>
+    selectNotes(state, patientId).find(({ id }) => id === noteId),
+  );
   const subtitle = joinParts(
-    formatPatientTitle(usePatient(entry.patientId)),
+    formatPatientTitle(usePatient(patientId)),
     formatEventTime(entry.recordedAt, useNow()),
   );
 
-  function deleteEntry() {
-    dispatch(vitalEntryDeleted(entry));
-    showToast(t('notes.vitalsDeleted'), { onUndo: () => dispatch(vitalEntrySaved(entry)) });
+  // A note's entries are derived from its text, so they are edited through the note.
+  function editEntry() {
+    if (!note) navigation.navigate('VitalsEdit', { patientId, entryId: entry.id });
+    else if (note.isDraft) openOverlay(<VoiceDraftSheet patientId={patientId} noteId={noteId} />);
+    else openOverlay(<NoteEditSheet note={note} />);
   }
 
   const actions = [
     {
+      icon: 'pencil-outline',
+      title: t('vitals.edit'),
+      subtitle: note && t('vitals.editInNote'),
+      onPress: editEntry,
+    },
+    // The entries of a draft cannot change until it is confirmed.
+    !note?.isDraft && {
       icon: 'trash-can-outline',
       title: t('notes.deleteVitals'),
+      subtitle: note && t('vitals.deleteKeepsNote'),
       tone: 'urgent',
       onPress: deleteEntry,
     },

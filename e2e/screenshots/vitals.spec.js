@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../support/screenshotFixtures.js';
+import {
+  addPatient,
+  fillField,
+  openDemoWard,
+  openPatient,
+  openTab,
+  pressButton,
+  startFirstShift,
+} from '../support/steps.js';
+
+const WIDEST_VALUES = ['208', '120', '204', '40,4', '88', '40', '10'];
+
+function getTableRows(page) {
+  return page.getByRole('button', { name: /^(yesterday )?\d\d:\d\d\. / });
+}
+
+test('the first entry', async ({ page, saveScreenshot }) => {
+  await startFirstShift(page);
+  await addPatient(page, { bed: '4A', alias: 'J.D.' });
+  await openPatient(page, '4A');
+  await openTab(page, 'Vitals');
+  await saveScreenshot('empty');
+
+  await pressButton(page, 'Add vitals');
+  await fillField(page, 'Temp', '101.3');
+  await fillField(page, 'HR', '720');
+  await fillField(page, 'Diastolic', '120');
+  await fillField(page, 'Systolic', '80');
+  await saveScreenshot('form-errors');
+
+  for (const value of WIDEST_VALUES) {
+    const focusedField = page.locator('input:focus');
+    await focusedField.fill(value);
+    const label = await focusedField.getAttribute('aria-label');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('textbox', { name: label, exact: true })).not.toBeFocused();
+  }
+  await fillField(page, 'Oxygen support', '60 L high flow nasal cannula, FiO2 80%');
+  await pressButton(page, 'Save');
+  await saveScreenshot('one-entry');
+  await getTableRows(page).last().scrollIntoViewIfNeeded();
+  await page.clock.fastForward(20_000);
+  await saveScreenshot('widest-row');
+});
+
+test('a shift of entries', async ({ page, saveScreenshot }) => {
+  await openDemoWard(page);
+  await openPatient(page, '2');
+  await openTab(page, 'Vitals');
+  await saveScreenshot('trends');
+  await getTableRows(page).last().scrollIntoViewIfNeeded();
+  await saveScreenshot('table');
+  await getTableRows(page).last().click();
+  await saveScreenshot('entry-actions');
+});
