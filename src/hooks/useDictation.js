@@ -2,7 +2,11 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectActiveNote, selectDictation } from '../store/selectors/dictationSelectors.js';
-import { startDictation, stopDictation } from '../store/thunks/dictationThunks.js';
+import {
+  startDictation,
+  stopDictation,
+  stopNoteDictation,
+} from '../store/thunks/dictationThunks.js';
 import { useAppStateChange } from './useAppStateChange.js';
 import { useServices } from './useServices.js';
 
@@ -25,37 +29,35 @@ function useMicrophonePermission() {
   return isGranted;
 }
 
-function getPhase({ isGranted, hasStartFailed, note, isRecording }) {
+function getPhase({ isGranted, noteId, dictation }) {
   if (isGranted === false) return 'denied';
-  if (hasStartFailed) return 'unavailable';
-  if (!note) return 'starting';
-  return isRecording ? 'recording' : 'draft';
+  if (dictation.noteId !== noteId) return dictation.isRecording ? 'duplicate' : 'starting';
+  if (dictation.hasFailed) return 'unavailable';
+  return dictation.isRecording ? 'recording' : 'draft';
 }
 
 /**
  * Records one voice note for the patient, from mount until `isEnabled` turns false, the app goes
- * to the background or `stopDictation` is dispatched.
+ * to the background or `stopDictation` is dispatched. `phase` is `duplicate` while another
+ * caller is recording.
  */
 export function useDictation({ patientId, isEnabled }) {
   const dispatch = useDispatch();
   const [noteId] = useState(useServices().createId);
-  const [hasStartFailed, setHasStartFailed] = useState(false);
   // Progress stays out of the store, so a level tick re-renders only this hook's component.
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const isGranted = useMicrophonePermission();
   const note = useSelector((state) => selectActiveNote(state, noteId));
-  const { isRecording, isBehind } = useSelector(selectDictation);
+  const dictation = useSelector(selectDictation);
 
   useEffect(() => {
     if (!isEnabled || !isGranted) return undefined;
     function onProgress({ elapsedMs, level }) {
       setProgress(({ levels }) => ({ elapsedMs, levels: [...levels.slice(1), level] }));
     }
-    dispatch(startDictation({ patientId, noteId, onProgress })).then((hasStarted) =>
-      setHasStartFailed(!hasStarted),
-    );
+    dispatch(startDictation({ patientId, noteId, onProgress }));
     return () => {
-      dispatch(stopDictation());
+      dispatch(stopNoteDictation(noteId));
     };
   }, [dispatch, isEnabled, isGranted, noteId, patientId]);
 
@@ -64,9 +66,9 @@ export function useDictation({ patientId, isEnabled }) {
   });
 
   return {
-    phase: getPhase({ isGranted, hasStartFailed, note, isRecording }),
+    phase: getPhase({ isGranted, noteId, dictation }),
     note,
-    isBehind,
+    isBehind: dictation.noteId === noteId && dictation.isBehind,
     progress,
   };
 }

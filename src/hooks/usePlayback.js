@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { t } from '../i18n/index.js';
+import { useAppStateChange } from './useAppStateChange.js';
 import { useServices } from './useServices.js';
 import { useToast } from './useToast.js';
 
-/** Plays a recording. Playback stops when the component unmounts. */
+/** Plays a recording. Playback stops when the component unmounts or the app is backgrounded. */
 export function usePlayback(audioUri) {
   const { audioPlayer } = useServices();
   const showToast = useToast();
@@ -15,6 +16,11 @@ export function usePlayback(audioUri) {
     if (isPlaying) audioPlayer.stop();
   });
   useEffect(() => () => stopIfPlaying(), []);
+
+  // expo-audio would otherwise resume the recording aloud when the app returns.
+  useAppStateChange((appState) => {
+    if (appState === 'background' && isPlaying) audioPlayer.stop();
+  });
 
   async function startPlayback() {
     setPositionMs(0);

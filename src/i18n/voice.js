@@ -37,6 +37,7 @@ export const voice = {
     silent: 'No speech heard',
   },
   recordingIsSafe: 'Your recording is safe on this phone.',
+  recordingIsEmpty: 'No audio was found. Type or dictate this note again.',
   play: 'Play recording',
   stopPlayback: 'Stop playback',
   playbackPosition: 'Playback position',

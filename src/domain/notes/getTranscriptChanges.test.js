@@ -37,3 +37,30 @@ test('a confirmed note that gains words needs confirming again', () => {
   );
   expect(changes.isDraft).toBe(true);
 });
+
+test('a confirmed note that gains no words stays confirmed', () => {
+  const note = { ...FAILED_NOTE, isDraft: false };
+  expect(getTranscriptChanges(note, { status: 'done', text: note.text }).isDraft).toBe(false);
+});
+
+test.each([
+  ['Heart rate 11', 'Heart rate 118'],
+  ['Temp 39.', 'Temp 39.2'],
+  ['Denies', 'Denies chest pain'],
+])('a transcript is not split after "%s"', (transcriptText, text) => {
+  const note = { ...FAILED_NOTE, text: 'Typed.', transcriptText };
+  expect(getTranscriptChanges(note, { status: 'done', text }).text).toBe(`Typed.\n${text}`);
+});
+
+test.each([
+  ['failed', '[gap in transcript]. Still waiting on a bed.'],
+  ['done', 'Bolus'],
+])('a %s retry that lacks earlier words keeps them', (status, text) => {
+  const note = { ...FAILED_NOTE, ...getTranscriptChanges(FAILED_NOTE, { status, text }) };
+  expect(note.text).toBe(FAILED_NOTE.text);
+});
+
+test('a result for a deleted recording changes nothing', () => {
+  const note = { ...FAILED_NOTE, audioUri: null };
+  expect(getTranscriptChanges(note, { status: 'failed', text: '' })).toEqual({});
+});

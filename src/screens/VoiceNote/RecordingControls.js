@@ -14,6 +14,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { t } from '../../i18n/index.js';
 import { stopDictation } from '../../store/thunks/dictationThunks.js';
 import { LevelMeter } from './LevelMeter.js';
+import { useDoubleTapGuard } from './useDoubleTapGuard.js';
 import { formatRecordingTime } from './voiceDisplay.js';
 
 const WARNING_PERIOD_MS = 30_000;
@@ -46,6 +47,8 @@ function RecordingStatus({ elapsedMs }) {
 function StopButton({ disabled }) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
+  // Stop opens over the microphone button.
+  const isGuarded = useDoubleTapGuard();
 
   function stopRecording() {
     playHaptic();
@@ -55,7 +58,7 @@ function StopButton({ disabled }) {
   return (
     <Touchable
       aria-label={t('voice.stop')}
-      disabled={disabled}
+      disabled={disabled || isGuarded}
       onPress={stopRecording}
       style={styles.stopButton}
     >

@@ -20,7 +20,7 @@ export function RecordingRow({ note }) {
   return (
     <View>
       <Text variant="bodySmall" tone="neutral">
-        {t('voice.recordingIsSafe')}
+        {t(note.durationMs === 0 ? 'voice.recordingIsEmpty' : 'voice.recordingIsSafe')}
       </Text>
       <View style={styles.row}>
         <IconButton

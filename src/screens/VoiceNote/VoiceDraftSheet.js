@@ -21,6 +21,7 @@ import { selectActiveNote, selectDictation } from '../../store/selectors/dictati
 import { confirmVoiceNote } from '../../store/thunks/dictationThunks.js';
 import { updateNote } from '../../store/thunks/noteThunks.js';
 import { RecordingRow } from './RecordingRow.js';
+import { useDoubleTapGuard } from './useDoubleTapGuard.js';
 import { useVoiceNoteDiscard } from './useVoiceNoteDiscard.js';
 import { formatRecordingTime, formatVoiceStatus } from './voiceDisplay.js';
 
@@ -66,6 +67,8 @@ function DraftActions({ note }) {
   const { closeOverlay } = useCurrentOverlay();
   const showSavedToast = useSavedNoteToast();
   const discardVoiceNote = useVoiceNoteDiscard(note);
+  // These buttons replace Stop.
+  const isGuarded = useDoubleTapGuard();
 
   function confirmDraft() {
     closeOverlay();
@@ -78,11 +81,16 @@ function DraftActions({ note }) {
 
   return (
     <ButtonRow>
-      <Button variant="outlined" label={t('common.discard')} onPress={discardDraft} />
+      <Button
+        variant="outlined"
+        label={t('common.discard')}
+        disabled={isGuarded}
+        onPress={discardDraft}
+      />
       <Button
         icon="check"
         label={t('notes.send')}
-        disabled={note.transcriptStatus === 'pending' || !canSaveNote(note.text)}
+        disabled={isGuarded || note.transcriptStatus === 'pending' || !canSaveNote(note.text)}
         onPress={confirmDraft}
       />
     </ButtonRow>

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { formatPatientTitle } from '../../components/displayText.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
 import { useDictation } from '../../hooks/useDictation.js';
@@ -29,7 +31,14 @@ function getSheetProps({ phase, note, isBehind, progress }, patient) {
 /** Records as soon as it opens, then shows the draft. It resolves to true for "Type instead". */
 export function VoiceNoteSheet({ patientId }) {
   const patient = usePatient(patientId);
-  const dictation = useDictation({ patientId, isEnabled: useCurrentOverlay().isOpen });
+  const { isOpen, closeOverlay } = useCurrentOverlay();
+  const dictation = useDictation({ patientId, isEnabled: isOpen });
+
+  // A double tap on the microphone can open two sheets.
+  useEffect(() => {
+    if (dictation.phase === 'duplicate') closeOverlay();
+  }, [dictation.phase, closeOverlay]);
+
   return (
     <Sheet
       title={t('voice.title')}

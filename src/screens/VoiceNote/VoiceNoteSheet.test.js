@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeMicrophone } from '../../../dev/fakes/createFakeMicrophone.js';
 import {
@@ -71,13 +71,43 @@ describe('recording', () => {
   });
 });
 
+describe('double tap', () => {
+  test('on the microphone records one note that Stop completes', async () => {
+    const transcriber = createFakeTranscriber();
+    const { getRecord } = await renderPatientDetail({ services: { transcriber } });
+    const button = screen.getByRole('button', { name: 'Dictate a note' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime(1000);
+    await pressButton('Stop');
+    expect(getRecord().notes).toMatchObject([{ transcriptStatus: 'done' }]);
+  });
+
+  test.each(['Save note', 'Discard'])('on Stop cannot press %s', async (name) => {
+    await startRecording();
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Stop' })));
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+});
+
 describe('microphone problems', () => {
   test('returning from Settings with permission starts recording', async () => {
     const microphone = createFakeMicrophone({ mode: 'denied' });
     await startRecording({ microphone });
     microphone.setMode('allowed');
     await changeAppState('active');
-    expect(screen.getByRole('button', { name: 'Stop' })).toBeEnabled();
+    expect(screen.getByText('● Recording')).toBeOnTheScreen();
+  });
+
+  test('closing during the permission prompt records nothing', async () => {
+    let resolvePermission;
+    const requestPermission = () => new Promise((resolve) => (resolvePermission = resolve));
+    const { services } = await startRecording({ microphone: { requestPermission } });
+    await pressButton('Close');
+    await act(async () => resolvePermission(true));
+    expect(services.transcriber.start).not.toHaveBeenCalled();
   });
 
   test('Type instead returns to the quick note', async () => {
@@ -142,6 +172,13 @@ describe('failed transcription', () => {
     await pressButton('Close');
     await pressButton('Play recording');
     expect(screen.getByRole('button', { name: 'Stop playback' })).toBeOnTheScreen();
+  });
+
+  test('backgrounding stops playback', async () => {
+    await recordDraft({ mode: 'failing' });
+    await pressButton('Play recording');
+    await changeAppState('background');
+    expect(screen.getByRole('button', { name: 'Play recording' })).toBeOnTheScreen();
   });
 
   test('Retry adds the rest of the transcript after what the nurse typed', async () => {

@@ -6,6 +6,8 @@ import { createSerialQueue } from './createSerialQueue.js';
 import { createTranscriptionQueue } from './createTranscriptionQueue.js';
 
 export const BUFFER_TIMEOUT_MS = 3000;
+// During a call Android keeps delivering buffers, with every sample set to zero.
+export const MUTED_TIMEOUT_MS = 5000;
 
 /**
  * One recording's pipeline: microphone buffers, segments, files, transcription requests. Waiting
@@ -24,6 +26,7 @@ export function createRecording({
   let segmentCount = 0;
   let sampleCount = 0;
   let elapsedMs = 0;
+  let lastSignalMs = 0;
   let bufferTimeoutId = null;
   let canInterrupt = true;
   let isCapturing = true;
@@ -73,9 +76,11 @@ export function createRecording({
     segmenter.appendSamples(acceptedSamples);
     sampleCount += acceptedSamples.length;
     elapsedMs = Math.round((sampleCount * 1000) / sampleRate);
+    if (samples.some((sample) => sample !== 0)) lastSignalMs = elapsedMs;
     restartBufferTimeout();
     onProgress({ elapsedMs, level: segmenter.getLevel() });
     if (sampleCount >= maxSampleCount) interruptCapture('limit');
+    else if (elapsedMs - lastSignalMs >= MUTED_TIMEOUT_MS) interruptCapture('noAudio');
   }
 
   async function finishRecording() {

@@ -4,7 +4,7 @@ import { createMemoryFileSystem } from '../../../dev/fakes/createMemoryFileSyste
 import { MAX_RECORDING_MS } from '../../domain/audio/recordingLimit.js';
 import { ServiceError } from '../ServiceError.js';
 import { createAudioStore } from './createAudioStore.js';
-import { BUFFER_TIMEOUT_MS } from './createRecording.js';
+import { BUFFER_TIMEOUT_MS, MUTED_TIMEOUT_MS } from './createRecording.js';
 import { createTranscriber } from './createTranscriber.js';
 
 const AUDIO_URI = 'recordings/note-1';
@@ -97,6 +97,16 @@ test.each([
   await recordSignals(...signals);
   await jest.advanceTimersByTimeAsync(BUFFER_TIMEOUT_MS * 3);
   expect(options.onInterrupt.mock.calls).toEqual([['noAudio']]);
+});
+
+test('the zero samples of an Android call interrupt with noAudio', async () => {
+  await recordSignals(SENTENCE, new Float32Array((MUTED_TIMEOUT_MS / 1000) * 16000));
+  expect(options.onInterrupt.mock.calls).toEqual([['noAudio']]);
+});
+
+test('a long pause does not interrupt', async () => {
+  await recordSignals(SENTENCE, SILENCE, SILENCE);
+  expect(options.onInterrupt).not.toHaveBeenCalled();
 });
 
 test('failed writes interrupt once, and their segments are still transcribed', async () => {

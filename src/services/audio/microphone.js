@@ -31,9 +31,18 @@ async function startStream(onBuffer) {
   return stopStream;
 }
 
+async function hasPermission() {
+  return (await getRecordingPermissionsAsync()).granted;
+}
+
+// On Android a request can pause the activity, which AppState reports as `background`.
+async function requestPermission() {
+  return (await hasPermission()) || (await requestRecordingPermissionsAsync()).granted;
+}
+
 export const microphone = {
-  hasPermission: async () => (await getRecordingPermissionsAsync()).granted,
-  requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+  hasPermission,
+  requestPermission,
   openSettings: () => Linking.openSettings(),
   startStream,
 };

@@ -1,6 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const initialState = { noteId: null, isRecording: false, isBehind: false, stopReason: null };
+const initialState = {
+  noteId: null,
+  isRecording: false,
+  isBehind: false,
+  hasFailed: false,
+  stopReason: null,
+};
 
 /** The current or latest recording. Not persisted. */
 export const dictationSlice = createSlice({
@@ -19,7 +25,14 @@ export const dictationSlice = createSlice({
       state.isRecording = false;
       state.stopReason = stopReason;
     },
+    /** The microphone did not start, or delivered no sample. */
+    recordingFailed(state, { payload: noteId }) {
+      if (noteId !== state.noteId) return;
+      state.isRecording = false;
+      state.hasFailed = true;
+    },
   },
 });
 
-export const { recordingStarted, transcriptLagChanged, recordingStopped } = dictationSlice.actions;
+export const { recordingStarted, transcriptLagChanged, recordingStopped, recordingFailed } =
+  dictationSlice.actions;

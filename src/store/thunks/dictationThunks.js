@@ -5,6 +5,7 @@ import {
   selectDictation,
 } from '../selectors/dictationSelectors.js';
 import {
+  recordingFailed,
   recordingStarted,
   recordingStopped,
   transcriptLagChanged,
@@ -33,26 +34,48 @@ function applyTranscript(noteId, result) {
   return updateVoiceNote(noteId, (note) => getTranscriptChanges(note, result));
 }
 
+function isRecordingNote(state, noteId) {
+  const dictation = selectDictation(state);
+  return dictation.isRecording && dictation.noteId === noteId;
+}
+
+function discardEmptyRecording(noteId) {
+  return (dispatch, getState) => {
+    const note = selectActiveNote(getState(), noteId);
+    dispatch(recordingFailed(noteId));
+    if (note) dispatch(noteDeleted(note));
+  };
+}
+
 /** `stopReason` is null when the nurse stopped it. Does nothing when no recording is running. */
 export function stopDictation(stopReason = null) {
   return async (dispatch, getState, { transcriber }) => {
     const { noteId, isRecording } = selectDictation(getState());
     if (!isRecording) return;
     dispatch(recordingStopped(stopReason));
-    dispatch(applyTranscript(noteId, await transcriber.stop()));
+    const result = await transcriber.stop();
+    const isEmpty = result.status === 'noSpeech' && result.durationMs === 0;
+    dispatch(isEmpty ? discardEmptyRecording(noteId) : applyTranscript(noteId, result));
+  };
+}
+
+/** Stops the running recording only if it belongs to `noteId`. */
+export function stopNoteDictation(noteId) {
+  return (dispatch, getState) => {
+    if (isRecordingNote(getState(), noteId)) dispatch(stopDictation());
   };
 }
 
 /**
  * Saves an empty voice note with the id `noteId` first, so that a killed app leaves no audio
  * without a note, and then records into it. Resolves to whether the microphone started.
+ * Does nothing while another recording is running.
  */
 export function startDictation({ patientId, noteId, onProgress }) {
   return async (dispatch, getState, { transcriber, audioStore, audioPlayer }) => {
+    if (selectDictation(getState()).isRecording) return false;
     const audioUri = audioStore.createAudioUri(noteId);
-    const { note } = dispatch(
-      addNote({ ...NEW_VOICE_NOTE_FIELDS, id: noteId, patientId, audioUri }),
-    );
+    dispatch(addNote({ ...NEW_VOICE_NOTE_FIELDS, id: noteId, patientId, audioUri }));
     dispatch(recordingStarted(noteId));
 
     function onPartial({ text, isBehind }) {
@@ -65,12 +88,13 @@ export function startDictation({ patientId, noteId, onProgress }) {
     }
 
     try {
-      audioPlayer.stop();
+      // A playback that is still starting would take the iOS audio session from the microphone.
+      await audioPlayer.stop();
+      if (!isRecordingNote(getState(), noteId)) return false;
       await transcriber.start({ audioUri, onPartial, onProgress, onInterrupt });
       return true;
     } catch {
-      dispatch(recordingStopped(null));
-      dispatch(noteDeleted(note));
+      dispatch(discardEmptyRecording(noteId));
       return false;
     }
   };
@@ -79,7 +103,7 @@ export function startDictation({ patientId, noteId, onProgress }) {
 export function retryTranscription(noteId) {
   return async (dispatch, getState, { transcriber }) => {
     const note = selectActiveNote(getState(), noteId);
-    if (note.transcriptStatus !== 'failed') return;
+    if (note?.transcriptStatus !== 'failed') return;
     dispatch(updateNote(note, { transcriptStatus: 'pending' }));
     dispatch(applyTranscript(noteId, await transcriber.retry(note.audioUri)));
   };

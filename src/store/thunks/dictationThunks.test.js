@@ -5,7 +5,7 @@ import {
   seedActiveShift,
 } from '../../../test/createTestStore.js';
 import { buildPatient } from '../../../test/factories.js';
-import { selectActiveNote } from '../selectors/dictationSelectors.js';
+import { selectActiveNote, selectDictation } from '../selectors/dictationSelectors.js';
 import { noteDeleted } from '../slices/notesSlice.js';
 import { patientDeleted } from '../slices/patientsSlice.js';
 import { startDictation, stopDictation } from './dictationThunks.js';
@@ -14,10 +14,15 @@ import { flushStoredData } from './storageThunks.js';
 const patientId = buildPatient().id;
 const noteId = 'voice-note';
 
-async function recordTwoSeconds(mode) {
+async function createShiftStore(mode) {
   const services = createTestServices({ transcriber: createFakeTranscriber({ mode }) });
   const store = await createLoadedStore(services);
   seedActiveShift(store);
+  return { store, services };
+}
+
+async function recordTwoSeconds(mode) {
+  const { store, services } = await createShiftStore(mode);
   await store.dispatch(startDictation({ patientId, noteId }));
   const writeSegment = services.audioStore.createSegmentWriter(
     services.audioStore.createAudioUri(noteId),
@@ -81,4 +86,32 @@ test('after the app is killed while recording, the note has its audio and can be
     durationMs: 2000,
   });
   expect(await countRecordings(services)).toBe(1);
+});
+
+test('a stop during start leaves the microphone off and no note', async () => {
+  const { store, services } = await createShiftStore('silent');
+  const start = jest.spyOn(services.transcriber, 'start');
+  await Promise.all([
+    store.dispatch(startDictation({ patientId, noteId })),
+    store.dispatch(stopDictation()),
+  ]);
+  expect(start).not.toHaveBeenCalled();
+  expect(selectActiveNote(store.getState(), noteId)).toBeUndefined();
+});
+
+test('a late start failure does not end the next recording', async () => {
+  const { store, services } = await createShiftStore('silent');
+  let rejectStart;
+  jest
+    .spyOn(services.transcriber, 'start')
+    .mockReturnValueOnce(new Promise((resolve, reject) => (rejectStart = reject)));
+  const firstStart = store.dispatch(startDictation({ patientId, noteId }));
+  await jest.advanceTimersByTimeAsync(0);
+  await store.dispatch(stopDictation());
+  await store.dispatch(startDictation({ patientId, noteId: 'second-note' }));
+
+  rejectStart(new Error('Busy'));
+  await firstStart;
+
+  expect(selectDictation(store.getState()).isRecording).toBe(true);
 });
