@@ -8,14 +8,20 @@ const DUE_SOON_HOURS = 4;
 const AS_NEEDED_PATTERN =
   /(?<!(?:and|plus|[+&]) ?)\b(?:prn|p\.r\.n|(?:as|when|if) (?:needed|required))\b/i;
 
+/** True when an active medication has a due time that no recorded dose covers. */
+export function hasOutstandingDose({ status, lastGivenAt, nextDueAt }) {
+  if (status !== 'active' || !nextDueAt) return false;
+  return !lastGivenAt || isBefore(lastGivenAt, nextDueAt);
+}
+
 /**
  * Returns the status of the next dose: 'overdue', 'dueSoon', 'asNeeded' (a PRN dose, which is never
  * overdue), or null when no dose is outstanding within DUE_SOON_HOURS of `now`.
  */
-export function getDoseStatus({ status, frequency, lastGivenAt, nextDueAt }, now) {
-  if (status !== 'active' || !nextDueAt) return null;
-  const isGiven = lastGivenAt && !isBefore(lastGivenAt, nextDueAt);
-  if (isGiven || isAfter(nextDueAt, addHours(now, DUE_SOON_HOURS))) return null;
+export function getDoseStatus(medication, now) {
+  const { frequency, nextDueAt } = medication;
+  if (!hasOutstandingDose(medication)) return null;
+  if (isAfter(nextDueAt, addHours(now, DUE_SOON_HOURS))) return null;
   if (AS_NEEDED_PATTERN.test(frequency)) return 'asNeeded';
   return isBefore(nextDueAt, now) ? 'overdue' : 'dueSoon';
 }

@@ -1,4 +1,4 @@
-import { createPatientDataSlice, upsertEntity } from './createPatientDataSlice.js';
+import { createPatientDataSlice, deleteEntity, upsertEntity } from './createPatientDataSlice.js';
 
 export const medicationsSlice = createPatientDataSlice({
   name: 'medications',
@@ -6,7 +6,8 @@ export const medicationsSlice = createPatientDataSlice({
     medicationSaved(state, { payload: medication }) {
       upsertEntity(state, medication);
     },
+    medicationDeleted: deleteEntity,
   },
 });
 
-export const { medicationSaved } = medicationsSlice.actions;
+export const { medicationSaved, medicationDeleted } = medicationsSlice.actions;

@@ -4,13 +4,15 @@ import { createPatientDataSlice } from './createPatientDataSlice.js';
 import { medicationsSlice } from './medicationsSlice.js';
 import { noteDeleted, noteSaved } from './notesSlice.js';
 import { patientSaved } from './patientsSlice.js';
-import { tasksSlice } from './tasksSlice.js';
+import { taskDeleted, taskSaved } from './tasksSlice.js';
 import { vitalsSlice } from './vitalsSlice.js';
 
-// The payload of each of these has a `patientId`.
+// The payload of each of these has a `patientId`. Reordering tasks changes no reported fact.
 const isEntityAction = isAnyOf(
   noteDeleted,
-  ...[vitalsSlice, medicationsSlice, tasksSlice].flatMap(({ actions }) => Object.values(actions)),
+  taskSaved,
+  taskDeleted,
+  ...[vitalsSlice, medicationsSlice].flatMap(({ actions }) => Object.values(actions)),
 );
 
 function incrementRevision(state, patientId) {

@@ -1,4 +1,5 @@
-import { createPatientDataSlice, upsertEntity } from './createPatientDataSlice.js';
+import { reorderTasks } from '../../domain/tasks/taskOrder.js';
+import { createPatientDataSlice, deleteEntity, upsertEntity } from './createPatientDataSlice.js';
 
 export const tasksSlice = createPatientDataSlice({
   name: 'tasks',
@@ -6,7 +7,11 @@ export const tasksSlice = createPatientDataSlice({
     taskSaved(state, { payload: task }) {
       upsertEntity(state, task);
     },
+    taskDeleted: deleteEntity,
+    tasksReordered(state, { payload: { patientId, orderedIds } }) {
+      state[patientId] &&= reorderTasks(state[patientId], orderedIds);
+    },
   },
 });
 
-export const { taskSaved } = tasksSlice.actions;
+export const { taskSaved, taskDeleted, tasksReordered } = tasksSlice.actions;

@@ -1,0 +1,56 @@
+import { useDispatch } from 'react-redux';
+
+import { joinParts } from '../../components/displayText.js';
+import { useConfirmation } from '../../components/overlays/ConfirmationDialog.js';
+import { playHaptic } from '../../components/playHaptic.js';
+import { isRecentlyGiven, recordDose } from '../../domain/medications/recordDose.js';
+import { formatClockTime, formatEventTime } from '../../domain/time/formatTime.js';
+import { useToast } from '../../hooks/useToast.js';
+import { t } from '../../i18n/index.js';
+import { medicationSaved } from '../../store/slices/medicationsSlice.js';
+import { useDoubleTapGuard } from '../Tasks/useDoubleTapGuard.js';
+
+function buildRepeatDialogProps(medication, now) {
+  const { nextDueAt } = recordDose(medication, now);
+  return {
+    title: t('medications.repeat.title'),
+    message: t(nextDueAt ? 'medications.repeat.messageWithNextDue' : 'medications.repeat.message', {
+      name: medication.name,
+      time: formatEventTime(medication.lastGivenAt, now),
+      nextTime: nextDueAt && formatEventTime(nextDueAt, now),
+    }),
+    confirmLabel: t('medications.repeat.confirm'),
+  };
+}
+
+function formatGivenMessage({ name, nextDueAt }, previousDueAt, givenAt) {
+  return joinParts(
+    t('medications.given', { name, time: formatClockTime(givenAt) }),
+    nextDueAt && t('medications.nextDue', { time: formatEventTime(nextDueAt, givenAt) }),
+    !nextDueAt && previousDueAt && t('medications.nextDueCleared'),
+  );
+}
+
+/** Returns `markGiven(medication)`. A dose soon after the last one needs confirmation. */
+export function useMarkGiven() {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const confirmAction = useConfirmation();
+  const runGuarded = useDoubleTapGuard();
+
+  async function markGiven(medication) {
+    const givenAt = new Date();
+    if (isRecentlyGiven(medication, givenAt)) {
+      const isConfirmed = await confirmAction(buildRepeatDialogProps(medication, givenAt));
+      if (!isConfirmed) return;
+    }
+    const givenMedication = recordDose(medication, givenAt);
+    dispatch(medicationSaved(givenMedication));
+    playHaptic();
+    showToast(formatGivenMessage(givenMedication, medication.nextDueAt, givenAt), {
+      onUndo: () => dispatch(medicationSaved(medication)),
+    });
+  }
+
+  return (medication) => runGuarded(() => markGiven(medication));
+}
