@@ -33,7 +33,7 @@ export default defineConfig({
     baseURL: `http://${HOST}:${WEB_PORT}`,
     launchOptions: { executablePath: findChromium() },
     actionTimeout: 15000,
-    locale: 'en-US',
+    locale: 'en-GB',
     timezoneId: 'America/New_York',
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',

@@ -30,8 +30,20 @@ export function ListCard({ children }) {
   );
 }
 
+/** One row of a card whose rows are the items of a virtualised list. */
+export function ListCardItem({ isFirst, isLast, children }) {
+  return (
+    <Card style={[styles.listCard, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      {!isFirst && <Divider bold style={styles.divider} />}
+      {children}
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS.card, padding: SPACING.lg, gap: SPACING.sm },
   listCard: { padding: 0, gap: 0, overflow: 'hidden' },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   divider: { marginHorizontal: SPACING.lg },
 });

@@ -1,13 +1,17 @@
 import { createInstance } from 'i18next';
 
 import { common } from './common.js';
+import { medications } from './medications.js';
 import { notes } from './notes.js';
 import { patients } from './patients.js';
 import { privacy } from './privacy.js';
 import { reports } from './reports.js';
+import { settings } from './settings.js';
 import { shifts } from './shifts.js';
 import { storage } from './storage.js';
+import { tasks } from './tasks.js';
 import { time } from './time.js';
+import { vitals } from './vitals.js';
 import { voice } from './voice.js';
 
 const i18n = createInstance();
@@ -16,7 +20,21 @@ i18n.init({
   lng: 'en',
   resources: {
     en: {
-      translation: { common, notes, patients, privacy, reports, shifts, storage, time, voice },
+      translation: {
+        common,
+        medications,
+        notes,
+        patients,
+        privacy,
+        reports,
+        settings,
+        shifts,
+        storage,
+        tasks,
+        time,
+        vitals,
+        voice,
+      },
     },
   },
   // The text is not HTML; escaping would turn "120/80" into "120&#x2F;80".

@@ -5,6 +5,7 @@ export const notes = {
   vitals: 'Vitals',
   urgentVitals: 'Urgent vitals',
   urgentNote: 'Urgent: {{reason}}',
+  unfinishedVoiceNote: 'Unfinished voice note',
   dictated: 'Dictated',
   savedUrgent: 'Saved urgent note',
   withVitals: '{{message}} + {{vitals}}',

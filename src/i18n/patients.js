@@ -1,6 +1,7 @@
 export const patients = {
   bed: 'Bed',
   title: 'Bed {{bed}} · {{alias}}',
+  shortTitle: '{{alias}} (bed {{bed}})',
   patientCount_zero: 'No patients',
   patientCount_one: '1 patient',
   patientCount_other: '{{count}} patients',
@@ -15,6 +16,13 @@ export const patients = {
   emptyMessage: 'Add the patients assigned to you. A bed and initials are enough to start.',
   add: 'Add patient',
   edit: 'Edit patient',
+  emptyEndedTitle: 'This shift has no patients',
+  delete: 'Delete patient',
+  deleteTitle: 'Delete {{patient}}?',
+  deleteMessage:
+    'All their notes, vitals, meds, tasks and reports will be deleted. This can’t be undone.',
+  deleted: 'Patient deleted',
+  deleteFailed: 'Couldn’t delete this patient. Free up some storage and try again.',
   allergy: 'Allergy: {{allergies}}',
   allergiesNotRecorded: 'Allergies not recorded',
   codeStatusNotRecorded: 'Code status not recorded',
@@ -27,6 +35,7 @@ export const patients = {
   },
   form: {
     bedRequired: 'Enter a bed or room',
+    bedInUse: '{{alias}} is in this bed',
     alias: 'Initials or alias',
     aliasHint: 'No full names',
     aliasRequired: 'Enter initials or an alias',

@@ -1,13 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { MedsTab } from '../screens/Meds/MedsTab.js';
 import { PatientBottomBar } from '../screens/PatientDetail/PatientBottomBar.js';
 import { PatientDetailScreen } from '../screens/PatientDetail/PatientDetailScreen.js';
 import { ReportsTab } from '../screens/Reports/ReportsTab.js';
+import { TasksTab } from '../screens/Tasks/TasksTab.js';
 import { TimelineTab } from '../screens/Timeline/TimelineTab.js';
+import { VitalsTab } from '../screens/Vitals/VitalsTab.js';
 
 const Tab = createBottomTabNavigator();
 
-const TAB_COMPONENTS = { Timeline: TimelineTab, Reports: ReportsTab };
+const TAB_COMPONENTS = {
+  Timeline: TimelineTab,
+  Vitals: VitalsTab,
+  Meds: MedsTab,
+  Tasks: TasksTab,
+  Reports: ReportsTab,
+};
 
 export function PatientTabs({ route }) {
   const { patientId } = route.params;

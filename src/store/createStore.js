@@ -1,28 +1,51 @@
 import { configureStore } from '@reduxjs/toolkit';
+import mapValues from 'lodash/mapValues.js';
 
-import { audioCleanupMiddleware } from './audioCleanupMiddleware.js';
+import { cleanupMiddleware } from './cleanupMiddleware.js';
 import { createPersistence } from './persistence/createPersistence.js';
+import { createShiftArchive } from './persistence/createShiftArchive.js';
 import { activeShiftReducer } from './slices/activeShiftReducer.js';
 import { dictationSlice } from './slices/dictationSlice.js';
+import { openedShiftSlice } from './slices/openedShiftSlice.js';
+import { pastShiftsSlice } from './slices/pastShiftsSlice.js';
 import { reportRequestsSlice } from './slices/reportRequestsSlice.js';
+import { resetOnActions } from './slices/resetOnActions.js';
 import { settingsSlice } from './slices/settingsSlice.js';
-import { storageSlice } from './slices/storageSlice.js';
+import { allDataDeleted, storageSlice } from './slices/storageSlice.js';
+
+// Rows are written in this order, so an ended shift is listed before the active shift is cleared.
+const PERSISTED_REDUCERS = {
+  settings: settingsSlice.reducer,
+  pastShifts: pastShiftsSlice.reducer,
+  activeShift: activeShiftReducer,
+};
+
+const TRANSIENT_REDUCERS = {
+  openedShift: openedShiftSlice.reducer,
+  dictation: dictationSlice.reducer,
+  reportRequests: reportRequestsSlice.reducer,
+};
+
+function addDataReset(reducer) {
+  return resetOnActions(reducer, [allDataDeleted]);
+}
 
 /** Creates an empty store. Dispatch `loadStoredData` to fill it and to start saving. */
 export function createStore(services) {
-  const persistence = createPersistence(services.storage);
+  const persistence = createPersistence(services.storage, Object.keys(PERSISTED_REDUCERS));
   const extraArgument = {
     ...services,
+    shiftArchive: createShiftArchive(services.storage),
     loadPersistedState: () => persistence.load(store),
     flushPersistedState: persistence.flush,
     reportAbortControllers: new Map(),
   };
   const store = configureStore({
     reducer: {
-      settings: persistence.persistSlice('settings', settingsSlice.reducer),
-      activeShift: persistence.persistSlice('activeShift', activeShiftReducer),
-      dictation: dictationSlice.reducer,
-      reportRequests: reportRequestsSlice.reducer,
+      ...mapValues(PERSISTED_REDUCERS, (reducer, key) =>
+        persistence.persistSlice(key, addDataReset(reducer)),
+      ),
+      ...mapValues(TRANSIENT_REDUCERS, addDataReset),
       storage: storageSlice.reducer,
     },
     // Both checks traverse the whole state on each action, which delays typing in development.
@@ -31,7 +54,7 @@ export function createStore(services) {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(audioCleanupMiddleware),
+      }).concat(cleanupMiddleware),
     devTools: false,
   });
   return store;

@@ -29,7 +29,8 @@ export function NoteEditSheet({ note }) {
   function saveChanges({ createdAt }) {
     const { analysis } = dispatch(updateNote(note, { ...draft, createdAt }));
     closeOverlay();
-    showSavedToast(analysis, { onUndo: () => dispatch(saveNote(note)) });
+    // Undo could overwrite a transcript that Retry adds in the meantime.
+    showSavedToast(analysis, note.audioUri ? {} : { onUndo: () => dispatch(saveNote(note)) });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -19,6 +20,14 @@ export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
   const { screenReader } = useServices();
   const frame = useSafeAreaFrame();
   const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : MOTION_DURATION_MS;
+  // Until then a backdrop tap is the second half of a double tap on the opener.
+  const [isShown, setIsShown] = useState(false);
+
+  function handleShow() {
+    setIsShown(true);
+    screenReader.focusView(titleRef.current);
+  }
+
   return (
     <ReactNativeModal
       isVisible={isOpen}
@@ -34,9 +43,15 @@ export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
       onAccessibilityEscape={onDismiss}
       onBackButtonPress={onDismiss}
       customBackdrop={
-        <Pressable aria-hidden accessible={false} onPress={onDismiss} style={styles.backdrop} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          disabled={!isShown}
+          onPress={onDismiss}
+          style={styles.backdrop}
+        />
       }
-      onModalShow={() => screenReader.focusView(titleRef.current)}
+      onModalShow={handleShow}
       onModalHide={unmountOverlay}
       {...modalProps}
     />

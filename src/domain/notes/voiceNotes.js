@@ -6,3 +6,7 @@ export function isUntranscribedVoiceNote({ transcriptStatus }) {
 export function isUnfinishedVoiceNote(note) {
   return isUntranscribedVoiceNote(note) || note.isDraft === true;
 }
+
+export function listAudioUris(notes) {
+  return notes.map(({ audioUri }) => audioUri).filter(Boolean);
+}

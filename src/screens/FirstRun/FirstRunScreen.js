@@ -1,12 +1,11 @@
+import { getLocales } from 'expo-localization';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '../../components/Button.js';
-import { ListCard } from '../../components/Card.js';
-import { IconTile } from '../../components/IconTile.js';
-import { ListRow } from '../../components/ListRow.js';
 import { Logo } from '../../components/Logo.js';
+import { PrivacyPoints } from '../../components/PrivacyPoints.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/tokens.js';
@@ -14,6 +13,10 @@ import { t } from '../../i18n/index.js';
 import { settingsChanged } from '../../store/slices/settingsSlice.js';
 
 const POINT_ICONS = { onPhone: 'cellphone-lock', ai: 'creation', initials: 'incognito' };
+
+function getLocaleTempUnit() {
+  return getLocales()[0].temperatureUnit === 'fahrenheit' ? 'F' : 'C';
+}
 
 export function FirstRunScreen() {
   const dispatch = useDispatch();
@@ -30,21 +33,13 @@ export function FirstRunScreen() {
             {t('privacy.welcomeMessage')}
           </Text>
         </View>
-        <ListCard>
-          {Object.entries(POINT_ICONS).map(([pointKey, icon]) => (
-            <ListRow
-              key={pointKey}
-              leading={<IconTile icon={icon} tone="action" />}
-              title={t(`privacy.points.${pointKey}.title`)}
-              subtitle={t(`privacy.points.${pointKey}.message`)}
-              style={styles.point}
-            />
-          ))}
-        </ListCard>
+        <PrivacyPoints iconsByPointKey={POINT_ICONS} />
       </ScrollView>
       <Button
         label={t('privacy.getStarted')}
-        onPress={() => dispatch(settingsChanged({ onboardingSeen: true }))}
+        onPress={() =>
+          dispatch(settingsChanged({ onboardingSeen: true, tempUnit: getLocaleTempUnit() }))
+        }
         style={[styles.button, { marginBottom: insets.bottom + SPACING.lg }]}
       />
     </Screen>
@@ -54,6 +49,5 @@ export function FirstRunScreen() {
 const styles = StyleSheet.create({
   content: { gap: 20, padding: SPACING.xl },
   introduction: { gap: SPACING.sm },
-  point: { alignItems: 'flex-start' },
   button: { marginHorizontal: SPACING.xl, marginTop: SPACING.sm },
 });

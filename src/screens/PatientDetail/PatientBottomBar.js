@@ -3,10 +3,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 
 import { BottomBar } from '../../components/BottomBar.js';
+import { Chip } from '../../components/Chip.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
 import { QuickNoteBar } from './QuickNoteBar.js';
 
@@ -59,10 +61,15 @@ function TabButton({ name, isSelected, onPress }) {
 
 /** The quick-note row, and under it the tabs, which give way to the keyboard. */
 export function PatientBottomBar({ patientId, tabState, onSelectTab }) {
+  const isEditable = useIsPatientEditable(patientId);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <BottomBar bottomPadding={SPACING.sm} style={styles.bar}>
-      <QuickNoteBar patientId={patientId} />
+      {isEditable ? (
+        <QuickNoteBar patientId={patientId} />
+      ) : (
+        <Chip icon="lock-outline" label={t('shifts.readOnlyNotice')} style={styles.readOnlyChip} />
+      )}
       {!isKeyboardVisible && (
         <View role="tablist" style={styles.tabs}>
           {tabState.routes.map(({ name }, tabIndex) => (
@@ -81,6 +88,7 @@ export function PatientBottomBar({ patientId, tabState, onSelectTab }) {
 
 const styles = StyleSheet.create({
   bar: { gap: SPACING.sm, paddingHorizontal: 0, paddingTop: SPACING.sm },
+  readOnlyChip: { alignSelf: 'center' },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
   indicator: { paddingHorizontal: 17, paddingVertical: SPACING.xs, borderRadius: RADIUS.card },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen.js';
 import { Screen } from '../../components/Screen.js';
 import { SetTabScrolledContext } from '../../hooks/useHeaderCollapse.js';
 import { usePatientRecord } from '../../hooks/usePatientRecord.js';
@@ -17,8 +18,7 @@ export function PatientDetailScreen({ patientId, children }) {
   const [isTabScrolled, setIsTabScrolled] = useState(false);
   const isShortScreen = height / fontScale <= MAX_SHORT_SCREEN_HEIGHT;
 
-  // A deleted patient's screen stays mounted until its closing transition ends.
-  if (!record) return null;
+  if (!record) return <DeletedRecordScreen />;
   return (
     <Screen background="surface">
       <PatientHeader

@@ -5,15 +5,36 @@ import { useTheme } from 'react-native-paper';
 import { IconButton } from '../../components/Button.js';
 import { formatAgeAndSex, formatPatientTitle, joinParts } from '../../components/displayText.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { usePatientDeletion } from '../../components/usePatientDeletion.js';
 import { SPACING } from '../../constants/tokens.js';
+import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
 import { LatestVitals } from './LatestVitals.js';
 import { SafetyChips } from './SafetyChips.js';
 import { UrgentBanner } from './UrgentBanner.js';
 
+function HeaderAction({ patient }) {
+  const navigation = useNavigation();
+  const isEditable = useIsPatientEditable(patient.id);
+  const confirmDeletion = usePatientDeletion(patient);
+  return isEditable ? (
+    <IconButton
+      icon="pencil-outline"
+      label={t('patients.edit')}
+      onPress={() => navigation.navigate('PatientEdit', { patientId: patient.id })}
+    />
+  ) : (
+    <IconButton
+      icon="trash-can-outline"
+      tone="urgent"
+      label={t('patients.delete')}
+      onPress={confirmDeletion}
+    />
+  );
+}
+
 export function PatientHeader({ record, isCollapsed }) {
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const { patient } = record;
   return (
     <View style={[styles.header, { borderBottomColor: colors.outlineVariant }]}>
@@ -21,11 +42,7 @@ export function PatientHeader({ record, isCollapsed }) {
         title={formatPatientTitle(patient)}
         subtitle={joinParts(formatAgeAndSex(patient), patient.diagnosis)}
       >
-        <IconButton
-          icon="pencil-outline"
-          label={t('patients.edit')}
-          onPress={() => navigation.navigate('PatientEdit', { patientId: patient.id })}
-        />
+        <HeaderAction patient={patient} />
       </ScreenHeader>
       {!isCollapsed && (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>

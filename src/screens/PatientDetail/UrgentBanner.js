@@ -9,6 +9,7 @@ import { formatEventTime } from '../../domain/time/formatTime.js';
 import { listUrgentFlags } from '../../domain/urgency/listUrgentFlags.js';
 import { useDisplayOptions } from '../../hooks/useDisplayOptions.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
+import { useRecordTime } from '../../hooks/useRecordTime.js';
 import { t } from '../../i18n/index.js';
 
 const FLAG_ICONS = {
@@ -41,7 +42,7 @@ function UrgentFlagsSheet({ patient, flags, now }) {
 export function UrgentBanner({ record }) {
   const openOverlay = useOpenOverlay();
   const options = useDisplayOptions();
-  const flags = listUrgentFlags(record, options);
+  const flags = listUrgentFlags(record, { ...options, now: useRecordTime(record.patient.id) });
   if (flags.length === 0) return null;
 
   const [{ time, summary }] = flags;

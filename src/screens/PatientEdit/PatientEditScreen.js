@@ -1,3 +1,4 @@
+import isMatch from 'lodash/isMatch.js';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -9,6 +10,7 @@ import { FormTextField } from '../../components/fields/TextField.js';
 import { FormScreen } from '../../components/FormScreen.js';
 import { formatPatientTitle } from '../../components/displayText.js';
 import { Text } from '../../components/Text.js';
+import { usePatientDeletion } from '../../components/usePatientDeletion.js';
 import { SPACING } from '../../constants/tokens.js';
 import { hasRecordedAllergy } from '../../domain/patients/patientAlerts.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
@@ -17,6 +19,7 @@ import { patientSaved } from '../../store/slices/patientsSlice.js';
 import { addPatient } from '../../store/thunks/patientThunks.js';
 import { AdmitDateField } from './AdmitDateField.js';
 import { buildFormValues, parseFormValues, PATIENT_RULES } from './patientForm.js';
+import { useBedWarning } from './useBedWarning.js';
 
 const SEX_OPTIONS = ['F', 'M', 'X', 'unknown'].map((value) => ({
   value,
@@ -46,9 +49,13 @@ export function PatientEditScreen({ route }) {
   const patient = usePatient(route.params?.patientId);
   const form = useForm({ defaultValues: buildFormValues(patient) });
 
+  const bedWarning = useBedWarning(form.control, patient?.id);
+  const confirmDeletion = usePatientDeletion(patient);
+
   function savePatient(values) {
     const details = parseFormValues(values);
-    dispatch(patient ? patientSaved({ ...patient, ...details }) : addPatient(details));
+    if (!patient) dispatch(addPatient(details));
+    else if (!isMatch(patient, details)) dispatch(patientSaved({ ...patient, ...details }));
   }
 
   return (
@@ -57,11 +64,14 @@ export function PatientEditScreen({ route }) {
       title={t(patient ? 'patients.edit' : 'patients.add')}
       subtitle={patient && formatPatientTitle(patient)}
       onSave={savePatient}
+      deletion={patient && { label: t('patients.delete'), onDelete: confirmDeletion }}
     >
       <FieldRow>
         <PatientTextField
           name="bed"
           label={t('patients.bed')}
+          // A saved new patient occupies the bed while the form is still closing.
+          warning={form.formState.isSubmitSuccessful ? undefined : bedWarning}
           isRequired
           autoCapitalize="characters"
           nextFieldName="alias"

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderPatientDetail } from '../../../test/renderApp.js';
+import { renderPatientDetail, renderPatientList } from '../../../test/renderApp.js';
 import { fillField, pickDate, pressButton } from '../../../test/userActions.js';
 
 async function openPatientEdit() {
@@ -53,4 +53,11 @@ test('discarding changes closes the form and keeps the stored patient', async ()
   await pressButton('Close');
   await pressButton('Discard');
   expect(screen.getByRole('heading', { name: 'Bed 2 · R.M.' })).toBeOnTheScreen();
+});
+
+test('a bed that is in use gets a warning', async () => {
+  await renderPatientList();
+  await pressButton('Add patient');
+  await fillField('Bed', 'bed 2 ');
+  expect(screen.getByText('R.M. is in this bed')).toBeOnTheScreen();
 });

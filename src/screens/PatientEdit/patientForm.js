@@ -36,12 +36,16 @@ export function buildFormValues(patient) {
   return mapValues(EMPTY_VALUES, (emptyValue, name) => String(patient?.[name] ?? emptyValue));
 }
 
+/** Drops a typed "Bed" prefix, which screens and reports add themselves. */
+export function parseBed(text) {
+  return text.trim().replace(/^bed\s*(?=\d)/i, '');
+}
+
 export function parseFormValues(values) {
   const trimmedValues = mapValues(values, (text) => text.trim());
   return {
     ...trimmedValues,
-    // Screens and reports add the word "Bed" themselves.
-    bed: trimmedValues.bed.replace(/^bed\s*(?=\d)/i, ''),
+    bed: parseBed(values.bed),
     age: trimmedValues.age === '' ? null : Number(trimmedValues.age),
     admitDate: trimmedValues.admitDate || null,
   };

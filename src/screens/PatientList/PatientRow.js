@@ -20,29 +20,36 @@ import { formatEventTime } from '../../domain/time/formatTime.js';
 import { useNow } from '../../hooks/useNow.js';
 import { t } from '../../i18n/index.js';
 
-function UrgentFlagLine({ flag }) {
+const MAX_FLAG_LINE_COUNT = 2;
+
+function UrgentFlagLines({ flags }) {
   const now = useNow();
   return (
     <>
       <Divider bold />
-      <Text variant="bodySmall" tone="urgent" style={styles.flag}>
-        <TextSpan weight="semibold">{typesetVitals(flag.summary)}</TextSpan>
-        {flag.time && ` · ${formatEventTime(flag.time, now)}`}
-      </Text>
+      <View style={styles.flags}>
+        {flags.map(({ id, summary, time }) => (
+          <Text key={id} variant="bodySmall" tone="urgent">
+            <TextSpan weight="semibold">{typesetVitals(summary)}</TextSpan>
+            {time && ` · ${formatEventTime(time, now)}`}
+          </Text>
+        ))}
+      </View>
     </>
   );
 }
 
 export function PatientRow({ summary }) {
   const navigation = useNavigation();
-  const { patient, urgentCount, firstUrgentFlag, openTaskCount } = summary;
+  const { patient, urgentCount, urgentFlags, openTaskCount } = summary;
+  const shownFlags = urgentFlags.slice(0, MAX_FLAG_LINE_COUNT);
   const taskCountText = t('patients.taskCount', { count: openTaskCount });
   const accessibilityLabel = joinParts(
     formatPatientTitle(patient),
     formatAgeAndSex(patient),
     hasCodeLimitation(patient) && patient.codeStatus,
     urgentCount > 0 && t('patients.urgentCount', { count: urgentCount }),
-    firstUrgentFlag?.summary,
+    ...shownFlags.map((flag) => flag.summary),
     taskCountText,
   );
   return (
@@ -74,7 +81,7 @@ export function PatientRow({ summary }) {
             </Text>
           </View>
         </View>
-        {firstUrgentFlag && <UrgentFlagLine flag={firstUrgentFlag} />}
+        {urgentCount > 0 && <UrgentFlagLines flags={shownFlags} />}
       </Card>
     </Touchable>
   );
@@ -87,5 +94,5 @@ const styles = StyleSheet.create({
   identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   alias: { maxWidth: '100%' },
   counts: { alignItems: 'flex-end', gap: SPACING.xs },
-  flag: { paddingHorizontal: SPACING.xs },
+  flags: { gap: 2, paddingHorizontal: SPACING.xs },
 });

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen.js';
 import { formatPatientTitle, joinParts } from '../../components/displayText.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -21,7 +22,7 @@ export function ReportScreen({ route }) {
   const report = useSelector((state) =>
     request ? null : selectReport(state, patientId, reportId),
   );
-  if (!record) return null;
+  if (!record) return <DeletedRecordScreen />;
 
   const subtitle = report
     ? joinParts(t(`reports.origins.${report.origin}`), formatDayAndTime(report.createdAt, now))

@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useNow } from '../../hooks/useNow.js';
 import { t } from '../../i18n/index.js';
 
 export function ShiftsHeader() {
+  const navigation = useNavigation();
   const now = useNow();
   return (
     <View style={styles.header}>
@@ -18,6 +21,11 @@ export function ShiftsHeader() {
           {t('shifts.title')}
         </Text>
       </View>
+      <IconButton
+        icon="cog-outline"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </View>
   );
 }

@@ -14,9 +14,13 @@ function getUrgencyCaption({ note, vitals }) {
   return { tone: 'urgent', icon: 'alert', text };
 }
 
-function getSourceCaption({ note, vitals }) {
+function getSourceCaption({ note, vitals }, isEditable) {
   if (note && isUnfinishedVoiceNote(note)) {
-    return { tone: 'warning', icon: 'microphone', text: formatVoiceStatus(note) };
+    return {
+      tone: 'warning',
+      icon: 'microphone',
+      text: isEditable ? formatVoiceStatus(note) : t('notes.unfinishedVoiceNote'),
+    };
   }
   if (note?.source === 'voice')
     return { tone: 'neutral', icon: 'microphone', text: t('notes.dictated') };
@@ -25,8 +29,8 @@ function getSourceCaption({ note, vitals }) {
   return null;
 }
 
-export function TimelineCaptions({ item }) {
-  const captions = [getUrgencyCaption(item), getSourceCaption(item)].filter(Boolean);
+export function TimelineCaptions({ item, isEditable }) {
+  const captions = [getUrgencyCaption(item), getSourceCaption(item, isEditable)].filter(Boolean);
   if (captions.length === 0) return null;
   return (
     <View style={styles.row}>

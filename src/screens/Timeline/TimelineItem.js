@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useDisplayOptions } from '../../hooks/useDisplayOptions.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
+import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
 import { RecordingRow } from '../VoiceNote/RecordingRow.js';
 import { VoiceDraftSheet } from '../VoiceNote/VoiceDraftSheet.js';
@@ -22,6 +23,7 @@ function TimelineItemCard({ item }) {
   const openOverlay = useOpenOverlay();
   const options = useDisplayOptions();
   const { note, vitals } = item;
+  const isEditable = useIsPatientEditable((note ?? vitals[0]).patientId);
   const tone = note?.isUrgent || vitals.some((entry) => entry.isUrgent) ? 'urgent' : undefined;
 
   function openActions() {
@@ -34,25 +36,26 @@ function TimelineItemCard({ item }) {
     openOverlay(<VoiceDraftSheet patientId={note.patientId} noteId={note.id} />);
   }
 
+  const Content = isEditable ? Touchable : View;
+  const controlProps = {
+    accessibilityHint: t('notes.itemHint'),
+    onPress: note?.isDraft ? openDraft : openActions,
+  };
   return (
     <View style={styles.row}>
       <Text variant="labelMedium" tone={tone ?? 'neutral'} style={styles.time}>
         {formatCompactTime(item.time, options.now)}
       </Text>
       <GestureDetector
-        gesture={Gesture.LongPress().runOnJS(true).onStart(openActions)}
+        gesture={Gesture.LongPress().enabled(isEditable).runOnJS(true).onStart(openActions)}
         touchAction="pan-y"
       >
         <Card collapsable={false} tone={tone} style={styles.card}>
-          <Touchable
-            accessibilityHint={t('notes.itemHint')}
-            onPress={note?.isDraft ? openDraft : openActions}
-            style={styles.content}
-          >
-            <TimelineCaptions item={item} />
+          <Content accessible style={styles.content} {...(isEditable && controlProps)}>
+            <TimelineCaptions item={item} isEditable={isEditable} />
             {Boolean(note?.text) && <Text>{note.text}</Text>}
             <TimelineReadings item={item} options={options} />
-          </Touchable>
+          </Content>
           {note?.transcriptStatus === 'failed' && (
             <View style={styles.recording}>
               <RecordingRow note={note} />

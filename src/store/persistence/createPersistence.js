@@ -1,4 +1,4 @@
-import { getStoredState, persistReducer, persistStore } from 'redux-persist';
+import { getStoredState, KEY_PREFIX, persistReducer, persistStore } from 'redux-persist';
 
 import { createWriteQueue } from './createWriteQueue.js';
 
@@ -11,8 +11,11 @@ const STORAGE_VERSION = 1;
  * row first and starts redux-persist only when all reads succeed; after a failure nothing can be
  * written, and `load` can be called again.
  */
-export function createPersistence(storage) {
-  const writeQueue = createWriteQueue(storage);
+export function createPersistence(storage, sliceKeys) {
+  const writeQueue = createWriteQueue(
+    storage,
+    sliceKeys.map((key) => KEY_PREFIX + key),
+  );
   const storedStates = new Map();
   const unreadableKeys = new Set();
   let persistor = null;

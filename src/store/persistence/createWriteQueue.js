@@ -1,10 +1,12 @@
+import sortBy from 'lodash/sortBy.js';
+
 /** Writes rows to `storage` one at a time. A row's latest value wins, and stays queued until it is written. */
-export function createWriteQueue(storage) {
+export function createWriteQueue(storage, keyOrder) {
   const pendingValues = new Map();
   let lastFlush = Promise.resolve(true);
 
   async function writePendingValues() {
-    for (const [key, value] of [...pendingValues]) {
+    for (const [key, value] of sortBy([...pendingValues], ([rowKey]) => keyOrder.indexOf(rowKey))) {
       try {
         await storage.setItem(key, value);
       } catch {

@@ -11,7 +11,3 @@ export const selectActiveNotes = createSelector(
 export function selectActiveNote(state, noteId) {
   return selectActiveNotes(state).find(({ id }) => id === noteId);
 }
-
-export const selectReferencedAudioUris = createSelector([selectActiveNotes], (notes) =>
-  notes.map(({ audioUri }) => audioUri).filter(Boolean),
-);

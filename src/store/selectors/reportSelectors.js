@@ -28,3 +28,8 @@ export function selectNewNoteCount(state, report) {
   return selectNotes(state, report.patientId).filter((note) => note.createdAt > report.createdAt)
     .length;
 }
+
+export function selectHasCurrentReport(state, patientId) {
+  const report = selectReport(state, patientId);
+  return Boolean(report) && !selectIsReportOutdated(state, report);
+}

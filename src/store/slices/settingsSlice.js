@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: { tempUnit: 'C', onboardingSeen: false },
+  initialState: { tempUnit: 'C', onboardingSeen: false, appearance: 'system' },
   reducers: {
     settingsChanged: (state, { payload: changes }) => ({ ...state, ...changes }),
   },

@@ -5,7 +5,9 @@ export const shiftSlice = createSlice({
   initialState: null,
   reducers: {
     shiftStarted: (state, { payload }) => payload.shift,
+    /** Also clears the shift's records. */
+    activeShiftCleared: () => null,
   },
 });
 
-export const { shiftStarted } = shiftSlice.actions;
+export const { shiftStarted, activeShiftCleared } = shiftSlice.actions;

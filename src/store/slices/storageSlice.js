@@ -1,4 +1,7 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+/** Returns every other slice to its initial state. */
+export const allDataDeleted = createAction('storage/allDataDeleted');
 
 export const storageSlice = createSlice({
   name: 'storage',

@@ -1,6 +1,7 @@
 import { analyzeNote, getUrgencyToggleChanges } from '../../domain/notes/analyzeNote.js';
 import { EMPTY_NOTE_DRAFT, getNoteDraft } from '../../domain/notes/noteDraft.js';
 import { groupReadingsIntoEntries } from '../../domain/vitals/groupReadingsIntoEntries.js';
+import { selectActiveNote } from '../selectors/dictationSelectors.js';
 import { selectNoteDraft } from '../selectors/patientSelectors.js';
 import { noteDraftChanged, noteDraftCleared } from '../slices/noteDraftsSlice.js';
 import { noteDeleted, noteSaved } from '../slices/notesSlice.js';
@@ -48,8 +49,16 @@ export function addNote(fields) {
   };
 }
 
-export function updateNote(note, changes) {
-  return saveNote({ ...note, ...changes, updatedAt: new Date().toISOString() });
+/** Applies `changes` to the stored note, which a transcript may have changed since the caller read it. */
+export function updateNote({ id }, changes) {
+  return (dispatch, getState) =>
+    dispatch(
+      saveNote({
+        ...selectActiveNote(getState(), id),
+        ...changes,
+        updatedAt: new Date().toISOString(),
+      }),
+    );
 }
 
 export function toggleNoteUrgency(note) {

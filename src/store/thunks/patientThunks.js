@@ -1,5 +1,7 @@
+import { selectIsPatientEditable } from '../selectors/patientSelectors.js';
 import { selectActiveShift } from '../selectors/shiftSelectors.js';
-import { patientSaved } from '../slices/patientsSlice.js';
+import { patientDeleted, patientSaved } from '../slices/patientsSlice.js';
+import { deletePastPatient } from './pastShiftThunks.js';
 
 /** Adds a patient to the active shift and returns them. */
 export function addPatient(details) {
@@ -12,5 +14,15 @@ export function addPatient(details) {
     };
     dispatch(patientSaved(patient));
     return patient;
+  };
+}
+
+/** Deletes a patient of any shift, with all their records. Resolves to whether it succeeded. */
+export function deletePatient(patient) {
+  return async (dispatch, getState) => {
+    if (!selectIsPatientEditable(getState(), patient.id))
+      return dispatch(deletePastPatient(patient));
+    dispatch(patientDeleted(patient.id));
+    return true;
   };
 }

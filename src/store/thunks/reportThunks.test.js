@@ -10,6 +10,7 @@ import { selectReports } from '../selectors/patientSelectors.js';
 import { selectIsReportOutdated, selectReportRequest } from '../selectors/reportSelectors.js';
 import { patientDeleted } from '../slices/patientsSlice.js';
 import { addNote } from './noteThunks.js';
+import { endShift } from './pastShiftThunks.js';
 import { addOfflineReport, cancelReportRequest, generateReport } from './reportThunks.js';
 
 const patientId = buildPatient().id;
@@ -116,4 +117,10 @@ test('a report whose record changed during the request is outdated', async () =>
   store.dispatch(addNote({ patientId, text: 'Awake' }));
   await answerLastCall(FIXED_SECTIONS);
   expect(selectIsReportOutdated(store.getState(), getReports()[0])).toBe(true);
+});
+
+test('a reply for an ended shift is dropped', async () => {
+  await store.dispatch(endShift());
+  await answerLastCall(FIXED_SECTIONS);
+  expect(JSON.stringify(store.getState())).not.toContain(FIXED_SECTIONS.situation);
 });

@@ -1,6 +1,7 @@
 import { buildDefaultShiftLabel } from '../../domain/shifts/shiftLabel.js';
 import { selectActiveShift } from '../selectors/shiftSelectors.js';
-import { shiftStarted } from '../slices/shiftSlice.js';
+import { pastShiftsDeleted } from '../slices/pastShiftsSlice.js';
+import { activeShiftCleared, shiftStarted } from '../slices/shiftSlice.js';
 
 /** Returns the active shift, which is new only if none was active. `startedAt` is an ISO string. */
 export function startShift({ label = '', startedAt }) {
@@ -18,4 +19,8 @@ export function startShift({ label = '', startedAt }) {
     dispatch(shiftStarted({ shift }));
     return shift;
   };
+}
+
+export function deleteShift({ id, status }) {
+  return status === 'active' ? activeShiftCleared() : pastShiftsDeleted([id]);
 }

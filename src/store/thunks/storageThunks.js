@@ -1,7 +1,18 @@
+import { selectActiveShift, selectPastShifts } from '../selectors/shiftSelectors.js';
 import { selectLoadStatus } from '../selectors/storageSelectors.js';
+import { activeShiftCleared } from '../slices/shiftSlice.js';
 import { loadStatusChanged } from '../slices/storageSlice.js';
-import { deleteUnreferencedAudio } from './audioThunks.js';
+import { deleteUnreferencedAudio } from './cleanupThunks.js';
 import { recoverInterruptedNotes } from './dictationThunks.js';
+
+/** An app stopped between the two writes of ending a shift has it both listed and active. */
+function finishInterruptedEnd() {
+  return (dispatch, getState) => {
+    const activeShiftId = selectActiveShift(getState())?.id;
+    if (selectPastShifts(getState()).some(({ id }) => id === activeShiftId))
+      dispatch(activeShiftCleared());
+  };
+}
 
 export function loadStoredData() {
   return async (dispatch, getState, { loadPersistedState, audioPlayer }) => {
@@ -13,6 +24,7 @@ export function loadStoredData() {
       dispatch(loadStatusChanged('failed'));
       return;
     }
+    dispatch(finishInterruptedEnd());
     await dispatch(recoverInterruptedNotes());
     dispatch(loadStatusChanged('loaded'));
     // Stopping deletes a playback file that a killed app left in the cache.

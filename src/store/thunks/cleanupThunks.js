@@ -1,6 +1,6 @@
 import difference from 'lodash/difference.js';
 
-import { selectReferencedAudioUris } from '../selectors/dictationSelectors.js';
+import { selectReferencedAudioUris } from '../selectors/storageSelectors.js';
 
 /** Deletes each recording that no note refers to, once the state without it is stored. */
 export function deleteUnreferencedAudio() {
@@ -13,5 +13,13 @@ export function deleteUnreferencedAudio() {
     } catch {
       // The next start runs this again.
     }
+  };
+}
+
+/** Deletes archive rows, once the list of shifts without them is stored. */
+export function deleteArchives(archiveIds) {
+  return async (dispatch, getState, { shiftArchive, flushPersistedState }) => {
+    if (!(await flushPersistedState())) return;
+    await Promise.allSettled(archiveIds.map((archiveId) => shiftArchive.deleteRecords(archiveId)));
   };
 }
