@@ -55,4 +55,12 @@ test('a shift of entries', async ({ page, saveScreenshot }) => {
   await saveScreenshot('table');
   await getTableRows(page).last().click();
   await saveScreenshot('entry-actions');
+  await pressButton(page, /Edit vitals/);
+  await saveScreenshot('edit-form');
+  await pressButton(page, 'Close');
+
+  // A browser has no font scale, so a narrow window stands in for large text.
+  await page.setViewportSize({ width: 220, height: 640 });
+  await getTableRows(page).first().scrollIntoViewIfNeeded();
+  await saveScreenshot('large-text-layout');
 });

@@ -1,13 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import times from 'lodash/times.js';
+import { Dimensions } from 'react-native';
 
 import { buildVitalEntry } from '../../../test/factories.js';
-import { renderPatientDetail } from '../../../test/renderApp.js';
+import { renderApp, renderPatientDetail } from '../../../test/renderApp.js';
 import { openTab, pressButton, sendQuickNote } from '../../../test/userActions.js';
+import { vitalEntrySaved } from '../../store/slices/vitalsSlice.js';
+import { endShift } from '../../store/thunks/pastShiftThunks.js';
+
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 async function renderVitalsTab(vitals) {
-  const app = await renderPatientDetail({ activeShift: { vitals } });
+  const app = await renderPatientDetail();
   await openTab('Vitals');
+  await act(async () => vitals.forEach((entry) => app.store.dispatch(vitalEntrySaved(entry))));
   return app;
 }
 
@@ -56,4 +64,22 @@ test('Undo restores an entry deleted from a note', async () => {
   await pressButton(/^Delete vitals/);
   await pressButton('Undo');
   expect(getRecord().vitals).toMatchObject([{ heartRate: 72 }]);
+});
+
+test('at 200% text each value in a row has its own label', async () => {
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, width: 360, fontScale: 2 } });
+  await renderVitalsTab([buildVitalEntry({ heartRate: 72 })]);
+  expect(screen.getByRole('button', { name: '06:15. HR 72' })).toHaveTextContent(/HR 72/);
+});
+
+test('an ended shift shows its entries without controls', async () => {
+  const { store } = await renderApp({
+    activeShift: { vitals: [buildVitalEntry({ heartRate: 72 })] },
+  });
+  await act(() => store.dispatch(endShift()));
+  await pressButton(/^(Open shift )?Jan 8 Night/);
+  await pressButton(/^Bed 2 · R\.M\./);
+  await openTab('Vitals');
+  expect(screen.getByLabelText('06:15. HR 72')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^06:15\. |Add vitals/ })).toBeNull();
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildVitalEntry } from '../../../test/factories.js';
 import { renderPatientDetail } from '../../../test/renderApp.js';
 import { fillField, openTab, pickClockTime, pressButton } from '../../../test/userActions.js';
+import { vitalEntrySaved } from '../../store/slices/vitalsSlice.js';
 
 async function openAddForm(settings) {
   const app = await renderPatientDetail({
@@ -15,9 +16,10 @@ async function openAddForm(settings) {
 
 async function openEditForm(values, tempUnit = 'C') {
   const app = await renderPatientDetail({
-    activeShift: { settings: { tempUnit }, vitals: [buildVitalEntry(values)] },
+    activeShift: { settings: { tempUnit } },
   });
   await openTab('Vitals');
+  await act(async () => app.store.dispatch(vitalEntrySaved(buildVitalEntry(values))));
   await pressButton(/^06:15\. /);
   await pressButton('Edit vitals');
   return app;
