@@ -25,13 +25,15 @@ test('the first medications', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'IV');
   await fillField(page, 'Frequency', 'every 8 hours until cultures are back');
   await pressButton(page, 'Set Last given to 1 h ago');
-  await pressButton(page, 'Set Next due to In 4 h');
+  await pressButton(page, 'Next due: Not set');
+  await page.getByLabel('Next due picker').fill('06:00');
+  await pressButton(page, 'Done');
   await pressButton(page, 'Save');
   await pressButton(page, 'Add medication');
   await fillField(page, 'Name', 'Ketorolac');
   await page.getByRole('radio', { name: 'Stopped' }).click();
   await pressButton(page, 'Save');
-  await saveScreenshot('overlong-stopped');
+  await saveScreenshot('overlong-overdue');
 });
 
 test('giving a dose', async ({ page, saveScreenshot }) => {

@@ -17,9 +17,9 @@ export const medications = {
   nextDueCleared: 'Next due cleared',
   repeat: {
     title: 'Record another dose?',
-    message: '{{name}} was already given {{time}}.',
+    message: '{{name}} was last given {{time}}.',
     messageWithNextDue:
-      '{{name}} was already given {{time}}. Another dose now moves next due to {{nextTime}}.',
+      '{{name}} was last given {{time}}. Another dose now moves next due to {{nextTime}}.',
     confirm: 'Record dose',
   },
   form: {
@@ -27,7 +27,7 @@ export const medications = {
     nameRequired: 'Enter the medication’s name',
     dose: 'Dose',
     route: 'Route',
-    routes: ['PO', 'IV', 'IM', 'Subcut', 'SL', 'Inhaled'],
+    routes: ['PO', 'IV', 'IM', 'Subcut', 'Inhaled'],
     frequency: 'Frequency',
     frequencies: [
       'q4h',

@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 
-import { joinParts } from '../../components/displayText.js';
+import { joinParts, preventLineBreaks } from '../../components/displayText.js';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog.js';
 import { playHaptic } from '../../components/playHaptic.js';
 import { isRecentlyGiven, recordDose } from '../../domain/medications/recordDose.js';
@@ -26,7 +26,8 @@ function buildRepeatDialogProps(medication, now) {
 function formatGivenMessage({ name, nextDueAt }, previousDueAt, givenAt) {
   return joinParts(
     t('medications.given', { name, time: formatClockTime(givenAt) }),
-    nextDueAt && t('medications.nextDue', { time: formatEventTime(nextDueAt, givenAt) }),
+    nextDueAt &&
+      preventLineBreaks(t('medications.nextDue', { time: formatEventTime(nextDueAt, givenAt) })),
     !nextDueAt && previousDueAt && t('medications.nextDueCleared'),
   );
 }
