@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp.js';
 import minBy from 'lodash/minBy.js';
 
-import { listTimedReadings } from '../sbar/facts/listTimedReadings.js';
+import { listTimedReadings } from './vitalEntries.js';
 import {
   getCriticalDirection,
   getFieldValues,

@@ -10,21 +10,27 @@ function resolveReadingTime(clockTime, noteTime) {
 }
 
 /**
- * Returns VitalEntries without `id`, `patientId` and `noteId`, oldest first. Each measure's
+ * Returns the readings that are not `isExcluded`, each with its `recordedAt`. Each measure's
  * `readings` must be in the order taken. One without a `clockTime` takes the time of the next
  * reading of its measure, or else `noteTime`, so it never displaces a later one.
  */
-export function groupReadingsIntoEntries(readings, noteTime) {
+export function resolveReadingTimes(readings, noteTime) {
   const nextTimesByMeasure = {};
-  const groupsNewestFirst = [];
-  for (const reading of [...readings].reverse()) {
+  const timedReadings = [...readings].reverse().map((reading) => {
     const { measure, clockTime } = reading;
-    const time = clockTime
+    nextTimesByMeasure[measure] = clockTime
       ? resolveReadingTime(clockTime, new Date(noteTime))
       : (nextTimesByMeasure[measure] ?? new Date(noteTime));
-    nextTimesByMeasure[measure] = time;
+    return { ...reading, recordedAt: nextTimesByMeasure[measure].toISOString() };
+  });
+  return timedReadings.reverse().filter(({ isExcluded }) => !isExcluded);
+}
 
-    const recordedAt = time.toISOString();
+/** Returns VitalEntries without `id`, `patientId` and `noteId`, oldest first. */
+export function groupReadingsIntoEntries(readings, noteTime) {
+  const groupsNewestFirst = [];
+  for (const reading of resolveReadingTimes(readings, noteTime).reverse()) {
+    const { measure, recordedAt } = reading;
     const group = groupsNewestFirst.find(
       (candidate) => candidate.recordedAt === recordedAt && !candidate.readingsByMeasure[measure],
     );

@@ -36,3 +36,13 @@ test('an earlier reading without a time stays before a later one with a time', (
   const entries = groupReadingsIntoEntries(readings, NOTE_TIME);
   expect(entries.map(({ heartRate }) => heartRate)).toEqual([80, 130]);
 });
+
+test('excluding a reading does not move the one before it', () => {
+  const readings = [
+    buildHeartRate(130),
+    { ...buildHeartRate(90, { hours: 3, minutes: 0 }), isExcluded: true },
+  ];
+  expect(groupReadingsIntoEntries(readings, NOTE_TIME)).toMatchObject([
+    { heartRate: 130, recordedAt: new Date('2027-01-09T03:00').toISOString() },
+  ]);
+});

@@ -1,18 +1,11 @@
-import filter from 'lodash/filter.js';
+import find from 'lodash/find.js';
 
 import { analyzeNote } from '../notes/analyzeNote.js';
-import { groupReadingsIntoEntries } from './groupReadingsIntoEntries.js';
-import { getEntryReadings } from './vitalEntries.js';
+import { resolveReadingTimes } from './groupReadingsIntoEntries.js';
+import { listTimedReadings } from './vitalEntries.js';
 
 /** Returns the keys of the readings in `note` from which the VitalEntry `entry` was derived. */
 export function listEntryReadingKeys(entry, note) {
-  const { readings: noteReadings } = analyzeNote(note);
-  const hasEntryTime = (reading) =>
-    groupReadingsIntoEntries([reading], note.createdAt)[0].recordedAt === entry.recordedAt;
-
-  return getEntryReadings(entry).flatMap((entryReading) => {
-    // A note can give the same value at several times.
-    const equalReadings = filter(noteReadings, entryReading);
-    return (equalReadings.find(hasEntryTime) ?? equalReadings[0])?.key ?? [];
-  });
+  const noteReadings = resolveReadingTimes(analyzeNote(note).parsedReadings, note.createdAt);
+  return listTimedReadings([entry]).flatMap((reading) => find(noteReadings, reading)?.key ?? []);
 }

@@ -42,15 +42,19 @@ export function getEntryReadings(entry) {
   }));
 }
 
+/** Returns every reading of `entries` with its entry's `recordedAt`, oldest first. */
+export function listTimedReadings(entries) {
+  return sortOldestFirst(entries, 'recordedAt').flatMap((entry) =>
+    getEntryReadings(entry).map((reading) => ({ ...reading, recordedAt: entry.recordedAt })),
+  );
+}
+
 /**
  * Returns `{ [measure]: { ...reading, recordedAt } }` for each recorded measure. On equal
  * `recordedAt` the later element of `entries` wins.
  */
 export function getLatestReadings(entries) {
-  const readings = sortOldestFirst(entries, 'recordedAt').flatMap((entry) =>
-    getEntryReadings(entry).map((reading) => ({ ...reading, recordedAt: entry.recordedAt })),
-  );
-  return keyBy(readings, 'measure');
+  return keyBy(listTimedReadings(entries), 'measure');
 }
 
 /**

@@ -8,7 +8,7 @@ import { formatClockTime, formatEventTime } from '../../domain/time/formatTime.j
 import { useToast } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
 import { medicationSaved } from '../../store/slices/medicationsSlice.js';
-import { useDoubleTapGuard } from '../Tasks/useDoubleTapGuard.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 
 function buildRepeatDialogProps(medication, now) {
   const { nextDueAt } = recordDose(medication, now);

@@ -92,11 +92,7 @@ export function QuickNoteBar({ patientId }) {
               label={t('voice.dictate')}
               onPress={dictateNote}
             />
-            <Button
-              label={t('reports.generate')}
-              onPress={generateReport}
-              style={styles.generate}
-            />
+            <Button label={t('reports.generate')} onPress={generateReport} />
           </>
         )}
       </View>
@@ -109,10 +105,17 @@ const styles = StyleSheet.create({
   previewContent: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  generate: { maxWidth: '45%' },
-  input: { flex: 1, maxHeight: 110, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.button },
+  input: {
+    flexGrow: 1,
+    flexBasis: 120,
+    maxHeight: 110,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.button,
+  },
 });

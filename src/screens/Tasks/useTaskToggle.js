@@ -4,7 +4,7 @@ import { playHaptic } from '../../components/playHaptic.js';
 import { useToast } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
 import { toggleTaskCompletion, updateTask } from '../../store/thunks/taskThunks.js';
-import { useDoubleTapGuard } from './useDoubleTapGuard.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 
 /** Returns `toggleTask(task)`, which completes or reopens `task` and offers Undo. */
 export function useTaskToggle() {

@@ -79,7 +79,7 @@ export function NoteActionsSheet({ note }) {
   }
 
   const actions = [
-    {
+    note.transcriptStatus !== 'pending' && {
       icon: 'pencil-outline',
       title: t('notes.edit'),
       onPress: editNote,

@@ -20,12 +20,14 @@ export function saveNote(fields) {
       isUrgent: analysis.isUrgent,
       urgentReason: analysis.urgentReason,
     };
-    const vitals = groupReadingsIntoEntries(analysis.readings, note.createdAt).map((entry) => ({
-      ...entry,
-      id: createId(),
-      patientId: note.patientId,
-      noteId: note.id,
-    }));
+    const vitals = groupReadingsIntoEntries(analysis.parsedReadings, note.createdAt).map(
+      (entry) => ({
+        ...entry,
+        id: createId(),
+        patientId: note.patientId,
+        noteId: note.id,
+      }),
+    );
     dispatch(noteSaved({ note, vitals: note.isDraft ? null : vitals }));
     return { note, analysis };
   };

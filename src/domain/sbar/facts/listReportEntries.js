@@ -7,7 +7,7 @@ import { isUnfinishedVoiceNote } from '../../notes/voiceNotes.js';
 import { groupReadingsIntoEntries } from '../../vitals/groupReadingsIntoEntries.js';
 import { isCriticalReading, MEASURE_KEYS } from '../../vitals/measures.js';
 import { parseVitals } from '../../vitals/parseVitals.js';
-import { listTimedReadings } from './listTimedReadings.js';
+import { listTimedReadings } from '../../vitals/vitalEntries.js';
 
 const MIN_RECURRING_ENTRY_COUNT = 3;
 

@@ -18,7 +18,7 @@ import {
 import { URGENT_PREFIX } from '../sections.js';
 import { formatEntryLine, getUrgentQuote } from './entryLines.js';
 import { listRecurringMeasures } from './listReportEntries.js';
-import { listTimedReadings } from './listTimedReadings.js';
+import { listTimedReadings } from '../../vitals/vitalEntries.js';
 
 function formatTimedReading(reading, { now, tempUnit }) {
   return `${formatReading(reading, tempUnit)} at ${formatEventTime(reading.recordedAt, now)}`;

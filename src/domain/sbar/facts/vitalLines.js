@@ -7,9 +7,8 @@ import { formatEventTime } from '../../time/formatTime.js';
 import { sortNewestFirst } from '../../time/sortByTime.js';
 import { formatReadings, formatRejectedReading } from '../../vitals/formatReading.js';
 import { MEASURE_KEYS } from '../../vitals/measures.js';
-import { getLatestReadings } from '../../vitals/vitalEntries.js';
+import { getLatestReadings, listTimedReadings } from '../../vitals/vitalEntries.js';
 import { formatEntryLine } from './entryLines.js';
-import { listTimedReadings } from './listTimedReadings.js';
 
 export function formatLatestVitals(vitals, { now, tempUnit }) {
   const latestReadings = getLatestReadings(vitals);
