@@ -1,10 +1,36 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import isObject from 'lodash/isObject.js';
+import sumBy from 'lodash/sumBy.js';
 
 import { listAudioUris } from '../../domain/notes/voiceNotes.js';
 import { selectActiveNotes } from './dictationSelectors.js';
 import { selectPastShifts } from './shiftSelectors.js';
 
+// A row holds 1.5 MB of JSON. The remainder is for edits, late transcripts and handover reports.
+const FULL_SHIFT_BYTE_LENGTH = 1_250_000;
+
 export const selectLoadStatus = (state) => state.storage.loadStatus;
+
+/**
+ * `unreadable`, `corrupt`, `missingKey`, `migrationFailed` or `newerVersion`, from a failed load
+ * until a load succeeds. Otherwise null.
+ */
+export const selectLoadFailureReason = (state) => state.storage.loadFailureReason;
+
+/** True from a failed write until the whole state is stored. */
+export const selectHasWriteFailure = (state) => state.storage.hasWriteFailure;
+
+// Memoised by entity, so a keystroke measures only the entity that it changed.
+const getEntityByteLength = weakMapMemoize(
+  (entity) => new TextEncoder().encode(JSON.stringify(entity)).length,
+);
+
+export const selectIsShiftFull = createSelector([(state) => state.activeShift], (records) => {
+  const entities = Object.values(records)
+    .flatMap((slice) => Object.values(slice ?? {}).flat())
+    .filter(isObject);
+  return sumBy(entities, getEntityByteLength) >= FULL_SHIFT_BYTE_LENGTH;
+});
 
 export const selectArchiveIds = createSelector([selectPastShifts], (shifts) =>
   shifts.map(({ archiveId }) => archiveId),

@@ -1,17 +1,27 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 
-/** Returns every other slice to its initial state. */
+/** Returns every other slice to its initial state. Only `deleteAllData` dispatches it. */
 export const allDataDeleted = createAction('storage/allDataDeleted');
 
 export const storageSlice = createSlice({
   name: 'storage',
-  initialState: { loadStatus: 'idle' },
+  initialState: { loadStatus: 'idle', loadFailureReason: null, hasWriteFailure: false },
   reducers: {
-    /** Payload: `loading`, `loaded` or `failed`. */
-    loadStatusChanged(state, { payload: loadStatus }) {
-      state.loadStatus = loadStatus;
+    loadStarted(state) {
+      state.loadStatus = 'loading';
+    },
+    loadSucceeded(state) {
+      state.loadStatus = 'loaded';
+      state.loadFailureReason = null;
+    },
+    loadFailed(state, { payload: reason }) {
+      state.loadStatus = 'failed';
+      state.loadFailureReason = reason;
+    },
+    writeFailureChanged(state, { payload: hasWriteFailure }) {
+      state.hasWriteFailure = hasWriteFailure;
     },
   },
 });
 
-export const { loadStatusChanged } = storageSlice.actions;
+export const { loadStarted, loadSucceeded, loadFailed, writeFailureChanged } = storageSlice.actions;

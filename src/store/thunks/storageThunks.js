@@ -1,7 +1,7 @@
 import { selectActiveShift, selectPastShifts } from '../selectors/shiftSelectors.js';
 import { selectLoadStatus } from '../selectors/storageSelectors.js';
 import { activeShiftCleared } from '../slices/shiftSlice.js';
-import { loadStatusChanged } from '../slices/storageSlice.js';
+import { allDataDeleted, loadFailed, loadStarted, loadSucceeded } from '../slices/storageSlice.js';
 import { deleteUnreferencedAudio } from './cleanupThunks.js';
 import { recoverInterruptedNotes } from './dictationThunks.js';
 
@@ -17,16 +17,16 @@ function finishInterruptedEnd() {
 export function loadStoredData() {
   return async (dispatch, getState, { loadPersistedState, audioPlayer }) => {
     if (['loading', 'loaded'].includes(selectLoadStatus(getState()))) return;
-    dispatch(loadStatusChanged('loading'));
+    dispatch(loadStarted());
     try {
       await loadPersistedState();
-    } catch {
-      dispatch(loadStatusChanged('failed'));
+    } catch (error) {
+      dispatch(loadFailed(error.reason ?? 'unreadable'));
       return;
     }
     dispatch(finishInterruptedEnd());
     await dispatch(recoverInterruptedNotes());
-    dispatch(loadStatusChanged('loaded'));
+    dispatch(loadSucceeded());
     // Stopping deletes a playback file that a killed app left in the cache.
     audioPlayer.stop();
     await dispatch(deleteUnreferencedAudio());
@@ -35,4 +35,12 @@ export function loadStoredData() {
 
 export function flushStoredData() {
   return (dispatch, getState, { flushPersistedState }) => flushPersistedState();
+}
+
+/** Resolves to whether all data was deleted. */
+export function deleteAllData() {
+  return (dispatch) => {
+    dispatch(allDataDeleted());
+    return dispatch(flushStoredData());
+  };
 }
