@@ -5,8 +5,12 @@ import { createFakeMicrophone } from '../dev/fakes/createFakeMicrophone.js';
 import { createFakeReportService } from '../dev/fakes/createFakeReportService.js';
 import { createFakeTranscriber } from '../dev/fakes/createFakeTranscriber.js';
 import { createMemoryFileSystem } from '../dev/fakes/createMemoryFileSystem.js';
+import { createMemoryKeyStore } from '../dev/fakes/createMemoryKeyStore.js';
 import { createMemoryStorage } from '../dev/fakes/createMemoryStorage.js';
+import { nodeCipher } from '../dev/fakes/nodeCipher.js';
 import { createAudioStore } from '../src/services/audio/createAudioStore.js';
+import { createEncryptedFileSystem } from '../src/services/encryption/createEncryptedFileSystem.js';
+import { createEncryption } from '../src/services/encryption/createEncryption.js';
 import { createStore } from '../src/store/createStore.js';
 import { medicationSaved } from '../src/store/slices/medicationsSlice.js';
 import { noteSaved } from '../src/store/slices/notesSlice.js';
@@ -20,21 +24,26 @@ import { loadStoredData } from '../src/store/thunks/storageThunks.js';
 import { buildPatient, buildShift } from './factories.js';
 
 /** Fakes for every service that the store uses. Runs under plain Node. */
-export function createTestServices(overrides) {
+export function createTestServices(overrides = {}) {
+  const { keyStore = createMemoryKeyStore(), fileSystem = createMemoryFileSystem() } = overrides;
+  const encryption = createEncryption({ cipher: nodeCipher, keyStore });
   return {
     storage: createMemoryStorage(),
+    keyStore,
+    fileSystem,
+    encryption,
     createId: randomUUID,
     reportService: createFakeReportService(),
     microphone: createFakeMicrophone(),
     transcriber: createFakeTranscriber(),
-    audioStore: createAudioStore(createMemoryFileSystem()),
+    audioStore: createAudioStore(createEncryptedFileSystem(fileSystem, encryption)),
     audioPlayer: createFakeAudioPlayer(),
     ...overrides,
   };
 }
 
-export async function createLoadedStore(services = createTestServices()) {
-  const store = createStore(services);
+export async function createLoadedStore(services = createTestServices(), migrations) {
+  const store = createStore(services, migrations);
   await store.dispatch(loadStoredData());
   return store;
 }

@@ -1,8 +1,14 @@
+import noop from 'lodash/noop.js';
+
 import { createAudioStore } from '../../src/services/audio/createAudioStore.js';
+import { cipher } from '../../src/services/encryption/cipher.js';
+import { createEncryption } from '../../src/services/encryption/createEncryption.js';
 import { createFakeAudioPlayer } from '../fakes/createFakeAudioPlayer.js';
+import { createFakeAuthenticator } from '../fakes/createFakeAuthenticator.js';
 import { createFakeMicrophone } from '../fakes/createFakeMicrophone.js';
 import { createFakeTranscriber } from '../fakes/createFakeTranscriber.js';
 import { createMemoryFileSystem } from '../fakes/createMemoryFileSystem.js';
+import { localStorageKeyStore } from '../fakes/localStorageKeyStore.js';
 import { DateTimePicker } from './DateTimePicker.js';
 import { screenReader } from './screenReader.js';
 import { shareText } from './shareText.js';
@@ -13,6 +19,9 @@ export function createBrowserServices() {
     DateTimePicker,
     screenReader,
     shareText,
+    encryption: createEncryption({ cipher, keyStore: localStorageKeyStore }),
+    authenticator: createFakeAuthenticator(),
+    hideFromAppSwitcher: noop,
     microphone: createFakeMicrophone(),
     transcriber: createFakeTranscriber(),
     audioStore: createAudioStore(createMemoryFileSystem()),

@@ -1,10 +1,19 @@
-/** Returns an in-memory implementation of AsyncStorage that starts with `initialItems`. */
+const CURSOR_WINDOW_BYTE_LENGTH = 2 * 1024 * 1024;
+
+/**
+ * Returns an in-memory implementation of AsyncStorage that starts with `initialItems`.
+ * As on Android, an oversized row can be written but never read.
+ */
 export function createMemoryStorage(initialItems = {}) {
   const items = new Map(Object.entries(initialItems));
 
   return {
     async getItem(key) {
-      return items.get(key) ?? null;
+      if (!items.has(key)) return null;
+      if (new TextEncoder().encode(key + items.get(key)).length > CURSOR_WINDOW_BYTE_LENGTH) {
+        throw new Error('Row too big to fit into CursorWindow');
+      }
+      return items.get(key);
     },
     async setItem(key, value) {
       items.set(key, value);
@@ -14,15 +23,6 @@ export function createMemoryStorage(initialItems = {}) {
     },
     async getAllKeys() {
       return [...items.keys()];
-    },
-    async multiGet(keys) {
-      return keys.map((key) => [key, items.get(key) ?? null]);
-    },
-    async multiSet(entries) {
-      for (const [key, value] of entries) items.set(key, value);
-    },
-    async multiRemove(keys) {
-      for (const key of keys) items.delete(key);
     },
     async clear() {
       items.clear();

@@ -3,7 +3,9 @@ import mapValues from 'lodash/mapValues.js';
 
 import { cleanupMiddleware } from './cleanupMiddleware.js';
 import { createPersistence } from './persistence/createPersistence.js';
+import { createRowStorage } from './persistence/createRowStorage.js';
 import { createShiftArchive } from './persistence/createShiftArchive.js';
+import { MIGRATIONS } from './persistence/migrations.js';
 import { activeShiftReducer } from './slices/activeShiftReducer.js';
 import { dictationSlice } from './slices/dictationSlice.js';
 import { openedShiftSlice } from './slices/openedShiftSlice.js';
@@ -31,13 +33,18 @@ function addDataReset(reducer) {
 }
 
 /** Creates an empty store. Dispatch `loadStoredData` to fill it and to start saving. */
-export function createStore(services) {
-  const persistence = createPersistence(services.storage, Object.keys(PERSISTED_REDUCERS));
+export function createStore(services, migrations = MIGRATIONS) {
+  const rowStorage = createRowStorage(services, migrations);
+  const persistence = createPersistence(
+    { ...services, rowStorage },
+    Object.keys(PERSISTED_REDUCERS),
+  );
   const extraArgument = {
     ...services,
-    shiftArchive: createShiftArchive(services.storage),
-    loadPersistedState: () => persistence.load(store),
-    flushPersistedState: persistence.flush,
+    shiftArchive: createShiftArchive(rowStorage, persistence),
+    loadPersistedState: () => persistence.loadState(store),
+    flushPersistedState: persistence.flushChanges,
+    revokeStorageKey: persistence.revokeKey,
     reportAbortControllers: new Map(),
   };
   const store = configureStore({

@@ -1,62 +1,94 @@
-import { getStoredState, KEY_PREFIX, persistReducer, persistStore } from 'redux-persist';
+import isEqual from 'lodash/isEqual.js';
+import omit from 'lodash/omit.js';
+import { KEY_PREFIX, persistReducer, persistStore } from 'redux-persist';
 
+import { selectHasWriteFailure } from '../selectors/storageSelectors.js';
+import { writeFailureChanged } from '../slices/storageSlice.js';
 import { createWriteQueue } from './createWriteQueue.js';
-
-const STORAGE_VERSION = 1;
+import { readStoredData } from './readStoredData.js';
+import { MAX_SLICE_ROW_LENGTH } from './sizeLimits.js';
 
 /**
- * Keeps slices in `storage`, one row for each.
+ * Keeps slices in `rowStorage`, one row for each, written in the order of `sliceKeys`.
  *
- * redux-persist writes the initial state over a row that it fails to read. So `load` reads every
- * row first and starts redux-persist only when all reads succeed; after a failure nothing can be
- * written, and `load` can be called again.
+ * redux-persist writes the initial state over a row that it fails to read. So `loadState` reads
+ * every row first and starts redux-persist only when all reads succeed; after a failure nothing
+ * can be written, and `loadState` can be called again.
  */
-export function createPersistence(storage, sliceKeys) {
-  const writeQueue = createWriteQueue(
-    storage,
-    sliceKeys.map((key) => KEY_PREFIX + key),
-  );
-  const storedStates = new Map();
-  const unreadableKeys = new Set();
-  let persistor = null;
+export function createPersistence(services, sliceKeys) {
+  const { rowStorage, encryption } = services;
+  const { enqueueTask, requestWrite, flushChanges } = createWriteQueue({
+    hasChanges: () => isWritable && listChangedSlices().length > 0,
+    writeChanges,
+  });
+  let store = null;
+  let isWritable = false;
+  // What each slice's row is known to hold.
+  let storedStates = {};
+
+  // redux-persist passes each slice to `setItem` on its own timer, so an ended shift could be
+  // cleared before it is listed. A write therefore takes all slices from one state of the store.
+  function listChangedSlices() {
+    return sliceKeys
+      .map((sliceKey) => [sliceKey, omit(store.getState()[sliceKey], '_persist')])
+      .filter(([sliceKey, state]) => !isEqual(state, storedStates[sliceKey]));
+  }
+
+  async function writeChanges() {
+    if (!isWritable) return false;
+    let hasFailed = false;
+    try {
+      for (const [sliceKey, state] of listChangedSlices()) {
+        // A rejected write can leave either value in the row.
+        delete storedStates[sliceKey];
+        await rowStorage.writeRow(KEY_PREFIX + sliceKey, state, MAX_SLICE_ROW_LENGTH);
+        storedStates[sliceKey] = state;
+      }
+    } catch {
+      hasFailed = true;
+    }
+    if (hasFailed !== selectHasWriteFailure(store.getState())) {
+      store.dispatch(writeFailureChanged(hasFailed));
+    }
+    return !hasFailed;
+  }
 
   function persistSlice(key, reducer) {
-    storedStates.set(key, undefined);
     const config = {
       key,
-      storage: writeQueue,
-      version: STORAGE_VERSION,
+      storage: { setItem: async () => requestWrite() },
+      serialize: false,
       timeout: 0,
-      getStoredState: async () => storedStates.get(key),
+      getStoredState: async () => storedStates[key],
     };
     return persistReducer(config, reducer);
   }
 
-  // After a failed read, iOS reports the row as absent until the app restarts.
-  async function readRow(key) {
-    const hasFailedBefore = unreadableKeys.has(key);
-    unreadableKeys.add(key);
-    const state = await getStoredState({ key, storage });
-    if (!state && hasFailedBefore) throw new Error(`Row "${key}" is absent after a failed read`);
-    unreadableKeys.delete(key);
-    return state;
-  }
-
-  async function load(store) {
-    for (const key of storedStates.keys()) {
-      storedStates.set(key, await readRow(key));
+  /** Resolves to the ids of the stored archives. Only the first success fills `targetStore`. */
+  async function loadState(targetStore) {
+    const { sliceStates, archiveIds } = await readStoredData(services, sliceKeys);
+    storedStates = sliceStates;
+    if (!store) {
+      store = targetStore;
+      await new Promise((resolve) => persistStore(store, null, resolve));
     }
-    await new Promise((resolve) => {
-      persistor = persistStore(store, null, resolve);
-    });
+    isWritable = true;
+    return archiveIds;
   }
 
-  /** Resolves to whether the current state is stored. */
-  async function flush() {
-    if (!persistor) return false;
-    await persistor.flush();
-    return writeQueue.flush();
+  /** Makes all data undecryptable, and blocks writes until `loadState` has deleted it. */
+  async function revokeKey() {
+    await encryption.revokeKey();
+    isWritable = false;
+    storedStates = {};
   }
 
-  return { persistSlice, load, flush };
+  return {
+    persistSlice,
+    enqueueTask,
+    flushChanges,
+    loadState: (targetStore) => enqueueTask(() => loadState(targetStore)),
+    revokeKey: () => enqueueTask(revokeKey),
+    isSliceStored: (sliceKey) => storedStates[sliceKey] !== undefined,
+  };
 }

@@ -1,32 +1,41 @@
-import sortBy from 'lodash/sortBy.js';
+import { createSerialQueue } from '../../services/audio/createSerialQueue.js';
 
-/** Writes rows to `storage` one at a time. A row's latest value wins, and stays queued until it is written. */
-export function createWriteQueue(storage, keyOrder) {
-  const pendingValues = new Map();
-  let lastFlush = Promise.resolve(true);
+const WRITE_INTERVAL_MS = 200;
+const RETRY_INTERVAL_MS = 2000;
 
-  async function writePendingValues() {
-    for (const [key, value] of sortBy([...pendingValues], ([rowKey]) => keyOrder.indexOf(rowKey))) {
-      try {
-        await storage.setItem(key, value);
-      } catch {
-        return false;
-      }
-      if (pendingValues.get(key) === value) pendingValues.delete(key);
-    }
-    return true;
+/**
+ * Runs storage tasks one at a time, and decides when `writeChanges` runs. `writeChanges` resolves
+ * to whether it stored the state, and `hasChanges` returns whether there is anything to write.
+ */
+export function createWriteQueue({ hasChanges, writeChanges }) {
+  const enqueueTask = createSerialQueue();
+  let isThrottled = false;
+  let timer;
+
+  function startInterval(intervalMs) {
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      isThrottled = false;
+      requestWrite();
+    }, intervalMs);
+    // Under Node, endless retries must not keep the process alive.
+    timer.unref?.();
   }
 
-  /** Resolves to whether every value queued so far is stored. */
-  function flush() {
-    lastFlush = lastFlush.then(writePendingValues);
-    return lastFlush;
+  /** Writes without waiting for the interval. Resolves to whether the state is stored. */
+  function flushChanges() {
+    isThrottled = true;
+    return enqueueTask(async () => {
+      const isStored = await writeChanges();
+      startInterval(isStored ? WRITE_INTERVAL_MS : RETRY_INTERVAL_MS);
+      return isStored;
+    });
   }
 
-  async function setItem(key, value) {
-    pendingValues.set(key, value);
-    await flush();
+  /** Writes now, or when the interval after the previous write ends. */
+  function requestWrite() {
+    if (!isThrottled && hasChanges()) flushChanges();
   }
 
-  return { setItem, flush };
+  return { enqueueTask, requestWrite, flushChanges };
 }

@@ -3,11 +3,9 @@ import isObject from 'lodash/isObject.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { listAudioUris } from '../../domain/notes/voiceNotes.js';
+import { FULL_SHIFT_BYTE_LENGTH } from '../persistence/sizeLimits.js';
 import { selectActiveNotes } from './dictationSelectors.js';
 import { selectPastShifts } from './shiftSelectors.js';
-
-// A row holds 1.5 MB of JSON. The remainder is for edits, late transcripts and handover reports.
-const FULL_SHIFT_BYTE_LENGTH = 1_250_000;
 
 export const selectLoadStatus = (state) => state.storage.loadStatus;
 

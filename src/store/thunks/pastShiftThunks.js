@@ -1,3 +1,4 @@
+import { configureStore } from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 
@@ -16,9 +17,32 @@ function settleNote(note) {
   return note.transcriptStatus === 'pending' ? { ...note, transcriptStatus: 'failed' } : note;
 }
 
+/**
+ * Returns the active shift's records with each unsent quick note saved. It works on a copy of
+ * `state`, so that the drafts are still drafts when ending fails or the app is stopped.
+ */
+function buildRecordsWithSentDrafts(state, services) {
+  const store = configureStore({
+    reducer: (copy, action) => ({
+      ...copy,
+      activeShift: activeShiftReducer(copy.activeShift, action),
+    }),
+    preloadedState: { ...state, activeShift: omit(state.activeShift, '_persist') },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+    devTools: false,
+  });
+  selectUnfinishedWork(state).quickNote.forEach(({ id }) => store.dispatch(sendNoteDraft(id)));
+  return store.getState().activeShift;
+}
+
 function buildEndedRecords(activeRecords) {
   return {
-    ...omit(activeRecords, '_persist'),
+    ...activeRecords,
     shift: { ...activeRecords.shift, status: 'ended', endedAt: new Date().toISOString() },
     notes: mapValues(activeRecords.notes, (notes) => notes.map(settleNote)),
   };
@@ -47,12 +71,11 @@ function archiveRecords(records) {
  * with the shift still active, when the archive cannot be written.
  */
 export function endShift() {
-  return async (dispatch, getState) => {
-    selectUnfinishedWork(getState()).quickNote.forEach(({ id }) => dispatch(sendNoteDraft(id)));
+  return async (dispatch, getState, services) => {
     const activeRecords = getState().activeShift;
     if (!activeRecords.shift) return true;
 
-    const records = buildEndedRecords(activeRecords);
+    const records = buildEndedRecords(buildRecordsWithSentDrafts(getState(), services));
     const pastShift = await dispatch(archiveRecords(records));
     if (!pastShift) return false;
 
@@ -71,9 +94,11 @@ export function endShift() {
 export function openShift(shiftId) {
   return async (dispatch, getState, { shiftArchive }) => {
     if (selectShiftRecords(getState(), shiftId)) return;
+    const shift = selectShift(getState(), shiftId);
     try {
-      const records = await shiftArchive.readRecords(selectShift(getState(), shiftId).archiveId);
-      dispatch(pastShiftOpened(records));
+      const records = await shiftArchive.readRecords(shift.archiveId);
+      // Records that were deleted during the read must not return to memory.
+      if (selectShift(getState(), shiftId) === shift) dispatch(pastShiftOpened(records));
     } catch {
       dispatch(pastShiftOpenFailed(shiftId));
     }
@@ -83,9 +108,16 @@ export function openShift(shiftId) {
 /** The patient's shift must be open. Resolves to whether the patient was deleted. */
 export function deletePastPatient({ id, shiftId }) {
   return async (dispatch, getState) => {
+    const shift = selectShift(getState(), shiftId);
     const records = activeShiftReducer(selectShiftRecords(getState(), shiftId), patientDeleted(id));
     const pastShift = await dispatch(archiveRecords(records));
     if (!pastShift) return false;
+
+    // After another deletion during the write, the new archive would restore deleted records.
+    if (selectShift(getState(), shiftId) !== shift) {
+      await dispatch(deleteArchives([pastShift.archiveId]));
+      return false;
+    }
     dispatch(pastShiftUpdated(pastShift));
     dispatch(pastShiftOpened(records));
     return true;

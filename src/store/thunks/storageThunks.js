@@ -1,9 +1,16 @@
+import difference from 'lodash/difference.js';
+
+import { LoadError } from '../persistence/LoadError.js';
 import { selectActiveShift, selectPastShifts } from '../selectors/shiftSelectors.js';
-import { selectLoadStatus } from '../selectors/storageSelectors.js';
+import {
+  selectArchiveIds,
+  selectLoadStatus,
+  selectReferencedAudioUris,
+} from '../selectors/storageSelectors.js';
 import { activeShiftCleared } from '../slices/shiftSlice.js';
 import { allDataDeleted, loadFailed, loadStarted, loadSucceeded } from '../slices/storageSlice.js';
-import { deleteUnreferencedAudio } from './cleanupThunks.js';
-import { recoverInterruptedNotes } from './dictationThunks.js';
+import { deleteArchives, deleteUnreferencedAudio } from './cleanupThunks.js';
+import { recoverInterruptedNotes, stopDictation } from './dictationThunks.js';
 
 /** An app stopped between the two writes of ending a shift has it both listed and active. */
 function finishInterruptedEnd() {
@@ -14,22 +21,33 @@ function finishInterruptedEnd() {
   };
 }
 
-export function loadStoredData() {
+/** Loads the state and repairs what a stopped app left. Resolves to whether it loaded. */
+function restoreState() {
   return async (dispatch, getState, { loadPersistedState, audioPlayer }) => {
-    if (['loading', 'loaded'].includes(selectLoadStatus(getState()))) return;
-    dispatch(loadStarted());
+    let storedArchiveIds;
     try {
-      await loadPersistedState();
+      storedArchiveIds = await loadPersistedState();
     } catch (error) {
-      dispatch(loadFailed(error.reason ?? 'unreadable'));
-      return;
+      dispatch(loadFailed(error instanceof LoadError ? error.reason : 'unreadable'));
+      return false;
     }
+    const orphanArchiveIds = difference(storedArchiveIds, selectArchiveIds(getState()));
     dispatch(finishInterruptedEnd());
     await dispatch(recoverInterruptedNotes());
     dispatch(loadSucceeded());
     // Stopping deletes a playback file that a killed app left in the cache.
     audioPlayer.stop();
+    await dispatch(deleteArchives(orphanArchiveIds));
     await dispatch(deleteUnreferencedAudio());
+    return true;
+  };
+}
+
+export function loadStoredData() {
+  return async (dispatch, getState) => {
+    if (['loading', 'loaded'].includes(selectLoadStatus(getState()))) return;
+    dispatch(loadStarted());
+    await dispatch(restoreState());
   };
 }
 
@@ -37,10 +55,23 @@ export function flushStoredData() {
   return (dispatch, getState, { flushPersistedState }) => flushPersistedState();
 }
 
-/** Resolves to whether all data was deleted. */
+/**
+ * Deletes every row, audio file and the key, and leaves a loaded fresh install. Resolves to whether
+ * it succeeded. Revoking the key is the commit point: a failure or stop before it changes nothing,
+ * and after it every load continues the deletion.
+ */
 export function deleteAllData() {
-  return (dispatch) => {
+  return async (dispatch, getState, { revokeStorageKey, audioStore }) => {
+    try {
+      await revokeStorageKey();
+    } catch {
+      return false;
+    }
+    const audioUris = selectReferencedAudioUris(getState());
+    dispatch(stopDictation());
     dispatch(allDataDeleted());
-    return dispatch(flushStoredData());
+    // Loading deletes only the recordings on disk, which omits one that has yet to write a segment.
+    await Promise.allSettled(audioUris.map((audioUri) => audioStore.deleteRecording(audioUri)));
+    return dispatch(restoreState());
   };
 }
