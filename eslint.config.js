@@ -30,6 +30,8 @@ const ROOT_IMPORTS = ['lodash', 'date-fns', '@expo/vector-icons', '@expo-google-
   (name) => ({ name, message: 'Import a subpath: the root import bundles the whole package.' }),
 );
 
+const NETWORK_MESSAGE = 'All network calls go through src/services/createBackendClient.js.';
+
 // Node implements these, so Jest does not detect their use.
 const HERMES_MESSAGE = 'Hermes does not implement it.';
 const UNSUPPORTED_PROPERTIES = [
@@ -75,6 +77,23 @@ export default defineConfig([
     rules: { 'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES] },
   },
   {
+    files: ['src/**/*.js'],
+    ignores: ['src/services/createBackendClient.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['fetch', 'WebSocket', 'XMLHttpRequest'].map((name) => ({
+          name,
+          message: NETWORK_MESSAGE,
+        })),
+      ],
+      'no-restricted-imports': [
+        'error',
+        { paths: [...ROOT_IMPORTS, { name: 'axios', message: NETWORK_MESSAGE }] },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**/*.js'],
     rules: {
       'no-restricted-imports': [
@@ -82,7 +101,10 @@ export default defineConfig([
         {
           paths: ROOT_IMPORTS,
           patterns: [
-            { regex: '^@?(react|expo|i18next)', message: 'src/domain runs under plain Node.' },
+            {
+              regex: '^@?(axios|react|expo|i18next)',
+              message: 'src/domain runs under plain Node.',
+            },
           ],
         },
       ],

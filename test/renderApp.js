@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, render, screen } from '@testing-library/react-native';
 
+import { createFakeAuthenticator } from '../dev/fakes/createFakeAuthenticator.js';
 import { createApp } from '../src/App.js';
 import { DateTimeWheel } from '../src/services/DateTimeWheel.js';
 import { selectPatientRecord, selectReports } from '../src/store/selectors/patientSelectors.js';
@@ -30,6 +31,8 @@ export async function renderApp({ now = DEFAULT_NOW, activeShift, services: over
   jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
   const services = createTestServices({
     screenReader: { announceMessage: jest.fn(), focusView: jest.fn() },
+    authenticator: createFakeAuthenticator(),
+    hideFromAppSwitcher: jest.fn(),
     keepScreenAwake: () => jest.fn(),
     shareText: jest.fn(),
     DateTimePicker: DateTimeWheel,

@@ -1,3 +1,4 @@
+import { createFakeAuthenticator } from '../fakes/createFakeAuthenticator.js';
 import { createFakeMicrophone } from '../fakes/createFakeMicrophone.js';
 import { createFakeReportService } from '../fakes/createFakeReportService.js';
 import { createFakeTranscriber } from '../fakes/createFakeTranscriber.js';
@@ -17,4 +18,9 @@ export const SWITCHABLE_SERVICES = {
     createFake: createFakeTranscriber,
   },
   microphone: { label: 'Microphone', fakeModes: ['denied'], createFake: createFakeMicrophone },
+  authenticator: {
+    label: 'App lock check',
+    fakeModes: ['rejecting', 'no passcode'],
+    createFake: createFakeAuthenticator,
+  },
 };

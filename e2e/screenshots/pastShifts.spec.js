@@ -23,5 +23,6 @@ test('swiping a shift', async ({ page, saveScreenshot }) => {
   await page.mouse.move(320, 150);
   await page.mouse.down();
   await page.mouse.move(60, 150, { steps: 10 });
+  await page.mouse.up();
   await saveScreenshot('swipe');
 });

@@ -62,3 +62,16 @@ export async function generateReport(page) {
   await pressButton(page, 'Generate SBAR');
   await expect(page.getByRole('button', { name: 'Copy', exact: true })).toBeEnabled();
 }
+
+/** Goes from the patient list to home. */
+export async function endShift(page) {
+  await pressButton(page, 'Shift options');
+  await pressButton(page, 'End shift');
+  await pressButton(page.getByRole('alertdialog'), 'End shift');
+  await expectText(page, 'Past shifts');
+}
+
+export async function reloadApp(page) {
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Shifts', exact: true })).toBeVisible();
+}

@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants/tokens.js';
+import { useCapacityCheck } from '../hooks/useCapacityCheck.js';
 import { t } from '../i18n/index.js';
 import { BottomBar } from './BottomBar.js';
 import { Button, IconButton } from './Button.js';
@@ -25,6 +26,7 @@ const FOCUSED_FIELD_OFFSET = 112;
 export function FormScreen({ form, title, subtitle, onSave, deletion, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const checkCapacity = useCapacityCheck();
   const confirmDiscard = useDiscardConfirmation();
   const [isFinished, setIsFinished] = useState(false);
   const { isDirty, isSubmitting } = form.formState;
@@ -38,6 +40,7 @@ export function FormScreen({ form, title, subtitle, onSave, deletion, children }
   }, [isFinished, navigation]);
 
   function saveValues(values) {
+    if (!checkCapacity()) return;
     onSave(values);
     playHaptic();
     setIsFinished(true);

@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants/tokens.js';
+import { WriteFailureBanner } from './WriteFailureBanner.js';
 
 /** A screen's frame: clear of the status bar, and shortened while the keyboard is open. */
 export function Screen({ background = 'background', avoidsKeyboard = true, children }) {
@@ -17,6 +18,7 @@ export function Screen({ background = 'background', avoidsKeyboard = true, child
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { backgroundColor: colors[background], paddingTop: insets.top }]}
     >
+      <WriteFailureBanner />
       {children}
     </KeyboardAvoidingView>
   );

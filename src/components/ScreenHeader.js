@@ -6,6 +6,8 @@ import { t } from '../i18n/index.js';
 import { IconButton } from './Button.js';
 import { Text } from './Text.js';
 
+const MAX_LARGE_TITLE_LENGTH = 22;
+
 /** `children` are the trailing actions. A form (`isForm`) closes instead of going back. */
 export function ScreenHeader({ title, subtitle, isForm, children }) {
   const navigation = useNavigation();
@@ -17,11 +19,14 @@ export function ScreenHeader({ title, subtitle, isForm, children }) {
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <Text role="heading" variant="titleLarge">
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'titleMedium' : 'titleLarge'}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="bodySmall" tone="neutral" numberOfLines={1}>
+          <Text variant="bodySmall" tone="neutral" numberOfLines={isForm ? undefined : 1}>
             {subtitle}
           </Text>
         )}

@@ -23,7 +23,8 @@ export function formatPatientTitle({ bed, alias }) {
 
 /** Returns "67 M", leaving out what is unknown. */
 export function formatAgeAndSex({ age, sex }) {
-  return [age, sex === 'unknown' ? null : sex].filter((part) => part !== null).join(' ');
+  if (sex === 'unknown') return age === null ? '' : t('patients.ageInYears', { age });
+  return age === null ? sex : `${age} ${sex}`;
 }
 
 export function formatShiftCounts({ patientCount, urgentCount }) {

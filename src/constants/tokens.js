@@ -6,6 +6,8 @@ export const MIN_TOUCH_SIZE = 48;
 
 export const MOTION_DURATION_MS = 200;
 
+export const DOUBLE_TAP_TIMEOUT_MS = 350;
+
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',

@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce.js';
 import { useMemo } from 'react';
 
-const DOUBLE_TAP_TIMEOUT_MS = 500;
+import { DOUBLE_TAP_TIMEOUT_MS } from '../constants/tokens.js';
 
 /**
  * Returns `runGuarded(action)`, which ignores the second tap of a double tap. Share one across a

@@ -15,3 +15,9 @@ export function useToastOffset() {
   useFocusEffect(useCallback(() => registerBottomOffset(height), [registerBottomOffset, height]));
   return (event) => setHeight(event.nativeEvent.layout.height);
 }
+
+/** Withdraws Undo when the screen loses focus, so that it never shows under another patient. */
+export function useUndoScope() {
+  const { hideUndoToast } = useContext(ToastContext);
+  useFocusEffect(useCallback(() => hideUndoToast, [hideUndoToast]));
+}

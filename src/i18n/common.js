@@ -15,6 +15,7 @@ export const common = {
   shareFailed: 'Couldn’t open sharing. Use Copy instead.',
   required: 'Required',
   tooLong: 'Use {{maxLength}} characters or fewer',
+  pasteTooLong: 'That’s too much text to paste. Paste a shorter part.',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered here hasn’t been saved.',
   discard: 'Discard',

@@ -22,6 +22,11 @@ export const medications = {
       '{{name}} was last given {{time}}. Another dose now moves next due to {{nextTime}}.',
     confirm: 'Record dose',
   },
+  early: {
+    title: 'Record this dose early?',
+    message:
+      '{{name}} isn’t due until {{time}}. Recording that dose now moves next due to {{nextTime}}. For an earlier dose, edit Last given instead.',
+  },
   form: {
     name: 'Name',
     nameRequired: 'Enter the medication’s name',

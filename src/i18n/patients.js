@@ -2,6 +2,7 @@ export const patients = {
   bed: 'Bed',
   title: 'Bed {{bed}} · {{alias}}',
   shortTitle: '{{alias}} (bed {{bed}})',
+  ageInYears: '{{age}} y',
   patientCount_zero: 'No patients',
   patientCount_one: '1 patient',
   patientCount_other: '{{count}} patients',

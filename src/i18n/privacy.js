@@ -2,6 +2,10 @@ export const privacy = {
   welcomeTitle: 'Your shift, ready\nto hand off',
   welcomeMessage: 'Note it as it happens. Wardbrief drafts the SBAR for you to check.',
   getStarted: 'Get started',
+  lockedTitle: 'Wardbrief is locked',
+  lockedMessage: 'Everything is as you left it.',
+  unlock: 'Unlock',
+  unlockPrompt: 'Unlock Wardbrief',
   title: 'Privacy notice',
   sent: 'What leaves this phone',
   kept: 'What stays',
@@ -38,7 +42,7 @@ export const privacy = {
     },
     onPhone: {
       title: 'Records stay on this phone',
-      message: 'No account and no tracking. We collect nothing.',
+      message: 'They are encrypted. No account, no tracking, and we collect nothing.',
     },
     ai: {
       title: 'Reports and dictation use AI',

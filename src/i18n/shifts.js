@@ -20,6 +20,7 @@ export const shifts = {
   opening: 'Opening shift',
   damagedTitle: 'Can’t open this shift',
   damagedMessage: 'Its records couldn’t be read. Your other shifts aren’t affected.',
+  overlong: 'This shift has been open for over 24 hours.',
   end: 'End shift',
   endTitle: 'End {{label}}?',
   endMessage: 'It becomes read-only and can’t be reopened. You can still copy its reports.',

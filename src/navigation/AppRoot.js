@@ -1,11 +1,18 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
 
 import { OverlayProvider } from '../components/overlays/OverlayProvider.js';
 import { ToastProvider } from '../components/overlays/ToastProvider.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useRetention } from '../hooks/useRetention.js';
+import { useServices } from '../hooks/useServices.js';
 import { useStartup } from '../hooks/useStartup.js';
+import { t } from '../i18n/index.js';
+import { AppLockGate } from '../screens/Lock/AppLockGate.js';
 import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen.js';
+import { selectHasWriteFailure } from '../store/selectors/storageSelectors.js';
 import { RootStack } from './RootStack.js';
 
 function useNavigationTheme() {
@@ -20,19 +27,46 @@ function useNavigationTheme() {
   }, [colors, dark]);
 }
 
+function ScreenProviders({ children }) {
+  return (
+    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+      <ToastProvider>
+        <OverlayProvider>{children}</OverlayProvider>
+      </ToastProvider>
+    </NavigationContainer>
+  );
+}
+
+/** A component of its own, so that what these hooks subscribe to re-renders no screen. */
+function BackgroundEffects() {
+  useRetention();
+  useAnnouncement(useSelector(selectHasWriteFailure) && t('storage.unsavedTitle'));
+  return null;
+}
+
 /** Shows the screens once the stored data has loaded. */
 export function AppRoot() {
   const loadStatus = useStartup();
-  const navigationTheme = useNavigationTheme();
+  const { hideFromAppSwitcher } = useServices();
+
+  useEffect(() => {
+    hideFromAppSwitcher();
+  }, [hideFromAppSwitcher]);
 
   if (loadStatus === 'loading') return null;
+  if (loadStatus === 'failed') {
+    return (
+      <ScreenProviders>
+        <RecoveryScreen />
+      </ScreenProviders>
+    );
+  }
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <ToastProvider>
-        <OverlayProvider>
-          {loadStatus === 'loaded' ? <RootStack /> : <RecoveryScreen />}
-        </OverlayProvider>
-      </ToastProvider>
-    </NavigationContainer>
+    <AppLockGate>
+      <ScreenProviders>
+        <RootStack />
+        <BackgroundEffects />
+      </ScreenProviders>
+    </AppLockGate>
   );
 }

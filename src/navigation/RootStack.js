@@ -15,6 +15,7 @@ import { ThresholdsScreen } from '../screens/Thresholds/ThresholdsScreen.js';
 import { VitalsEditScreen } from '../screens/VitalsEdit/VitalsEditScreen.js';
 import { selectSettings } from '../store/selectors/settingsSelectors.js';
 import { PatientTabs } from './PatientTabs.js';
+import { ScreenTouchGuard } from './ScreenTouchGuard.js';
 
 const Stack = createStackNavigator();
 
@@ -22,7 +23,10 @@ export function RootStack() {
   const { onboardingSeen } = useSelector(selectSettings);
   const animation = useReducedMotion() ? 'none' : undefined;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation, cardStyle: styles.card }}>
+    <Stack.Navigator
+      screenLayout={({ children }) => <ScreenTouchGuard>{children}</ScreenTouchGuard>}
+      screenOptions={{ headerShown: false, animation, cardStyle: styles.card }}
+    >
       {onboardingSeen ? (
         <>
           <Stack.Screen name="Shifts" component={ShiftsScreen} />

@@ -44,13 +44,13 @@ function validatePastTime(value) {
  * null when `isOptional`. A picked clock time falls on the day that `direction` implies (`past`,
  * `future` or `nearest`) until the nurse picks a day. A `past` field refuses a future time.
  */
-export function TimeField({ name, label, direction, isOptional }) {
+export function TimeField({ name, label, direction, earliestTime, isOptional }) {
   const now = useNow();
   const rules = direction === 'past' ? { validate: validatePastTime } : undefined;
   const { field, fieldState } = useController({ name, rules });
   const { value, onChange } = field;
   const time = value ? new Date(value) : now;
-  const resolveDay = (date) => resolveEnteredTime(getClockTime(date), now, direction);
+  const resolveDay = (date) => resolveEnteredTime(getClockTime(date), now, direction, earliestTime);
   const [isDayFixed, setIsDayFixed] = useState(() => Math.abs(time - now) >= millisecondsInDay);
 
   function handlePick(date, pickerMode) {

@@ -41,12 +41,12 @@ export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
       backdropTransitionOutTiming={durationMs}
       useNativeDriver
       onAccessibilityEscape={onDismiss}
-      onBackButtonPress={onDismiss}
+      onBackButtonPressIn={onDismiss}
       customBackdrop={
         <Pressable
           aria-hidden
           accessible={false}
-          disabled={!isShown}
+          disabled={!isShown || !isOpen}
           onPress={onDismiss}
           style={styles.backdrop}
         />

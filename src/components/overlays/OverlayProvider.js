@@ -51,9 +51,12 @@ export function OverlayProvider({ children }) {
           key={overlay.id}
           aria-hidden={overlay !== topOverlay}
           collapsable={false}
-          style={[StyleSheet.absoluteFill, overlay !== topOverlay && styles.inactive]}
+          style={StyleSheet.absoluteFill}
         >
           <CurrentOverlayContext value={overlay}>{overlay.element}</CurrentOverlayContext>
+          {!overlay.isOpen && (
+            <View collapsable={false} style={[StyleSheet.absoluteFill, styles.touchGuard]} />
+          )}
         </View>
       ))}
     </OpenOverlayContext>
@@ -63,5 +66,5 @@ export function OverlayProvider({ children }) {
 const styles = StyleSheet.create({
   screens: { flex: 1 },
   // A closing overlay absorbs touches, so a double tap neither repeats nor falls through.
-  inactive: { pointerEvents: 'box-only' },
+  touchGuard: { zIndex: 3 },
 });

@@ -14,6 +14,7 @@ export function ToastProvider({ children }) {
   const context = useMemo(
     () => ({
       hideToast,
+      hideUndoToast: () => setToast((current) => (current?.onUndo ? null : current)),
       setIsOverlayOpen,
       showToast: (message, { onUndo } = {}) => setToast({ id: uniqueId(), message, onUndo }),
       registerBottomOffset(height) {

@@ -28,11 +28,22 @@ export function recordDose(medication, givenAt) {
   };
 }
 
-/** True when a dose at `now` is so close to the last one that it may be a duplicate entry. */
-export function isRecentlyGiven({ frequency, lastGivenAt }, now) {
-  if (!lastGivenAt) return false;
+/** A dose before this time may be a duplicate of the last one. Undefined when none was given. */
+export function getEarliestNextDoseTime({ frequency, lastGivenAt }) {
+  if (!lastGivenAt) return undefined;
   const intervalMinutes = parseDoseInterval(frequency);
   const minGapMinutes =
     intervalMinutes === null ? MIN_UNSCHEDULED_GAP_MINUTES : intervalMinutes * MIN_GAP_RATIO;
-  return differenceInMinutes(now, lastGivenAt) < minGapMinutes;
+  return addMinutes(lastGivenAt, minGapMinutes);
+}
+
+export function isRecentlyGiven(medication, now) {
+  return Boolean(medication.lastGivenAt) && now < getEarliestNextDoseTime(medication);
+}
+
+/** True when a dose at `now` is so far before its due time that recording it skips that dose. */
+export function isEarlyDose({ frequency, nextDueAt }, now) {
+  const intervalMinutes = parseDoseInterval(frequency);
+  if (intervalMinutes === null || !nextDueAt) return false;
+  return differenceInMinutes(nextDueAt, now) > intervalMinutes * MIN_GAP_RATIO;
 }

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { closestTo } from 'date-fns/closestTo';
+import { max } from 'date-fns/max';
 import { formatClockTime } from './formatTime.js';
 import { truncateToMinute } from './truncateToMinute.js';
 
@@ -44,8 +45,10 @@ const TOLERANCE_MINUTES = { past: 60, future: -180, nearest: 0 };
 
 /**
  * Resolves a clock time that a nurse entered. A time slightly on the wrong side of `now` stays
- * there, so the caller must check the result if it has to be in the past.
+ * there, so the caller must check the result if it has to be in the past. A `future` time is
+ * never before `earliestTime`.
  */
-export function resolveEnteredTime(clockTime, now, direction) {
-  return resolveClockTime(clockTime, addMinutes(now, TOLERANCE_MINUTES[direction]), direction);
+export function resolveEnteredTime(clockTime, now, direction, earliestTime = 0) {
+  const referenceTime = max([addMinutes(now, TOLERANCE_MINUTES[direction]), earliestTime]);
+  return resolveClockTime(clockTime, referenceTime, direction);
 }

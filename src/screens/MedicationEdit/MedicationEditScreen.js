@@ -17,6 +17,7 @@ import { parseDoseInterval } from '../../domain/medications/parseDoseInterval.js
 import { formatDuration } from '../../domain/time/formatTime.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
 import { useToast } from '../../hooks/useToast.js';
+import { getEarliestNextDoseTime } from '../../domain/medications/recordDose.js';
 import { t } from '../../i18n/index.js';
 import { selectMedications } from '../../store/selectors/patientSelectors.js';
 import { medicationDeleted, medicationSaved } from '../../store/slices/medicationsSlice.js';
@@ -47,6 +48,20 @@ function formatFrequencyHint(frequency) {
 function FrequencyField() {
   const hint = formatFrequencyHint(useWatch({ name: 'frequency' }));
   return <MedicationTextField name="frequency" autoCapitalize="none" hint={hint} />;
+}
+
+// With a dose given at 20:55, a next due time of 21:00 is tomorrow's.
+function NextDueField() {
+  const earliestTime = getEarliestNextDoseTime(useWatch());
+  return (
+    <TimeField
+      name="nextDueAt"
+      label={t('medications.form.nextDueAt')}
+      direction="future"
+      earliestTime={earliestTime}
+      isOptional
+    />
+  );
 }
 
 function NextDueWarning() {
@@ -110,12 +125,7 @@ export function MedicationEditScreen({ route }) {
         direction="past"
         isOptional
       />
-      <TimeField
-        name="nextDueAt"
-        label={t('medications.form.nextDueAt')}
-        direction="future"
-        isOptional
-      />
+      <NextDueField />
       <NextDueWarning />
     </FormScreen>
   );

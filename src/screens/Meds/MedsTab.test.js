@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMedication } from '../../../test/factories.js';
 import { renderPatientDetail } from '../../../test/renderApp.js';
-import { advanceTime, openTab, pressButton } from '../../../test/userActions.js';
+import { advanceTime, openTab, pickClockTime, pressButton } from '../../../test/userActions.js';
 
 const cefepime = buildMedication({
   name: 'Cefepime',
@@ -72,4 +72,17 @@ test.each([
   await pressButton('Mark given: Cefepime');
   await pressButton(buttonName);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a dose long before its due time asks first, naming the new due time', async () => {
+  await openMedsTab([{ ...cefepime, nextDueAt: new Date('2027-01-09T13:00').toISOString() }]);
+  await pressButton('Mark given: Cefepime');
+  expect(screen.getByText(/isn’t due until 13:00.*moves next due to 21:00/)).toBeOnTheScreen();
+});
+
+test("a due time just after the last dose is tomorrow's, not overdue", async () => {
+  await openMedsTab([{ ...heparin, lastGivenAt: new Date('2027-01-09T05:55').toISOString() }]);
+  await pressButton(/^Heparin/);
+  await pickClockTime('Next due', '06:00');
+  expect(screen.getByText('Tomorrow 06:00')).toBeOnTheScreen();
 });

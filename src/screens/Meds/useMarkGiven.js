@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { joinParts, preventLineBreaks } from '../../components/displayText.js';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog.js';
 import { playHaptic } from '../../components/playHaptic.js';
-import { isRecentlyGiven, recordDose } from '../../domain/medications/recordDose.js';
+import { isEarlyDose, isRecentlyGiven, recordDose } from '../../domain/medications/recordDose.js';
 import { formatClockTime, formatEventTime } from '../../domain/time/formatTime.js';
 import { useToast } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
@@ -23,6 +23,23 @@ function buildRepeatDialogProps(medication, now) {
   };
 }
 
+function buildEarlyDialogProps(medication, now) {
+  return {
+    title: t('medications.early.title'),
+    message: t('medications.early.message', {
+      name: medication.name,
+      time: formatEventTime(medication.nextDueAt, now),
+      nextTime: formatEventTime(recordDose(medication, now).nextDueAt, now),
+    }),
+    confirmLabel: t('medications.repeat.confirm'),
+  };
+}
+
+function getWarningDialogProps(medication, now) {
+  if (isRecentlyGiven(medication, now)) return buildRepeatDialogProps(medication, now);
+  return isEarlyDose(medication, now) ? buildEarlyDialogProps(medication, now) : null;
+}
+
 function formatGivenMessage({ name, nextDueAt }, previousDueAt, givenAt) {
   return joinParts(
     t('medications.given', { name, time: formatClockTime(givenAt) }),
@@ -32,7 +49,7 @@ function formatGivenMessage({ name, nextDueAt }, previousDueAt, givenAt) {
   );
 }
 
-/** Returns `markGiven(medication)`. A dose soon after the last one needs confirmation. */
+/** Returns `markGiven(medication)`. An early or repeated dose needs confirmation. */
 export function useMarkGiven() {
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -41,10 +58,8 @@ export function useMarkGiven() {
 
   async function markGiven(medication) {
     const givenAt = new Date();
-    if (isRecentlyGiven(medication, givenAt)) {
-      const isConfirmed = await confirmAction(buildRepeatDialogProps(medication, givenAt));
-      if (!isConfirmed) return;
-    }
+    const dialogProps = getWarningDialogProps(medication, givenAt);
+    if (dialogProps && !(await confirmAction(dialogProps))) return;
     const givenMedication = recordDose(medication, givenAt);
     dispatch(medicationSaved(givenMedication));
     playHaptic();

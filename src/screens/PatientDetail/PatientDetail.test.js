@@ -61,6 +61,13 @@ describe('quick note', () => {
     expect(screen.getByLabelText('Quick note')).toHaveDisplayValue('HR 72');
   });
 
+  test('Undo does not follow the nurse to another patient', async () => {
+    await renderPatientDetail({ activeShift: { patients: TWO_PATIENTS } });
+    await sendQuickNote('HR 72');
+    await pressButton('Back');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('unsent text never appears under another patient', async () => {
     await renderPatientDetail({ activeShift: { patients: TWO_PATIENTS } });
     await fillField('Quick note', 'Half a thought');

@@ -6,6 +6,7 @@ import { DeletedRecordScreen } from '../../components/DeletedRecordScreen.js';
 import { Screen } from '../../components/Screen.js';
 import { SetTabScrolledContext } from '../../hooks/useHeaderCollapse.js';
 import { usePatientRecord } from '../../hooks/usePatientRecord.js';
+import { useUndoScope } from '../../hooks/useToast.js';
 import { PatientHeader } from './PatientHeader.js';
 
 const MAX_SHORT_SCREEN_HEIGHT = 740;
@@ -17,6 +18,7 @@ export function PatientDetailScreen({ patientId, children }) {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [isTabScrolled, setIsTabScrolled] = useState(false);
   const isShortScreen = height / fontScale <= MAX_SHORT_SCREEN_HEIGHT;
+  useUndoScope();
 
   if (!record) return <DeletedRecordScreen />;
   return (

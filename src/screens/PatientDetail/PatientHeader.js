@@ -45,18 +45,30 @@ export function PatientHeader({ record, isCollapsed }) {
         <HeaderAction patient={patient} />
       </ScreenHeader>
       {!isCollapsed && (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
-          <SafetyChips patient={patient} />
-          <LatestVitals vitals={record.vitals} />
+        <View style={styles.details}>
+          <ScrollView
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.scrollContent}
+          >
+            <SafetyChips patient={patient} />
+            <LatestVitals vitals={record.vitals} />
+          </ScrollView>
           <UrgentBanner record={record} />
-        </ScrollView>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // With large text or long allergies the details scroll, so the tabs keep half of the screen.
-  header: { maxHeight: '48%', borderBottomWidth: 1 },
-  details: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  // With large text or long allergies the details scroll, so the tabs stay usable.
+  header: { maxHeight: '56%', borderBottomWidth: 1 },
+  scrollContent: { gap: SPACING.sm },
+  details: {
+    flexShrink: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
@@ -9,7 +9,9 @@ import { useSavedNoteToast } from '../../components/notes/useSavedNoteToast.js';
 import { NotePreview } from '../../components/notes/NotePreview.js';
 import { RADIUS, SPACING } from '../../constants/tokens.js';
 import { canSaveNote } from '../../domain/notes/noteDraft.js';
+import { useCapacityCheck } from '../../hooks/useCapacityCheck.js';
 import { useGenerateReport } from '../../hooks/useGenerateReport.js';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
 import { selectNoteDraft } from '../../store/selectors/patientSelectors.js';
@@ -17,38 +19,34 @@ import { noteDraftChanged } from '../../store/slices/noteDraftsSlice.js';
 import { revertNoteToDraft, sendNoteDraft } from '../../store/thunks/noteThunks.js';
 import { VoiceNoteSheet } from '../VoiceNote/VoiceNoteSheet.js';
 
-// Generate takes Send's position, so it waits until a double tap on Send is over.
-const SEND_CONFIRMATION_MS = 400;
-
 export function QuickNoteBar({ patientId }) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const showSavedToast = useSavedNoteToast();
   const generateReport = useGenerateReport(patientId);
   const openOverlay = useOpenOverlay();
+  const checkCapacity = useCapacityCheck();
   const inputRef = useRef(null);
   const draft = useSelector((state) => selectNoteDraft(state, patientId));
-  const [isJustSent, setIsJustSent] = useState(false);
+  const [sentNoteId, setSentNoteId] = useState(null);
+  // Generate takes Send's position, so it waits until a double tap on Send is over.
+  const isJustSent = useHasJustChanged(sentNoteId) && sentNoteId !== null;
   const hasText = draft.text.trim() !== '';
-
-  useEffect(() => {
-    if (!isJustSent) return undefined;
-    const timeoutId = setTimeout(() => setIsJustSent(false), SEND_CONFIRMATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isJustSent]);
 
   function changeDraft(changedDraft) {
     dispatch(noteDraftChanged({ patientId, draft: changedDraft }));
   }
 
   async function dictateNote() {
+    if (!checkCapacity()) return;
     const shouldTypeInstead = await openOverlay(<VoiceNoteSheet patientId={patientId} />);
     if (shouldTypeInstead) inputRef.current.focus();
   }
 
   function sendNote() {
+    if (!checkCapacity()) return;
     const { note, analysis } = dispatch(sendNoteDraft(patientId));
-    setIsJustSent(true);
+    setSentNoteId(note.id);
     Keyboard.dismiss();
     showSavedToast(analysis, {
       onUndo: () => dispatch(revertNoteToDraft(note)),

@@ -1,12 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
+import { createFakeAuthenticator } from '../../../dev/fakes/createFakeAuthenticator.js';
 import { renderApp, restartApp } from '../../../test/renderApp.js';
-import { pressButton, pressControl } from '../../../test/userActions.js';
+import { advanceTime, pressButton, pressControl } from '../../../test/userActions.js';
 import { DARK_COLORS } from '../../constants/colors.js';
+import { selectPastShifts } from '../../store/selectors/shiftSelectors.js';
+import { endShift } from '../../store/thunks/pastShiftThunks.js';
 
-async function openSettings() {
-  const app = await renderApp({ activeShift: {} });
+async function openSettings(services) {
+  const app = await renderApp({ activeShift: {}, services });
   await pressButton('Settings');
   return app;
 }
@@ -51,4 +54,40 @@ test('after Delete all data, the app is a fresh install', async () => {
   await restartApp(app);
   await pressButton('Get started');
   expect(screen.getByText('No shift yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['accepting', true],
+  ['rejecting', false],
+  ['no passcode', false],
+])('with a check that is "%s", App lock turns on: %s', async (mode, isExpectedOn) => {
+  await openSettings({ authenticator: createFakeAuthenticator({ mode }) });
+  await pressControl('switch', 'App lock');
+  expect(screen.getByRole('switch', { name: 'App lock', checked: isExpectedOn })).toBeOnTheScreen();
+});
+
+describe('Keep past shifts', () => {
+  async function chooseOneDayAt(time) {
+    const { store } = await openSettings();
+    await act(() => store.dispatch(endShift()));
+    jest.setSystemTime(new Date(time));
+    await pressButton('Keep past shifts');
+    await pressControl('radio', '1 day');
+    return () => selectPastShifts(store.getState()).length;
+  }
+
+  test('shortening it says how many shifts will go, before deleting them', async () => {
+    const countPastShifts = await chooseOneDayAt('2027-01-12T12:00');
+    expect(screen.getByText('Delete 1 past shift now?')).toBeOnTheScreen();
+    expect(countPastShifts()).toBe(1);
+    await pressButton('Delete');
+    expect(countPastShifts()).toBe(0);
+  });
+
+  test('a shift is deleted when it passes the limit', async () => {
+    const countPastShifts = await chooseOneDayAt('2027-01-10T06:39');
+    expect(countPastShifts()).toBe(1);
+    await advanceTime(180_000);
+    expect(countPastShifts()).toBe(0);
+  });
 });

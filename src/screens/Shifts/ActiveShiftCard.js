@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import sumBy from 'lodash/sumBy.js';
 import { StyleSheet, View } from 'react-native';
@@ -39,19 +38,15 @@ function StatTile({ value, label, isUrgent }) {
   );
 }
 
-export function ActiveShiftCard({ shift }) {
+export function ActiveShiftCard({ shift, onPress }) {
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const now = useNow();
   const summaries = usePatientSummaries();
   const patientCount = summaries.length;
   const urgentCount = sumBy(summaries, 'urgentCount');
   const summary = formatShiftCounts({ patientCount, urgentCount });
   return (
-    <Touchable
-      aria-label={t('shifts.open', { label: shift.label, summary })}
-      onPress={() => navigation.navigate('PatientList', { shiftId: shift.id })}
-    >
+    <Touchable aria-label={t('shifts.open', { label: shift.label, summary })} onPress={onPress}>
       <LinearGradient
         colors={[colors.gradientStart, colors.gradientEnd]}
         start={{ x: 0, y: 0 }}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTheme } from 'react-native-paper';
 
@@ -21,22 +20,23 @@ function formatSummary(shift) {
 
 export const PastShiftRow = memo(function PastShiftRow({ shift, isFirst, isLast }) {
   const { colors } = useTheme();
-  const navigation = useNavigation();
   return (
     <ListCardItem isFirst={isFirst} isLast={isLast}>
       <SwipeableShift shift={shift}>
-        <ListRow
-          hasChevron
-          leading={
-            <IconTile
-              icon={isNightShift(shift.startedAt) ? 'weather-night' : 'white-balance-sunny'}
-            />
-          }
-          title={shift.label}
-          subtitle={formatSummary(shift)}
-          onPress={() => navigation.navigate('PatientList', { shiftId: shift.id })}
-          style={{ backgroundColor: colors.surface }}
-        />
+        {(onPress) => (
+          <ListRow
+            hasChevron
+            leading={
+              <IconTile
+                icon={isNightShift(shift.startedAt) ? 'weather-night' : 'white-balance-sunny'}
+              />
+            }
+            title={shift.label}
+            subtitle={formatSummary(shift)}
+            onPress={onPress}
+            style={{ backgroundColor: colors.surface }}
+          />
+        )}
       </SwipeableShift>
     </ListCardItem>
   );

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen, useContentStyle } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
+import { EndShiftSuggestion } from '../../components/shifts/EndShiftSuggestion.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
@@ -31,9 +32,12 @@ function StartShiftButton() {
 function CurrentShift({ shift }) {
   if (shift) {
     return (
-      <SwipeableShift shift={shift}>
-        <ActiveShiftCard shift={shift} />
-      </SwipeableShift>
+      <>
+        <EndShiftSuggestion shift={shift} />
+        <SwipeableShift shift={shift}>
+          {(onPress) => <ActiveShiftCard shift={shift} onPress={onPress} />}
+        </SwipeableShift>
+      </>
     );
   }
   return (

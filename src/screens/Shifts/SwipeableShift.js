@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from 'react-native-paper';
@@ -24,9 +26,19 @@ function SwipeAction({ icon, title, tone = 'action', onPress }) {
   );
 }
 
-/** Reveals End and Delete on a swipe. Screen readers reach them through the shift's own menu. */
+/**
+ * Reveals End and Delete on a swipe; screen readers reach them through the shift's own menu.
+ * `children(onPress)` renders the shift.
+ */
 export function SwipeableShift({ shift, children }) {
   const { endAction, deleteAction } = useShiftActions(shift);
+  const navigation = useNavigation();
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  function openShift() {
+    // Releasing a swipe is not a press.
+    if (!isSwiped) navigation.navigate('PatientList', { shiftId: shift.id });
+  }
 
   function renderActions(progress, translation, { close }) {
     return (
@@ -46,8 +58,13 @@ export function SwipeableShift({ shift, children }) {
   }
 
   return (
-    <Swipeable overshootRight={false} renderRightActions={renderActions}>
-      {children}
+    <Swipeable
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+      overshootRight={false}
+      renderRightActions={renderActions}
+    >
+      {children(openShift)}
     </Swipeable>
   );
 }

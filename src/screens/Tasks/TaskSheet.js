@@ -10,6 +10,7 @@ import { FormTextField } from '../../components/fields/TextField.js';
 import { TimeField } from '../../components/fields/TimeField.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
 import { playHaptic } from '../../components/playHaptic.js';
+import { useCapacityCheck } from '../../hooks/useCapacityCheck.js';
 import { useCurrentOverlay } from '../../hooks/useOverlay.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -35,10 +36,12 @@ export function TaskSheet({ patientId, task }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const { closeOverlay } = useCurrentOverlay();
+  const checkCapacity = useCapacityCheck();
   const patient = usePatient(patientId);
   const form = useForm({ defaultValues: buildFormValues(task) });
 
   function saveTask(values) {
+    if (!checkCapacity()) return;
     const details = { ...values, title: values.title.trim() };
     dispatch(task ? updateTask(task, details) : addTask(patientId, details));
     playHaptic();

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -24,10 +24,11 @@ function TimelineItemCard({ item }) {
   const options = useDisplayOptions();
   const { note, vitals } = item;
   const isEditable = useIsPatientEditable((note ?? vitals[0]).patientId);
+  const [isLongPressed, setIsLongPressed] = useState(false);
   const tone = note?.isUrgent || vitals.some((entry) => entry.isUrgent) ? 'urgent' : undefined;
 
   function openActions() {
-    openOverlay(
+    return openOverlay(
       note ? <NoteActionsSheet note={note} /> : <VitalEntryActionsSheet entry={vitals[0]} />,
     );
   }
@@ -36,10 +37,21 @@ function TimelineItemCard({ item }) {
     openOverlay(<VoiceDraftSheet patientId={note.patientId} noteId={note.id} />);
   }
 
+  function handleLongPress() {
+    setIsLongPressed(true);
+    openActions().then(() => setIsLongPressed(false));
+  }
+
+  function handlePress() {
+    if (isLongPressed) return;
+    if (note?.isDraft) openDraft();
+    else openActions();
+  }
+
   const Content = isEditable ? Touchable : View;
   const controlProps = {
     accessibilityHint: t('notes.itemHint'),
-    onPress: note?.isDraft ? openDraft : openActions,
+    onPress: handlePress,
   };
   return (
     <View style={styles.row}>
@@ -47,7 +59,7 @@ function TimelineItemCard({ item }) {
         {formatCompactTime(item.time, options.now)}
       </Text>
       <GestureDetector
-        gesture={Gesture.LongPress().enabled(isEditable).runOnJS(true).onStart(openActions)}
+        gesture={Gesture.LongPress().enabled(isEditable).runOnJS(true).onStart(handleLongPress)}
         touchAction="pan-y"
       >
         <Card collapsable={false} tone={tone} style={styles.card}>

@@ -14,7 +14,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { t } from '../../i18n/index.js';
 import { stopDictation } from '../../store/thunks/dictationThunks.js';
 import { LevelMeter } from './LevelMeter.js';
-import { useDoubleTapGuard } from './useDoubleTapGuard.js';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged.js';
 import { formatRecordingTime } from './voiceDisplay.js';
 
 const WARNING_PERIOD_MS = 30_000;
@@ -48,7 +48,7 @@ function StopButton({ disabled }) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
   // Stop opens over the microphone button.
-  const isGuarded = useDoubleTapGuard();
+  const isGuarded = useHasJustChanged();
 
   function stopRecording() {
     playHaptic();

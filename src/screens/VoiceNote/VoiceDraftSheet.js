@@ -21,7 +21,7 @@ import { selectActiveNote, selectDictation } from '../../store/selectors/dictati
 import { confirmVoiceNote } from '../../store/thunks/dictationThunks.js';
 import { updateNote } from '../../store/thunks/noteThunks.js';
 import { RecordingRow } from './RecordingRow.js';
-import { useDoubleTapGuard } from './useDoubleTapGuard.js';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged.js';
 import { useVoiceNoteDiscard } from './useVoiceNoteDiscard.js';
 import { formatRecordingTime, formatVoiceStatus } from './voiceDisplay.js';
 
@@ -68,7 +68,7 @@ function DraftActions({ note }) {
   const showSavedToast = useSavedNoteToast();
   const discardVoiceNote = useVoiceNoteDiscard(note);
   // These buttons replace Stop.
-  const isGuarded = useDoubleTapGuard();
+  const isGuarded = useHasJustChanged();
 
   function confirmDraft() {
     closeOverlay();

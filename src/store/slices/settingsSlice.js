@@ -2,7 +2,13 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: { tempUnit: 'C', onboardingSeen: false, appearance: 'system' },
+  initialState: {
+    tempUnit: 'C',
+    onboardingSeen: false,
+    appearance: 'system',
+    isAppLockEnabled: false,
+    retentionDays: null,
+  },
   reducers: {
     settingsChanged: (state, { payload: changes }) => ({ ...state, ...changes }),
   },

@@ -1,0 +1,26 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { useSelector } from 'react-redux';
+
+import { useNow } from '../../hooks/useNow.js';
+import { t } from '../../i18n/index.js';
+import { selectIsShiftFull } from '../../store/selectors/storageSelectors.js';
+import { Banner } from '../Banner.js';
+import { useShiftActions } from './useShiftActions.js';
+
+/** Shown when the active shift is full, or has been open for over 24 hours. */
+export function EndShiftSuggestion({ shift }) {
+  const { endAction } = useShiftActions(shift);
+  const isFull = useSelector(selectIsShiftFull);
+  const isOverlong = useNow() - new Date(shift.startedAt) > millisecondsInDay;
+  if (!isFull && !isOverlong) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="clock-alert-outline"
+      actionLabel={endAction.title}
+      onPress={endAction.onPress}
+    >
+      {t(isFull ? 'storage.shiftFull' : 'shifts.overlong')}
+    </Banner>
+  );
+}

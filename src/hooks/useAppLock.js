@@ -1,0 +1,46 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import inRange from 'lodash/inRange.js';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { t } from '../i18n/index.js';
+import { selectSettings } from '../store/selectors/settingsSelectors.js';
+import { useAppStateChange } from './useAppStateChange.js';
+import { useServices } from './useServices.js';
+
+const LOCK_TIMEOUT_MS = millisecondsInMinute;
+
+/**
+ * `lockStatus` is `unlocked`, `locked`, or `away` while the app is in the background, so that no
+ * patient data shows on return before the time away is known.
+ */
+export function useAppLock() {
+  const { authenticator } = useServices();
+  const { isAppLockEnabled } = useSelector(selectSettings);
+  const [lock, setLock] = useState({ status: isAppLockEnabled ? 'locked' : 'unlocked' });
+
+  useAppStateChange((appState) => {
+    const timestamp = Date.now();
+    setLock((current) => {
+      if (appState === 'background' && current.status === 'unlocked' && isAppLockEnabled) {
+        return { status: 'away', timestamp };
+      }
+      if (appState === 'active' && current.status === 'away') {
+        // A negative duration means that the clock was set back.
+        return {
+          status: inRange(timestamp - current.timestamp, LOCK_TIMEOUT_MS) ? 'unlocked' : 'locked',
+        };
+      }
+      return current;
+    });
+  });
+
+  async function unlockApp() {
+    const hasScreenLock = await authenticator.hasScreenLock();
+    if (!hasScreenLock || (await authenticator.authenticateUser(t('privacy.unlockPrompt')))) {
+      setLock({ status: 'unlocked' });
+    }
+  }
+
+  return { lockStatus: lock.status, unlockApp };
+}

@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeAuthenticator } from '../../../dev/fakes/createFakeAuthenticator.js';
+import { FAKE_TRANSCRIPT } from '../../../dev/fakes/createFakeTranscriber.js';
+import { changeAppState } from '../../../test/fakeAppState.js';
+import { renderApp, renderPatientDetail } from '../../../test/renderApp.js';
+import { fillField, pressButton } from '../../../test/userActions.js';
+
+const activeShift = { settings: { isAppLockEnabled: true } };
+
+async function leaveAndReturn({ services }, durationMs) {
+  jest.spyOn(services.authenticator, 'authenticateUser').mockResolvedValueOnce(false);
+  await changeAppState('background');
+  jest.setSystemTime(Date.now() + durationMs);
+  await changeAppState('active');
+}
+
+test('the app is locked at start, with its screens hidden', async () => {
+  await renderApp({
+    activeShift,
+    services: { authenticator: createFakeAuthenticator({ mode: 'rejecting' }) },
+  });
+  expect(screen.getByText('Wardbrief is locked')).toBeOnTheScreen();
+  expect(screen.queryByText('Jan 8 Night')).toBeNull();
+});
+
+test('a phone with no passcode is never locked out', async () => {
+  await renderApp({
+    activeShift,
+    services: { authenticator: createFakeAuthenticator({ mode: 'no passcode' }) },
+  });
+  expect(screen.getByText('Jan 8 Night')).toBeOnTheScreen();
+});
+
+test.each([
+  [59_000, 'Bed 2 · R.M.'],
+  [60_000, 'Wardbrief is locked'],
+  [-3_600_000, 'Wardbrief is locked'],
+])('after %i ms away the app shows %j', async (durationMs, expectedHeading) => {
+  await leaveAndReturn(await renderPatientDetail({ activeShift }), durationMs);
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
+test('locking keeps a half-filled form', async () => {
+  const app = await renderPatientDetail({ activeShift });
+  await pressButton('Edit patient');
+  await fillField('Allergies', 'Latex');
+  await leaveAndReturn(app, 60_000);
+  await pressButton('Unlock');
+  expect(screen.getByLabelText('Allergies')).toHaveDisplayValue('Latex');
+});
+
+test('locking keeps a recording', async () => {
+  const app = await renderPatientDetail({ activeShift });
+  await pressButton('Dictate a note');
+  await leaveAndReturn(app, 60_000);
+  await pressButton('Unlock');
+  expect(screen.getByLabelText('Transcript')).toHaveDisplayValue(FAKE_TRANSCRIPT);
+});
+
+test('the app is hidden from the app switcher without app lock too', async () => {
+  const { services } = await renderApp();
+  expect(services.hideFromAppSwitcher).toHaveBeenCalledTimes(1);
+});
