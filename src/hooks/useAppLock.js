@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import inRange from 'lodash/inRange.js';
 import { useState } from 'react';
+import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { t } from '../i18n/index.js';
@@ -37,9 +38,10 @@ export function useAppLock() {
 
   async function unlockApp() {
     const hasScreenLock = await authenticator.hasScreenLock();
-    if (!hasScreenLock || (await authenticator.authenticateUser(t('privacy.unlockPrompt')))) {
-      setLock({ status: 'unlocked' });
-    }
+    if (hasScreenLock && !(await authenticator.authenticateUser(t('privacy.unlockPrompt')))) return;
+    // The result can arrive after the `background` event, and the timeout must still start.
+    const isInBackground = AppState.currentState === 'background';
+    setLock(isInBackground ? { status: 'away', timestamp: Date.now() } : { status: 'unlocked' });
   }
 
   return { lockStatus: lock.status, unlockApp };

@@ -1,7 +1,8 @@
 import difference from 'lodash/difference.js';
 
 import { selectArchiveIds, selectReferencedAudioUris } from './selectors/storageSelectors.js';
-import { deleteArchives, deleteUnreferencedAudio } from './thunks/cleanupThunks.js';
+import { writeFailureChanged } from './slices/storageSlice.js';
+import { deleteArchives, deleteUnreferencedAudio, retryCleanup } from './thunks/cleanupThunks.js';
 
 function listRemovedValues(selectValues, previousState, state) {
   const previousValues = selectValues(previousState);
@@ -18,6 +19,8 @@ export function cleanupMiddleware({ dispatch, getState }) {
     const archiveIds = listRemovedValues(selectArchiveIds, previousState, getState());
     if (audioUris.length > 0) dispatch(deleteUnreferencedAudio());
     if (archiveIds.length > 0) dispatch(deleteArchives(archiveIds));
+    const hasWriteRecovered = writeFailureChanged.match(action) && !action.payload;
+    if (hasWriteRecovered) dispatch(retryCleanup());
     return result;
   };
 }

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { AppState, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { useAppLock } from '../../hooks/useAppLock.js';
+import { useAppStateChange } from '../../hooks/useAppStateChange.js';
 import { t } from '../../i18n/index.js';
 
 function leaveApp() {
@@ -13,7 +14,18 @@ function leaveApp() {
 }
 
 function UnlockPrompt({ onUnlock }) {
-  const promptOnMount = useEffectEvent(onUnlock);
+  const hasPromptedRef = useRef(false);
+
+  // The system shows no prompt unless the app is active. The prompt itself changes `appState`, so
+  // prompting on every change would reopen it after each Cancel.
+  function promptOnce(appState) {
+    if (hasPromptedRef.current || ['background', 'inactive'].includes(appState)) return;
+    hasPromptedRef.current = true;
+    onUnlock();
+  }
+
+  const promptOnMount = useEffectEvent(() => promptOnce(AppState.currentState));
+  useAppStateChange(promptOnce);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createFakeAuthenticator } from '../../../dev/fakes/createFakeAuthenticator.js';
 import { FAKE_TRANSCRIPT } from '../../../dev/fakes/createFakeTranscriber.js';
@@ -14,6 +15,15 @@ async function leaveAndReturn({ services }, durationMs) {
   jest.setSystemTime(Date.now() + durationMs);
   await changeAppState('active');
 }
+
+function setAppState(appState) {
+  AppState.currentState = appState;
+  return changeAppState(appState);
+}
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
 
 test('the app is locked at start, with its screens hidden', async () => {
   await renderApp({
@@ -39,6 +49,42 @@ test.each([
 ])('after %i ms away the app shows %j', async (durationMs, expectedHeading) => {
   await leaveAndReturn(await renderPatientDetail({ activeShift }), durationMs);
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
+describe('the prompt', () => {
+  async function renderLockedApp() {
+    const authenticator = createFakeAuthenticator({ mode: 'rejecting' });
+    const authenticateUser = jest.spyOn(authenticator, 'authenticateUser');
+    await renderApp({ activeShift, services: { authenticator } });
+    return authenticateUser;
+  }
+
+  test('waits until the app is active', async () => {
+    AppState.currentState = 'background';
+    const authenticateUser = await renderLockedApp();
+    expect(authenticateUser).not.toHaveBeenCalled();
+    await setAppState('active');
+    expect(authenticateUser).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not reopened by its own AppState changes', async () => {
+    const authenticateUser = await renderLockedApp();
+    await setAppState('inactive');
+    await setAppState('active');
+    expect(authenticateUser).toHaveBeenCalledTimes(1);
+  });
+
+  test('starts the lock timeout when it succeeds in the background', async () => {
+    const authenticateUser = await renderLockedApp();
+    authenticateUser.mockImplementationOnce(async () => {
+      AppState.currentState = 'background';
+      return true;
+    });
+    await pressButton('Unlock');
+    jest.setSystemTime(Date.now() + 60_000);
+    await setAppState('active');
+    expect(screen.getByText('Wardbrief is locked')).toBeOnTheScreen();
+  });
 });
 
 test('locking keeps a half-filled form', async () => {

@@ -8,18 +8,22 @@ import { t } from '../../i18n/index.js';
 import { selectLoadFailureReason } from '../../store/selectors/storageSelectors.js';
 import { loadStoredData } from '../../store/thunks/storageThunks.js';
 
+function getFailureMessage(reason) {
+  if (reason === 'deletionFailed') return t('settings.deleteAllFailed');
+  return `${t(`storage.failureReasons.${reason}`)} ${t('storage.nothingErased')}`;
+}
+
 export function RecoveryScreen() {
   const dispatch = useDispatch();
   const confirmDataDeletion = useDataDeletion();
   const reason = useSelector(selectLoadFailureReason);
-  const message = `${t(`storage.failureReasons.${reason}`)} ${t('storage.nothingErased')}`;
   return (
     <Screen>
       <EmptyState
         icon="database-alert-outline"
         tone="warning"
         title={t('storage.recoveryTitle')}
-        message={message}
+        message={getFailureMessage(reason)}
       >
         <Button
           icon="refresh"

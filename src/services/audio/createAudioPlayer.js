@@ -1,6 +1,6 @@
 import noop from 'lodash/noop.js';
 
-import { createSerialQueue } from './createSerialQueue.js';
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
 
 /** Plays one recording at a time. A `play` that resolves gets exactly one `onEnd` call. */
 export function createAudioPlayer({ audioStore, playAudioFile }) {

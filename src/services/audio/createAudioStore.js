@@ -1,6 +1,6 @@
 import { concatenateSegments, getSegmentDurationMs } from '../../domain/audio/pcm.js';
 import { decodeWav, encodeWav } from '../../domain/audio/wav.js';
-import { createSerialQueue } from './createSerialQueue.js';
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
 
 const RECORDINGS_DIRECTORY = 'recordings';
 const SEGMENT_FILE_PATTERN = /^\d+\.wav$/;

@@ -2,7 +2,7 @@ import noop from 'lodash/noop.js';
 
 import { createSegmenter } from '../../domain/audio/createSegmenter.js';
 import { MAX_RECORDING_MS } from '../../domain/audio/recordingLimit.js';
-import { createSerialQueue } from './createSerialQueue.js';
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { createTranscriptionQueue } from './createTranscriptionQueue.js';
 
 export const BUFFER_TIMEOUT_MS = 3000;

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop.js';
 
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { createRecording } from './createRecording.js';
-import { createSerialQueue } from './createSerialQueue.js';
 import { createTranscriptionQueue } from './createTranscriptionQueue.js';
 import { postSegment } from './postSegment.js';
 

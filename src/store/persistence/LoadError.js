@@ -2,7 +2,8 @@
 export class LoadError extends Error {
   /** @param {string} reason A value of `selectLoadFailureReason`. */
   constructor(reason, rowKey) {
-    super(`Loading row "${rowKey}" failed with reason ${reason}`);
+    const subject = rowKey ? `row "${rowKey}"` : 'stored data';
+    super(`Loading ${subject} failed with reason ${reason}`);
     this.name = 'LoadError';
     this.reason = reason;
   }

@@ -89,6 +89,7 @@ export function createPersistence(services, sliceKeys) {
     flushChanges,
     loadState: (targetStore) => enqueueTask(() => loadState(targetStore)),
     revokeKey: () => enqueueTask(revokeKey),
-    isSliceStored: (sliceKey) => storedStates[sliceKey] !== undefined,
+    /** Undefined before the slice's first write, and after a failed one. */
+    getStoredState: (sliceKey) => storedStates[sliceKey],
   };
 }

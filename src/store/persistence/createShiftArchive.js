@@ -11,11 +11,13 @@ export function listArchiveIds(rowKeys) {
 
 /** The records of ended shifts, one row for each. A row is never changed, only replaced by a new id. */
 export function createShiftArchive(rowStorage, persistence) {
+  const discardedArchiveIds = new Set();
+
   async function writeRecords(archiveId, records) {
     await persistence.flushChanges();
     await persistence.enqueueTask(() => {
       // An archive without the list of past shifts would load as corrupt data.
-      if (!persistence.isSliceStored('pastShifts')) {
+      if (!persistence.getStoredState('pastShifts')) {
         throw new Error(`Cannot write archiveId "${archiveId}" before pastShifts is stored`);
       }
       return rowStorage.writeRow(KEY_PREFIX + archiveId, records, MAX_ARCHIVE_ROW_LENGTH);
@@ -28,9 +30,28 @@ export function createShiftArchive(rowStorage, persistence) {
     return records;
   }
 
-  function deleteRecords(archiveId) {
-    return persistence.enqueueTask(() => rowStorage.deleteRow(KEY_PREFIX + archiveId));
+  /** Marks the row for `deleteDiscardedRecords`. */
+  function discardRecords(archiveId) {
+    discardedArchiveIds.add(archiveId);
   }
 
-  return { writeRecords, readRecords, deleteRecords };
+  // Only the list has to be stored: in a full database, the active shift cannot be written until
+  // these rows are deleted.
+  function deleteDiscardedRecords() {
+    return persistence.enqueueTask(async () => {
+      const storedShifts = persistence.getStoredState('pastShifts')?.shifts;
+      if (!storedShifts) return;
+      for (const archiveId of discardedArchiveIds) {
+        if (storedShifts.some((shift) => shift.archiveId === archiveId)) continue;
+        try {
+          await rowStorage.deleteRow(KEY_PREFIX + archiveId);
+          discardedArchiveIds.delete(archiveId);
+        } catch {
+          // The next call, or the next start, repeats the deletion.
+        }
+      }
+    });
+  }
+
+  return { writeRecords, readRecords, discardRecords, deleteDiscardedRecords };
 }

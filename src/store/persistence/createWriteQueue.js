@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../../services/audio/createSerialQueue.js';
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
 
 const WRITE_INTERVAL_MS = 200;
 const RETRY_INTERVAL_MS = 2000;

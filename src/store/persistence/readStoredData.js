@@ -10,6 +10,16 @@ async function deleteAllAudio(audioStore) {
   await audioStore.deletePlaybackFile();
 }
 
+async function finishDeletion({ rowStorage, encryption, audioStore }) {
+  try {
+    await deleteAllAudio(audioStore);
+    await rowStorage.deleteAllRows();
+    await encryption.createKey();
+  } catch {
+    throw new LoadError('deletionFailed');
+  }
+}
+
 /**
  * Loads the key and resolves to `{ sliceStates, archiveIds }`. A revoked key means that all data
  * is being deleted, so the deletion is finished first. Otherwise a rejection changes nothing.
@@ -17,14 +27,14 @@ async function deleteAllAudio(audioStore) {
 export async function readStoredData({ rowStorage, encryption, audioStore }, sliceKeys) {
   const keyStatus = await encryption.loadKey();
   if (keyStatus === 'revoked') {
-    await deleteAllAudio(audioStore);
-    await rowStorage.deleteAllRows();
+    await finishDeletion({ rowStorage, encryption, audioStore });
+    return { sliceStates: {}, archiveIds: [] };
   }
 
   const rowKeys = await rowStorage.listRowKeys();
   const archiveIds = listArchiveIds(rowKeys);
   const hasData = archiveIds.length > 0 || rowKeys.some((rowKey) => rowKey.startsWith(KEY_PREFIX));
-  if (hasData && keyStatus !== 'available') throw new LoadError('missingKey', rowKeys[0]);
+  if (hasData && keyStatus === 'missing') throw new LoadError('missingKey', rowKeys[0]);
 
   const sliceStates = {};
   for (const sliceKey of sliceKeys) {
@@ -35,6 +45,6 @@ export async function readStoredData({ rowStorage, encryption, audioStore }, sli
     throw new LoadError('corrupt', `${KEY_PREFIX}pastShifts`);
   }
 
-  if (keyStatus !== 'available') await encryption.createKey();
+  if (keyStatus === 'missing') await encryption.createKey();
   return { sliceStates, archiveIds };
 }

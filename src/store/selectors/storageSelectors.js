@@ -10,8 +10,8 @@ import { selectPastShifts } from './shiftSelectors.js';
 export const selectLoadStatus = (state) => state.storage.loadStatus;
 
 /**
- * `unreadable`, `corrupt`, `missingKey`, `migrationFailed` or `newerVersion`, from a failed load
- * until a load succeeds. Otherwise null.
+ * `unreadable`, `corrupt`, `missingKey`, `migrationFailed`, `newerVersion` or `deletionFailed`,
+ * from a failed load until a load succeeds. Otherwise null.
  */
 export const selectLoadFailureReason = (state) => state.storage.loadFailureReason;
 

@@ -19,7 +19,16 @@ export function deleteUnreferencedAudio() {
 /** Deletes archive rows, once the list of shifts without them is stored. */
 export function deleteArchives(archiveIds) {
   return async (dispatch, getState, { shiftArchive, flushPersistedState }) => {
-    if (!(await flushPersistedState())) return;
-    await Promise.allSettled(archiveIds.map((archiveId) => shiftArchive.deleteRecords(archiveId)));
+    archiveIds.forEach((archiveId) => shiftArchive.discardRecords(archiveId));
+    await flushPersistedState();
+    await shiftArchive.deleteDiscardedRecords();
+  };
+}
+
+/** Repeats the deletions that a failed write postponed. */
+export function retryCleanup() {
+  return async (dispatch, getState, { shiftArchive }) => {
+    await shiftArchive.deleteDiscardedRecords();
+    await dispatch(deleteUnreferencedAudio());
   };
 }

@@ -1,54 +1,23 @@
 import { analyzeNote, getUrgencyToggleChanges } from '../../domain/notes/analyzeNote.js';
-import { EMPTY_NOTE_DRAFT, getNoteDraft } from '../../domain/notes/noteDraft.js';
-import { groupReadingsIntoEntries } from '../../domain/vitals/groupReadingsIntoEntries.js';
+import { buildNewNoteFields, buildNoteWithVitals } from '../../domain/notes/buildNote.js';
+import { getNoteDraft } from '../../domain/notes/noteDraft.js';
 import { selectActiveNote } from '../selectors/dictationSelectors.js';
 import { selectNoteDraft } from '../selectors/patientSelectors.js';
 import { noteDraftChanged, noteDraftCleared } from '../slices/noteDraftsSlice.js';
 import { noteDeleted, noteSaved } from '../slices/notesSlice.js';
 
-/**
- * Stores a new or changed note, with its urgency and vitals derived again from its text.
- * An unconfirmed voice note (`isDraft`) changes no vitals. Returns `{ note, analysis }`.
- */
+/** Stores a new or changed note with the vitals in its text. Returns `{ note, analysis }`. */
 export function saveNote(fields) {
   return (dispatch, getState, { createId }) => {
-    const text = fields.isDraft ? fields.text : fields.text.trim();
-    const analysis = analyzeNote({ ...fields, text });
-    const note = {
-      ...fields,
-      text,
-      isUrgent: analysis.isUrgent,
-      urgentReason: analysis.urgentReason,
-    };
-    const vitals = groupReadingsIntoEntries(analysis.parsedReadings, note.createdAt).map(
-      (entry) => ({
-        ...entry,
-        id: createId(),
-        patientId: note.patientId,
-        noteId: note.id,
-      }),
-    );
-    dispatch(noteSaved({ note, vitals: note.isDraft ? null : vitals }));
+    const { note, vitals, analysis } = buildNoteWithVitals(fields, createId);
+    dispatch(noteSaved({ note, vitals }));
     return { note, analysis };
   };
 }
 
 export function addNote(fields) {
-  return (dispatch, getState, { createId }) => {
-    const savedAt = new Date().toISOString();
-    return dispatch(
-      saveNote({
-        ...EMPTY_NOTE_DRAFT,
-        id: createId(),
-        source: 'typed',
-        audioUri: null,
-        transcriptStatus: 'done',
-        createdAt: savedAt,
-        updatedAt: savedAt,
-        ...fields,
-      }),
-    );
-  };
+  return (dispatch, getState, { createId }) =>
+    dispatch(saveNote(buildNewNoteFields(fields, { createId, now: new Date() })));
 }
 
 /** Applies `changes` to the stored note, which a transcript may have changed since the caller read it. */
@@ -86,6 +55,8 @@ export function sendNoteDraft(patientId) {
 /** Undoes `sendNoteDraft`. Text typed since then stays, after the note's text. */
 export function revertNoteToDraft(note) {
   return (dispatch, getState) => {
+    // The Undo toast can outlive the note's patient or shift.
+    if (!selectActiveNote(getState(), note.id)) return;
     const { patientId } = note;
     const newerDraft = selectNoteDraft(getState(), patientId);
     const draft = {

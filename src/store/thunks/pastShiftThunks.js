@@ -1,16 +1,17 @@
-import { configureStore } from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 
+import { buildNewNoteFields, buildNoteWithVitals } from '../../domain/notes/buildNote.js';
 import { listAudioUris } from '../../domain/notes/voiceNotes.js';
-import { selectShift, selectShiftRecords } from '../selectors/shiftSelectors.js';
+import { selectActiveShift, selectShift, selectShiftRecords } from '../selectors/shiftSelectors.js';
 import { selectUnfinishedWork } from '../selectors/unfinishedWorkSelectors.js';
 import { activeShiftReducer } from '../slices/activeShiftReducer.js';
+import { noteDraftCleared } from '../slices/noteDraftsSlice.js';
+import { noteSaved } from '../slices/notesSlice.js';
 import { pastShiftOpened, pastShiftOpenFailed } from '../slices/openedShiftSlice.js';
 import { pastShiftUpdated, shiftEnded } from '../slices/pastShiftsSlice.js';
 import { patientDeleted } from '../slices/patientsSlice.js';
 import { deleteArchives } from './cleanupThunks.js';
-import { sendNoteDraft } from './noteThunks.js';
 
 // A transcript that arrives after the end is dropped, so its note keeps the audio as failed.
 function settleNote(note) {
@@ -18,26 +19,20 @@ function settleNote(note) {
 }
 
 /**
- * Returns the active shift's records with each unsent quick note saved. It works on a copy of
- * `state`, so that the drafts are still drafts when ending fails or the app is stopped.
+ * Returns the active shift's records with each unsent quick note saved. It dispatches nothing, so
+ * the drafts are still drafts when ending fails or the app is stopped.
  */
-function buildRecordsWithSentDrafts(state, services) {
-  const store = configureStore({
-    reducer: (copy, action) => ({
-      ...copy,
-      activeShift: activeShiftReducer(copy.activeShift, action),
-    }),
-    preloadedState: { ...state, activeShift: omit(state.activeShift, '_persist') },
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({
-        thunk: { extraArgument: services },
-        immutableCheck: false,
-        serializableCheck: false,
-      }),
-    devTools: false,
-  });
-  selectUnfinishedWork(state).quickNote.forEach(({ id }) => store.dispatch(sendNoteDraft(id)));
-  return store.getState().activeShift;
+function buildRecordsWithSentDrafts(state, createId) {
+  const now = new Date();
+  let records = omit(state.activeShift, '_persist');
+  for (const { id: patientId } of selectUnfinishedWork(state).quickNote) {
+    const draft = records.noteDrafts[patientId];
+    const fields = buildNewNoteFields({ ...draft, patientId }, { createId, now });
+    const { note, vitals } = buildNoteWithVitals(fields, createId);
+    records = activeShiftReducer(records, noteSaved({ note, vitals }));
+    records = activeShiftReducer(records, noteDraftCleared(patientId));
+  }
+  return records;
 }
 
 function buildEndedRecords(activeRecords) {
@@ -71,18 +66,19 @@ function archiveRecords(records) {
  * with the shift still active, when the archive cannot be written.
  */
 export function endShift() {
-  return async (dispatch, getState, services) => {
+  return async (dispatch, getState, { createId }) => {
     const activeRecords = getState().activeShift;
     if (!activeRecords.shift) return true;
 
-    const records = buildEndedRecords(buildRecordsWithSentDrafts(getState(), services));
+    const records = buildEndedRecords(buildRecordsWithSentDrafts(getState(), createId));
     const pastShift = await dispatch(archiveRecords(records));
     if (!pastShift) return false;
 
     // A transcript or report that arrived during the write belongs in the archive.
     if (getState().activeShift !== activeRecords) {
       dispatch(deleteArchives([pastShift.archiveId]));
-      return dispatch(endShift());
+      const isStillActive = selectActiveShift(getState())?.id === pastShift.id;
+      return isStillActive ? dispatch(endShift()) : true;
     }
     dispatch(shiftEnded(pastShift));
     dispatch(pastShiftOpened(records));

@@ -60,6 +60,21 @@ test('ending saves an unsent quick note', async () => {
   expect(await readArchivedNoteTexts()).toEqual(['Awake', 'Unsent']);
 });
 
+test('ending saves the vitals in an unsent quick note', async () => {
+  store.dispatch(noteDraftChanged({ patientId: patient.id, draft: { text: 'HR 84' } }));
+  await store.dispatch(endShift());
+  const { vitals } = store.getState().openedShift.records;
+  expect(vitals[patient.id]).toMatchObject([{ heartRate: 84 }]);
+});
+
+test('a shift that starts while the archive is written stays active', async () => {
+  const ending = store.dispatch(endShift());
+  store.dispatch(deleteShift(buildShift()));
+  seedActiveShift(store, { shift: buildShift({ id: 'next-shift' }) });
+  await ending;
+  expect(selectActiveShift(store.getState())).toMatchObject({ id: 'next-shift' });
+});
+
 test('a note that arrives while the archive is written is archived', async () => {
   const ending = store.dispatch(endShift());
   store.dispatch(addNote({ patientId: patient.id, text: 'Late' }));

@@ -6,7 +6,7 @@ import {
 import { createTestDevice } from '../../../test/fixtures/createTestDevice.js';
 import fixture from '../../../test/fixtures/storageVersion1.json';
 import { selectActiveShift } from '../selectors/shiftSelectors.js';
-import { selectLoadStatus } from '../selectors/storageSelectors.js';
+import { selectLoadFailureReason, selectLoadStatus } from '../selectors/storageSelectors.js';
 import { endShift, openShift } from './pastShiftThunks.js';
 import { deleteAllData, flushStoredData, loadStoredData } from './storageThunks.js';
 
@@ -109,6 +109,13 @@ describe('deleteAllData', () => {
     app.faults.stopAtWrite(1);
     await app.dispatch(deleteAllData());
     await expectFreshInstall(device, await device.startApp());
+  });
+
+  test('reports a failure after the key is revoked as an unfinished deletion', async () => {
+    const app = await (await createTestDevice(fixture)).startApp();
+    jest.spyOn(app.services.storage, 'clear').mockRejectedValueOnce(new Error('Database locked'));
+    await app.dispatch(deleteAllData());
+    expect(selectLoadFailureReason(app.getState())).toBe('deletionFailed');
   });
 
   test('is finished by loading again after a failure', async () => {
