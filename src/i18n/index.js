@@ -1,6 +1,8 @@
 import { createInstance } from 'i18next';
 
 import { common } from './common.js';
+import { due } from './due.js';
+import { handoff } from './handoff.js';
 import { medications } from './medications.js';
 import { notes } from './notes.js';
 import { patients } from './patients.js';
@@ -22,6 +24,8 @@ i18n.init({
     en: {
       translation: {
         common,
+        due,
+        handoff,
         medications,
         notes,
         patients,

@@ -34,6 +34,14 @@ export const patients = {
     Tasks: 'Tasks',
     Reports: 'Reports',
   },
+  chartCheck: {
+    title: 'Check against the chart',
+    open: 'Review',
+    message: 'These came from your last shift and may have changed. Tap one to correct it.',
+    medications: 'Medications',
+    notRecorded: 'Not recorded',
+    confirm: 'They match the chart',
+  },
   form: {
     bedRequired: 'Enter a bed or room',
     bedInUse: '{{alias}} is in this bed',

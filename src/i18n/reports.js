@@ -33,6 +33,8 @@ export const reports = {
         'This patient’s entries don’t fit in one AI request. An offline draft includes all of them.',
     },
   },
+  previousPatient: 'Previous patient',
+  nextPatient: 'Next patient',
   edited: 'Edited',
   editSection: 'Edit {{section}}',
   savesAsYouType: 'Saves as you type',

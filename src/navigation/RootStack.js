@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
+import { DueScreen } from '../screens/Due/DueScreen.js';
 import { FirstRunScreen } from '../screens/FirstRun/FirstRunScreen.js';
+import { HandoffScreen } from '../screens/Handoff/HandoffScreen.js';
 import { MedicationEditScreen } from '../screens/MedicationEdit/MedicationEditScreen.js';
 import { PatientEditScreen } from '../screens/PatientEdit/PatientEditScreen.js';
 import { PatientListScreen } from '../screens/PatientList/PatientListScreen.js';
@@ -36,6 +38,8 @@ export function RootStack() {
           <Stack.Screen name="VitalsEdit" component={VitalsEditScreen} />
           <Stack.Screen name="MedicationEdit" component={MedicationEditScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="Handoff" component={HandoffScreen} />
+          <Stack.Screen name="Due" component={DueScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Thresholds" component={ThresholdsScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />

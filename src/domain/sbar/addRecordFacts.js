@@ -16,9 +16,19 @@ import { URGENT_PREFIX } from './sections.js';
 
 // A blank field is unknown. It must never read as "no allergies" or "full code".
 const NOT_RECORDED = 'not recorded';
+const CHART_CHECK_LINE =
+  'Check against the chart: details and medications were carried over from an earlier shift and are not confirmed.';
 
-function listPatientLines({ diagnosis, admitDate, allergies, codeStatus, history }) {
+function listPatientLines({
+  diagnosis,
+  admitDate,
+  allergies,
+  codeStatus,
+  history,
+  needsChartCheck,
+}) {
   return [
+    needsChartCheck && CHART_CHECK_LINE,
     trim(diagnosis) && `Diagnosis: ${trim(diagnosis)}`,
     admitDate && `Admitted: ${formatCalendarDate(admitDate)}`,
     `Allergies: ${trim(allergies) || NOT_RECORDED}`,

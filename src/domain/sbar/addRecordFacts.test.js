@@ -1,6 +1,7 @@
 import {
   buildMedication,
   buildNote,
+  buildPatient,
   buildPatientRecord,
   buildTask,
   buildVitalEntry,
@@ -168,4 +169,9 @@ describe('recommendation', () => {
       `Voice note: 06:15 ${expected}`,
     );
   });
+});
+
+test('says that a carried-over patient is not yet checked against the chart', () => {
+  const { background } = buildFacts({ patient: buildPatient({ needsChartCheck: true }) });
+  expect(background).toMatch(/^Check against the chart:/);
 });

@@ -9,6 +9,7 @@ import { usePatientDeletion } from '../../components/usePatientDeletion.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
+import { ChartCheckBanner } from './ChartCheckBanner.js';
 import { LatestVitals } from './LatestVitals.js';
 import { SafetyChips } from './SafetyChips.js';
 import { UrgentBanner } from './UrgentBanner.js';
@@ -51,6 +52,7 @@ export function PatientHeader({ record, isCollapsed }) {
             alwaysBounceVertical={false}
             contentContainerStyle={styles.scrollContent}
           >
+            <ChartCheckBanner record={record} />
             <SafetyChips patient={patient} />
             <LatestVitals vitals={record.vitals} />
           </ScrollView>

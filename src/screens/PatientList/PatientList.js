@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar.js';
 import { Button } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { useContentStyle } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
@@ -69,7 +70,14 @@ export function PatientList({ shift, summaries }) {
       />
       {isActive && (
         <BottomBar>
-          <Button {...addButtonProps} />
+          <ButtonRow>
+            <Button variant="tonal" {...addButtonProps} />
+            <Button
+              icon="swap-horizontal"
+              label={t('handoff.title')}
+              onPress={() => navigation.navigate('Handoff')}
+            />
+          </ButtonRow>
         </BottomBar>
       )}
     </>

@@ -51,6 +51,7 @@ export function PatientRow({ summary }) {
     urgentCount > 0 && t('patients.urgentCount', { count: urgentCount }),
     ...shownFlags.map((flag) => flag.summary),
     taskCountText,
+    patient.needsChartCheck && t('patients.chartCheck.title'),
   );
   return (
     <Touchable
@@ -81,6 +82,13 @@ export function PatientRow({ summary }) {
             </Text>
           </View>
         </View>
+        {patient.needsChartCheck && (
+          <Chip
+            tone="warning"
+            icon="clipboard-search-outline"
+            label={t('patients.chartCheck.title')}
+          />
+        )}
         {urgentCount > 0 && <UrgentFlagLines flags={shownFlags} />}
       </Card>
     </Touchable>

@@ -1,4 +1,4 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { BottomBar } from '../../components/BottomBar.js';
 import { Button } from '../../components/Button.js';
@@ -7,18 +7,20 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useGenerateReport } from '../../hooks/useGenerateReport.js';
 import { t } from '../../i18n/index.js';
+import { selectCanRetryReport } from '../../store/selectors/reportSelectors.js';
 import { addOfflineReport } from '../../store/thunks/reportThunks.js';
 
-const UNREACHABLE_FAILURE = { textKey: 'unreachable', icon: 'cloud-off-outline', canRetry: true };
+const UNREACHABLE_FAILURE = { textKey: 'unreachable', icon: 'cloud-off-outline' };
 const FAILURES_BY_CODE = {
-  INVALID_MODEL_OUTPUT: { textKey: 'malformed', icon: 'file-alert-outline', canRetry: true },
-  RECORD_TOO_LONG: { textKey: 'tooLong', icon: 'text-box-multiple-outline', canRetry: false },
+  INVALID_MODEL_OUTPUT: { textKey: 'malformed', icon: 'file-alert-outline' },
+  RECORD_TOO_LONG: { textKey: 'tooLong', icon: 'text-box-multiple-outline' },
 };
 
 export function ReportFailure({ patientId, errorCode }) {
   const dispatch = useDispatch();
   const generateReport = useGenerateReport(patientId);
-  const { textKey, icon, canRetry } = FAILURES_BY_CODE[errorCode] ?? UNREACHABLE_FAILURE;
+  const canRetry = useSelector((state) => selectCanRetryReport(state, patientId));
+  const { textKey, icon } = FAILURES_BY_CODE[errorCode] ?? UNREACHABLE_FAILURE;
   const title = t(`reports.failures.${textKey}.title`);
   useAnnouncement(title);
   return (

@@ -9,7 +9,9 @@ import { useNow } from '../../hooks/useNow.js';
 import { usePatientRecord } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
 import { selectReport, selectReportRequest } from '../../store/selectors/reportSelectors.js';
+import { PatientStepper } from './PatientStepper.js';
 import { ReportFailure } from './ReportFailure.js';
+import { ReportMissing } from './ReportMissing.js';
 import { ReportProgress } from './ReportProgress.js';
 import { ReportView } from './ReportView.js';
 
@@ -29,12 +31,15 @@ export function ReportScreen({ route }) {
     : t('reports.subtitle');
   return (
     <Screen>
-      <ScreenHeader title={formatPatientTitle(record.patient)} subtitle={subtitle} />
+      <ScreenHeader title={formatPatientTitle(record.patient)} subtitle={subtitle}>
+        <PatientStepper patient={record.patient} />
+      </ScreenHeader>
       {request?.status === 'pending' && <ReportProgress record={record} />}
       {request?.status === 'failed' && (
         <ReportFailure patientId={patientId} errorCode={request.errorCode} />
       )}
       {report && <ReportView key={report.id} report={report} record={record} />}
+      {!request && !report && <ReportMissing record={record} />}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable.js';
 import { RADIUS, SPACING } from '../../constants/tokens.js';
 import { formatDuration, formatEventTime } from '../../domain/time/formatTime.js';
 import { truncateToMinute } from '../../domain/time/truncateToMinute.js';
+import { useHandoffStatuses } from '../../hooks/useHandoffStatuses.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePatientSummaries } from '../../hooks/usePatientSummaries.js';
 import { t } from '../../i18n/index.js';
@@ -44,6 +45,7 @@ export function ActiveShiftCard({ shift, onPress }) {
   const summaries = usePatientSummaries();
   const patientCount = summaries.length;
   const urgentCount = sumBy(summaries, 'urgentCount');
+  const { readyCount } = useHandoffStatuses(summaries);
   const summary = formatShiftCounts({ patientCount, urgentCount });
   return (
     <Touchable aria-label={t('shifts.open', { label: shift.label, summary })} onPress={onPress}>
@@ -70,6 +72,10 @@ export function ActiveShiftCard({ shift, onPress }) {
             label={t('shifts.patientsTile', { count: patientCount })}
           />
           <StatTile value={urgentCount} label={t('shifts.urgentTile')} isUrgent={urgentCount > 0} />
+          <StatTile
+            value={t('shifts.reportsProgress', { readyCount, patientCount })}
+            label={t('shifts.reportsTile')}
+          />
         </View>
       </LinearGradient>
     </Touchable>
@@ -83,7 +89,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 88,
+    minWidth: 80,
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
     borderRadius: RADIUS.input,

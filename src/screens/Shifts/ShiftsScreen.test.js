@@ -14,6 +14,7 @@ import {
   pickClockTime,
   pickDate,
   pressButton,
+  pressControl,
 } from '../../../test/userActions.js';
 
 async function openStartShiftSheet(now) {
@@ -152,5 +153,39 @@ describe('an ended shift', () => {
     await pressButton('Delete shift');
     await pressButton('Delete');
     expect(screen.getByText('No shift yet')).toBeOnTheScreen();
+  });
+});
+
+describe('carrying patients over', () => {
+  async function carryPatientOver() {
+    const app = await openEndConfirmation({
+      notes: [buildNote()],
+      medications: [buildMedication()],
+    });
+    await pressButton('End shift');
+    await restartApp(app);
+    await pressButton('Start shift');
+    await pressControl('checkbox', 'Bed 2 · R.M.');
+    await pressButton('Start shift with 1 patient');
+    await pressButton(/^Bed 2.*Check against the chart$/);
+  }
+
+  test('notes stay behind', async () => {
+    await carryPatientOver();
+    expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
+  });
+
+  test('the chart check leads to the medications', async () => {
+    await carryPatientOver();
+    await pressButton('Review');
+    await pressButton('Lisinopril');
+    expect(screen.getByRole('button', { name: 'Mark given: Lisinopril' })).toBeOnTheScreen();
+  });
+
+  test('confirming removes "Check against the chart"', async () => {
+    await carryPatientOver();
+    await pressButton('Review');
+    await pressButton('They match the chart');
+    expect(screen.queryByText('Check against the chart')).toBeNull();
   });
 });

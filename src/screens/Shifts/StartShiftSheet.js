@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
@@ -13,6 +14,8 @@ import { useNow } from '../../hooks/useNow.js';
 import { useCurrentOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
 import { startShift } from '../../store/thunks/shiftThunks.js';
+import { CarryOverList } from './CarryOverList.js';
+import { useLastShiftRecords } from './useLastShiftRecords.js';
 
 const LABEL_RULES = createTextRules({ maxLength: 40 });
 
@@ -22,9 +25,12 @@ export function StartShiftSheet() {
   const { closeOverlay } = useCurrentOverlay();
   const form = useForm({ defaultValues: { label: '', startedAt: useNow().toISOString() } });
   const startedAt = useWatch({ control: form.control, name: 'startedAt' });
+  const lastRecords = useLastShiftRecords();
+  const [selectedIds, setSelectedIds] = useState([]);
 
   function submitShift(values) {
-    const shift = dispatch(startShift(values));
+    const carriedRecords = lastRecords.filter(({ patient }) => selectedIds.includes(patient.id));
+    const shift = dispatch(startShift({ ...values, carriedRecords }));
     playHaptic();
     closeOverlay();
     navigation.navigate('PatientList', { shiftId: shift.id });
@@ -34,7 +40,12 @@ export function StartShiftSheet() {
     <Sheet
       title={t('shifts.start')}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={<Button label={t('shifts.start')} onPress={form.handleSubmit(submitShift)} />}
+      footer={
+        <Button
+          label={t('shifts.startWith', { count: selectedIds.length })}
+          onPress={form.handleSubmit(submitShift)}
+        />
+      }
     >
       <FormProvider {...form}>
         <FormTextField
@@ -45,6 +56,9 @@ export function StartShiftSheet() {
         />
         <TimeField name="startedAt" label={t('shifts.startTime')} direction="nearest" />
       </FormProvider>
+      {lastRecords.length > 0 && (
+        <CarryOverList records={lastRecords} selectedIds={selectedIds} onChange={setSelectedIds} />
+      )}
     </Sheet>
   );
 }

@@ -33,3 +33,8 @@ export function selectHasCurrentReport(state, patientId) {
   const report = selectReport(state, patientId);
   return Boolean(report) && !selectIsReportOutdated(state, report);
 }
+
+/** False when the same request would fail again. */
+export function selectCanRetryReport(state, patientId) {
+  return selectReportRequest(state, patientId)?.errorCode !== 'RECORD_TOO_LONG';
+}

@@ -86,3 +86,7 @@ export function generateReport(patientId) {
     }
   };
 }
+
+export function generateReports(patientIds) {
+  return (dispatch) => Promise.all(patientIds.map((id) => dispatch(generateReport(id))));
+}

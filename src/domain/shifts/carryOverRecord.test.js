@@ -1,0 +1,61 @@
+import uniqueId from 'lodash/uniqueId.js';
+
+import { buildMedication, buildPatientRecord, buildTask } from '../../../test/factories.js';
+import { carryOverRecord } from './carryOverRecord.js';
+
+const PAST_TIME = new Date('2027-01-09T09:00').toISOString();
+const FUTURE_TIME = new Date('2027-01-09T21:00').toISOString();
+
+function carryOver(recordOverrides) {
+  const options = {
+    shiftId: 'shift-2',
+    now: new Date('2027-01-09T19:00'),
+    createId: () => uniqueId('new-'),
+  };
+  return carryOverRecord(buildPatientRecord(recordOverrides), options);
+}
+
+test('the patient is a new record that needs checking against the chart', () => {
+  expect(carryOver().patient).toMatchObject({
+    id: expect.stringMatching(/^new-/),
+    shiftId: 'shift-2',
+    alias: 'R.M.',
+    needsChartCheck: true,
+  });
+});
+
+test('active and held medications come along, and stopped ones do not', () => {
+  const medications = ['active', 'held', 'stopped'].map((status) => buildMedication({ status }));
+  expect(carryOver({ medications }).medications).toMatchObject([
+    { status: 'active' },
+    { status: 'held' },
+  ]);
+});
+
+test('only open tasks come along, under the new patient', () => {
+  const { patient, tasks } = carryOver({
+    tasks: [buildTask({ title: 'Open' }), buildTask({ completed: true })],
+  });
+  expect(tasks).toMatchObject([{ title: 'Open', patientId: patient.id }]);
+});
+
+test('the last-given time is cleared', () => {
+  expect(
+    carryOver({ medications: [buildMedication({ lastGivenAt: PAST_TIME })] }).medications,
+  ).toMatchObject([{ lastGivenAt: null }]);
+});
+
+test.each([
+  ['past', PAST_TIME, null],
+  ['future', FUTURE_TIME, FUTURE_TIME],
+])('a %s due time %s becomes %s', (description, dueAt, expectedDueAt) => {
+  expect(
+    carryOver({
+      medications: [buildMedication({ nextDueAt: dueAt })],
+      tasks: [buildTask({ dueAt })],
+    }),
+  ).toMatchObject({
+    medications: [{ nextDueAt: expectedDueAt }],
+    tasks: [{ dueAt: expectedDueAt }],
+  });
+});

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { Banner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
+import { ListCard } from '../../components/Card.js';
+import { Chip } from '../../components/Chip.js';
+import { formatPatientTitle, joinParts } from '../../components/displayText.js';
+import { ListRow } from '../../components/ListRow.js';
+import { Sheet } from '../../components/overlays/Sheet.js';
+import { playHaptic } from '../../components/playHaptic.js';
+import { Text, TextSpan } from '../../components/Text.js';
+import { useCurrentOverlay, useOpenOverlay } from '../../hooks/useOverlay.js';
+import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
+import { t } from '../../i18n/index.js';
+import { patientSaved } from '../../store/slices/patientsSlice.js';
+
+function ChartCheckSheet({ record: { patient, medications } }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { closeOverlay } = useCurrentOverlay();
+  const notRecorded = t('patients.chartCheck.notRecorded');
+  const currentMedications = medications.filter(({ status }) => status !== 'stopped');
+
+  function editPatient() {
+    closeOverlay();
+    navigation.navigate('PatientEdit', { patientId: patient.id });
+  }
+
+  function openMedications() {
+    closeOverlay();
+    navigation.navigate('Meds');
+  }
+
+  function confirmCheck() {
+    dispatch(patientSaved({ ...patient, needsChartCheck: false }));
+    playHaptic();
+    closeOverlay();
+  }
+
+  return (
+    <Sheet
+      title={t('patients.chartCheck.title')}
+      subtitle={formatPatientTitle(patient)}
+      footer={
+        <Button icon="check" label={t('patients.chartCheck.confirm')} onPress={confirmCheck} />
+      }
+    >
+      <Text tone="neutral">{t('patients.chartCheck.message')}</Text>
+      <ListCard>
+        <ListRow
+          hasChevron
+          title={t('patients.form.allergies')}
+          subtitle={patient.allergies || notRecorded}
+          onPress={editPatient}
+        />
+        <ListRow
+          hasChevron
+          title={t('patients.form.codeStatus')}
+          subtitle={patient.codeStatus || notRecorded}
+          onPress={editPatient}
+        />
+      </ListCard>
+      <ListCard>
+        {currentMedications.map((medication) => (
+          <ListRow
+            key={medication.id}
+            hasChevron
+            title={medication.name}
+            subtitle={joinParts(medication.dose, medication.route, medication.frequency)}
+            trailing={
+              medication.status === 'held' && (
+                <Chip tone="warning" icon="pause" label={t('medications.statuses.held')} />
+              )
+            }
+            onPress={openMedications}
+          />
+        ))}
+        {currentMedications.length === 0 && (
+          <ListRow
+            hasChevron
+            title={t('patients.chartCheck.medications')}
+            subtitle={notRecorded}
+            onPress={openMedications}
+          />
+        )}
+      </ListCard>
+    </Sheet>
+  );
+}
+
+/** Shown for a patient who was carried over, until the nurse confirms their details. */
+export function ChartCheckBanner({ record }) {
+  const openOverlay = useOpenOverlay();
+  const isEditable = useIsPatientEditable(record.patient.id);
+  if (!record.patient.needsChartCheck) return null;
+
+  const actionProps = isEditable && {
+    actionLabel: t('patients.chartCheck.open'),
+    onPress: () => openOverlay(<ChartCheckSheet record={record} />),
+  };
+  return (
+    <Banner tone="warning" icon="clipboard-search-outline" {...actionProps}>
+      <TextSpan weight="semibold">{t('patients.chartCheck.title')}</TextSpan>
+    </Banner>
+  );
+}
