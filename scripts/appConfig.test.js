@@ -33,6 +33,13 @@ test('Android backup is off', () => {
   );
 });
 
+test('Android notifications have their own icon', () => {
+  const metadata = nativeConfig.android.manifest.manifest.application[0]['meta-data'];
+  expect(metadata.map(({ $ }) => $['android:name'])).toContain(
+    'expo.modules.notifications.default_notification_icon',
+  );
+});
+
 // expo-dev-launcher adds the local network key, and strips it from release builds.
 test('iOS asks only for the permissions that the app uses', () => {
   const usageKeys = Object.keys(nativeConfig.ios.infoPlist).filter((key) =>

@@ -9,6 +9,8 @@ const IMAGE_SIZE = 1024;
 const LOGO_VIEW_BOX = '0 0 96 96';
 // Android shows only the central two thirds of an adaptive icon's layers.
 const ADAPTIVE_VIEW_BOX = '-24 -24 144 144';
+// The status bar icon is the bubble alone, with a narrow margin.
+const NOTIFICATION_VIEW_BOX = '14 16 68 68';
 
 const logo = await readFile(path.join(ASSETS_DIRECTORY, 'logo.svg'), 'utf8');
 const [definitions] = logo.match(/<defs>.*<\/defs>/s);
@@ -26,6 +28,7 @@ const images = {
   'adaptive-icon-background.png': buildSvg(LOGO_VIEW_BOX, squareBackground),
   'adaptive-icon-foreground.png': buildSvg(ADAPTIVE_VIEW_BOX, bubblePath + pulsePath),
   'adaptive-icon-monochrome.png': buildSvg(ADAPTIVE_VIEW_BOX, silhouette),
+  'notification-icon.png': buildSvg(NOTIFICATION_VIEW_BOX, `<g fill="#fff">${silhouette}</g>`),
   'splash-icon.png': logo,
 };
 

@@ -2,8 +2,10 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, render, screen } from '@testing-library/react-native';
 
 import { createFakeAuthenticator } from '../dev/fakes/createFakeAuthenticator.js';
+import { createFakeNotifier } from '../dev/fakes/createFakeNotifier.js';
 import { createApp } from '../src/App.js';
 import { DateTimeWheel } from '../src/services/DateTimeWheel.js';
+import { createNotificationSync } from '../src/services/reminders/createNotificationSync.js';
 import { selectPatientRecord, selectReports } from '../src/store/selectors/patientSelectors.js';
 import { flushStoredData } from '../src/store/thunks/storageThunks.js';
 import { createLoadedStore, createTestServices, seedActiveShift } from './createTestStore.js';
@@ -29,9 +31,12 @@ export async function renderApp({ now = DEFAULT_NOW, activeShift, services: over
   installFakeClock(now);
   installFakeAppState();
   jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  const notifier = overrides?.notifier ?? createFakeNotifier();
   const services = createTestServices({
     screenReader: { announceMessage: jest.fn(), focusView: jest.fn() },
     authenticator: createFakeAuthenticator(),
+    notifier,
+    syncNotifications: createNotificationSync(notifier),
     hideFromAppSwitcher: jest.fn(),
     keepScreenAwake: () => jest.fn(),
     shareText: jest.fn(),

@@ -1,5 +1,6 @@
 import { createFakeAuthenticator } from '../fakes/createFakeAuthenticator.js';
 import { createFakeMicrophone } from '../fakes/createFakeMicrophone.js';
+import { createFakeNotifier } from '../fakes/createFakeNotifier.js';
 import { createFakeReportService } from '../fakes/createFakeReportService.js';
 import { createFakeTranscriber } from '../fakes/createFakeTranscriber.js';
 
@@ -18,6 +19,7 @@ export const SWITCHABLE_SERVICES = {
     createFake: createFakeTranscriber,
   },
   microphone: { label: 'Microphone', fakeModes: ['denied'], createFake: createFakeMicrophone },
+  notifier: { label: 'Notifications', fakeModes: ['denied'], createFake: createFakeNotifier },
   authenticator: {
     label: 'App lock check',
     fakeModes: ['rejecting', 'no passcode'],

@@ -4,6 +4,10 @@ export const settings = {
   temperature: 'Temperature',
   appearance: 'Appearance',
   appearances: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  reminders: 'Reminders',
+  remindersSubtitle: 'For due meds and tasks',
+  remindersNotice:
+    'Reminders can be late, and Do Not Disturb can silence them. Don’t rely on them for time-critical meds. They show no patient details.',
   thresholds: 'Critical thresholds',
   thresholdsSubtitle: 'What counts as urgent',
   thresholdsScope: 'These are fixed adult values. Your patient’s own call parameters come first.',

@@ -6,10 +6,13 @@ import { useSelector } from 'react-redux';
 import { OverlayProvider } from '../components/overlays/OverlayProvider.js';
 import { ToastProvider } from '../components/overlays/ToastProvider.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { OverlayStateProvider } from '../hooks/useIsOverlayOpen.js';
+import { useReminderSync } from '../hooks/useReminderSync.js';
 import { useRetention } from '../hooks/useRetention.js';
 import { useServices } from '../hooks/useServices.js';
 import { useStartup } from '../hooks/useStartup.js';
 import { t } from '../i18n/index.js';
+import { useReminderTaps } from '../screens/Due/useReminderTaps.js';
 import { AppLockGate } from '../screens/Lock/AppLockGate.js';
 import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen.js';
 import { selectHasWriteFailure } from '../store/selectors/storageSelectors.js';
@@ -31,7 +34,9 @@ function ScreenProviders({ children }) {
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <ToastProvider>
-        <OverlayProvider>{children}</OverlayProvider>
+        <OverlayStateProvider>
+          <OverlayProvider>{children}</OverlayProvider>
+        </OverlayStateProvider>
       </ToastProvider>
     </NavigationContainer>
   );
@@ -40,6 +45,8 @@ function ScreenProviders({ children }) {
 /** A component of its own, so that what these hooks subscribe to re-renders no screen. */
 function BackgroundEffects() {
   useRetention();
+  useReminderSync();
+  useReminderTaps();
   useAnnouncement(useSelector(selectHasWriteFailure) && t('storage.unsavedTitle'));
   return null;
 }

@@ -18,6 +18,8 @@ import { createEncryption } from './encryption/createEncryption.js';
 import { keyStore } from './encryption/keyStore.js';
 import { hideFromAppSwitcher } from './hideFromAppSwitcher.js';
 import { keepScreenAwake } from './keepScreenAwake.js';
+import { createNotificationSync } from './reminders/createNotificationSync.js';
+import { notifier } from './reminders/notifier.js';
 import { screenReader } from './screenReader.js';
 
 /** Builds the phone's real services. */
@@ -35,6 +37,8 @@ export function createServices({ apiUrl }) {
     audioPlayer: createAudioPlayer({ audioStore, playAudioFile }),
     transcriber: createTranscriber({ microphone, audioStore, backendClient }),
     authenticator,
+    notifier,
+    syncNotifications: createNotificationSync(notifier),
     hideFromAppSwitcher,
     keepScreenAwake,
     screenReader,

@@ -2,16 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { Banner } from '../../components/Banner.js';
 import { ListCard } from '../../components/Card.js';
 import { SegmentedControl } from '../../components/fields/SegmentedControl.js';
 import { Icon } from '../../components/Icon.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { SPACING } from '../../constants/tokens.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useReminderSetting } from '../../hooks/useReminderSetting.js';
 import { t } from '../../i18n/index.js';
 import { selectSettings } from '../../store/selectors/settingsSelectors.js';
 import { settingsChanged } from '../../store/slices/settingsSlice.js';
+import { RemindersBlockedCard } from '../Due/RemindersBlockedCard.js';
 import { ChoiceRow } from './ChoiceRow.js';
+import { SwitchRow } from './SwitchRow.js';
 
 const TEMP_UNIT_OPTIONS = ['C', 'F'].map((value) => ({ value, label: `°${value}` }));
 const APPEARANCE_OPTIONS = ['system', 'light', 'dark'].map((value) => ({
@@ -23,6 +28,8 @@ export function GeneralSettings() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const settings = useSelector(selectSettings);
+  const { isActive, isBlocked, setRemindersEnabled } = useReminderSetting();
+  useAnnouncement(isBlocked && t('due.blockedTitle'));
   return (
     <>
       <SectionHeader title={t('settings.general')} />
@@ -47,6 +54,13 @@ export function GeneralSettings() {
           value={settings.appearance}
           onChange={(appearance) => dispatch(settingsChanged({ appearance }))}
         />
+        <SwitchRow
+          icon="bell-outline"
+          title={t('settings.reminders')}
+          subtitle={t('settings.remindersSubtitle')}
+          value={isActive}
+          onChange={setRemindersEnabled}
+        />
         <ListRow
           hasChevron
           leading={<Icon name="alert-outline" />}
@@ -55,6 +69,12 @@ export function GeneralSettings() {
           onPress={() => navigation.navigate('Thresholds')}
         />
       </ListCard>
+      {isActive && (
+        <Banner tone="action" icon="information-outline">
+          {t('settings.remindersNotice')}
+        </Banner>
+      )}
+      {isBlocked && <RemindersBlockedCard onDisable={() => setRemindersEnabled(false)} />}
     </>
   );
 }

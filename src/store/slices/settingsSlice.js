@@ -6,6 +6,7 @@ export const settingsSlice = createSlice({
     tempUnit: 'C',
     onboardingSeen: false,
     appearance: 'system',
+    areRemindersEnabled: false,
     isAppLockEnabled: false,
     retentionDays: null,
   },

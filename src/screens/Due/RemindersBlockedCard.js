@@ -1,0 +1,24 @@
+import { Button } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
+import { Card } from '../../components/Card.js';
+import { Text } from '../../components/Text.js';
+import { useServices } from '../../hooks/useServices.js';
+import { t } from '../../i18n/index.js';
+
+export function RemindersBlockedCard({ onDisable }) {
+  const { notifier } = useServices();
+  return (
+    <Card tone="warning">
+      <Text role="heading" weight="semibold" tone="warning">
+        {t('due.blockedTitle')}
+      </Text>
+      <Text variant="bodySmall" tone="neutral">
+        {t('due.blockedMessage')}
+      </Text>
+      <ButtonRow>
+        <Button variant="outlined" label={t('due.keepOff')} onPress={onDisable} />
+        <Button label={t('due.openSettings')} onPress={() => notifier.openSettings()} />
+      </ButtonRow>
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import difference from 'lodash/difference.js';
+
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
+
+// iOS keeps at most this many pending notifications for an app.
+const MAX_PENDING_COUNT = 64;
+
+function listIds(notifications) {
+  return notifications.map(({ id }) => id);
+}
+
+async function applySchedule(notifier, notifications) {
+  const pending = await notifier.listPendingNotifications();
+  const deliveredIds = await notifier.listDeliveredIds();
+  const upcoming = notifications.filter(({ date }) => date > Date.now());
+  const retainedIds = listIds(difference(notifications, upcoming.slice(MAX_PENDING_COUNT)));
+  const missingNotifications = upcoming
+    .slice(0, MAX_PENDING_COUNT)
+    .filter(({ id, title }) => !pending.some((other) => other.id === id && other.title === title));
+
+  const removals = await Promise.allSettled([
+    ...difference(listIds(pending), retainedIds).map((id) => notifier.cancelNotification(id)),
+    ...difference(deliveredIds, retainedIds).map((id) => notifier.dismissNotification(id)),
+  ]);
+  const additions = await Promise.allSettled(
+    missingNotifications.map((notification) => notifier.scheduleNotification(notification)),
+  );
+  const failure = [...removals, ...additions].find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
+}
+
+/**
+ * Returns `syncNotifications(notifications)`, which makes the phone's notifications match the
+ * `{ id, title, date }` list, sorted by date. Calls run one at a time. A listed notification with a
+ * past date is left as it is, because Android's inexact alarm may have yet to deliver it.
+ */
+export function createNotificationSync(notifier) {
+  const enqueueTask = createSerialQueue();
+  return (notifications) =>
+    enqueueTask(async () => {
+      const isGranted = await notifier.hasPermission();
+      await applySchedule(notifier, isGranted ? notifications : []);
+    });
+}
