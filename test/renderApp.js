@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, render, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createFakeAuthenticator } from '../dev/fakes/createFakeAuthenticator.js';
 import { createFakeNotifier } from '../dev/fakes/createFakeNotifier.js';
@@ -30,6 +31,8 @@ function installFakeClock(now) {
 export async function renderApp({ now = DEFAULT_NOW, activeShift, services: overrides } = {}) {
   installFakeClock(now);
   installFakeAppState();
+  // The preset's ScrollView has no native tag, and Reanimated's useScrollOffset warns without one.
+  jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
   jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
   const notifier = overrides?.notifier ?? createFakeNotifier();
   const services = createTestServices({

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 
 export const OpenOverlayContext = createContext(null);
+export const IsOverlayOpenContext = createContext(false);
 export const CurrentOverlayContext = createContext(null);
 
 /**
@@ -9,6 +10,10 @@ export const CurrentOverlayContext = createContext(null);
  */
 export function useOpenOverlay() {
   return useContext(OpenOverlayContext);
+}
+
+export function useIsOverlayOpen() {
+  return useContext(IsOverlayOpenContext);
 }
 
 /** For use inside a sheet or dialog. Returns `{ isOpen, closeOverlay, unmountOverlay }`. */

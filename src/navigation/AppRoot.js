@@ -6,7 +6,6 @@ import { useSelector } from 'react-redux';
 import { OverlayProvider } from '../components/overlays/OverlayProvider.js';
 import { ToastProvider } from '../components/overlays/ToastProvider.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
-import { OverlayStateProvider } from '../hooks/useIsOverlayOpen.js';
 import { useReminderSync } from '../hooks/useReminderSync.js';
 import { useRetention } from '../hooks/useRetention.js';
 import { useServices } from '../hooks/useServices.js';
@@ -34,9 +33,7 @@ function ScreenProviders({ children }) {
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <ToastProvider>
-        <OverlayStateProvider>
-          <OverlayProvider>{children}</OverlayProvider>
-        </OverlayStateProvider>
+        <OverlayProvider>{children}</OverlayProvider>
       </ToastProvider>
     </NavigationContainer>
   );

@@ -2,7 +2,11 @@ import uniqueId from 'lodash/uniqueId.js';
 import { useCallback, useContext, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { CurrentOverlayContext, OpenOverlayContext } from '../../hooks/useOverlay.js';
+import {
+  CurrentOverlayContext,
+  IsOverlayOpenContext,
+  OpenOverlayContext,
+} from '../../hooks/useOverlay.js';
 import { ToastContext } from '../../hooks/useToast.js';
 
 /**
@@ -44,7 +48,7 @@ export function OverlayProvider({ children }) {
   return (
     <OpenOverlayContext value={openOverlay}>
       <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.screens}>
-        {children}
+        <IsOverlayOpenContext value={isOverlayOpen}>{children}</IsOverlayOpenContext>
       </View>
       {overlays.map((overlay) => (
         <View

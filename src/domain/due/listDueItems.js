@@ -1,13 +1,12 @@
 import orderBy from 'lodash/orderBy.js';
 
 import { formatMedication } from '../medications/formatMedication.js';
-import { getDoseStatus } from '../medications/getDoseStatus.js';
+import { hasOutstandingDose, isAsNeeded } from '../medications/getDoseStatus.js';
 import { isUrgentTask, listOpenTasks } from '../tasks/listOpenTasks.js';
 import { truncateToMinute } from '../time/truncateToMinute.js';
 
-// The status at the due time itself, so that a dose counts however far ahead it is.
 function hasScheduledDose(medication) {
-  return getDoseStatus(medication, medication.nextDueAt) === 'dueSoon';
+  return hasOutstandingDose(medication) && !isAsNeeded(medication);
 }
 
 function buildMedicationItem({ id, patientId, name, dose, nextDueAt }) {

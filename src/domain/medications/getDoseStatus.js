@@ -8,6 +8,10 @@ const DUE_SOON_HOURS = 4;
 const AS_NEEDED_PATTERN =
   /(?<!(?:and|plus|[+&]) ?)\b(?:prn|p\.r\.n|(?:as|when|if) (?:needed|required))\b/i;
 
+export function isAsNeeded({ frequency }) {
+  return AS_NEEDED_PATTERN.test(frequency);
+}
+
 /** True when an active medication has a due time that no recorded dose covers. */
 export function hasOutstandingDose({ status, lastGivenAt, nextDueAt }) {
   if (status !== 'active' || !nextDueAt) return false;
@@ -19,9 +23,9 @@ export function hasOutstandingDose({ status, lastGivenAt, nextDueAt }) {
  * overdue), or null when no dose is outstanding within DUE_SOON_HOURS of `now`.
  */
 export function getDoseStatus(medication, now) {
-  const { frequency, nextDueAt } = medication;
+  const { nextDueAt } = medication;
   if (!hasOutstandingDose(medication)) return null;
   if (isAfter(nextDueAt, addHours(now, DUE_SOON_HOURS))) return null;
-  if (AS_NEEDED_PATTERN.test(frequency)) return 'asNeeded';
+  if (isAsNeeded(medication)) return 'asNeeded';
   return isBefore(nextDueAt, now) ? 'overdue' : 'dueSoon';
 }

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import times from 'lodash/times.js';
-import { ScrollView } from 'react-native';
 
 import { createFakeNotifier } from '../../../dev/fakes/createFakeNotifier.js';
 import { buildMedication, buildPatient, buildTask } from '../../../test/factories.js';
@@ -21,11 +20,6 @@ import { deleteAllData } from '../../store/thunks/storageThunks.js';
 const DOSE_TIME = new Date('2027-01-09T07:00').toISOString();
 const OVERDUE_TIME = new Date('2027-01-09T06:00').toISOString();
 const MARK_GIVEN = 'Mark given: Lisinopril';
-
-// Reanimated warns on the Tasks tab unless its ScrollView has a native tag.
-beforeAll(() => {
-  jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
-});
 
 function renderWard({ taskCount = 1, taskDueAt = OVERDUE_TIME, services } = {}) {
   const activeShift = {

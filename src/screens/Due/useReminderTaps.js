@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux';
 
 import { MOTION_DURATION_MS } from '../../constants/tokens.js';
 import { useDueItems } from '../../hooks/useDueItems.js';
-import { useIsOverlayOpen } from '../../hooks/useIsOverlayOpen.js';
+import { useIsOverlayOpen } from '../../hooks/useOverlay.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useToast } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';

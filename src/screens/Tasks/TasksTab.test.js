@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import { buildTask } from '../../../test/factories.js';
 import { renderPatientDetail } from '../../../test/renderApp.js';
@@ -14,11 +13,6 @@ import { LIGHT_COLORS } from '../../constants/colors.js';
 
 const TITLES = ['Bloods', 'Dressing', 'Walk'];
 const TASKS = TITLES.map((title, sortIndex) => buildTask({ title, sortIndex }));
-
-// The preset's ScrollView has no native tag, and Reanimated's useScrollOffset warns without one.
-beforeAll(() => {
-  jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
-});
 
 async function openTasksTab(tasks = TASKS) {
   const app = await renderPatientDetail({ activeShift: { tasks } });
