@@ -10,7 +10,8 @@ const { result } = concurrently(
   [
     { command: 'node dev/server.js' },
     {
-      command: 'expo start dev --go {@}',
+      // The default target is Expo Go. Passing `--go` here would make Expo reject `--dev-client`.
+      command: 'expo start dev {@}',
       env: {
         // Offline mode needs neither an Expo account nor internet access.
         EXPO_OFFLINE: environment.EXPO_OFFLINE ?? '1',
