@@ -31,6 +31,8 @@ const RESULT_RULES = [
     labels: 'lactate, lactic acid?',
     isCritical: (value) => value >= 4,
   },
+  // The number after an IV fluid's name is its rate. The longer label masks "lactate".
+  { reason: null, labels: 'ringers|ringer|sodium lactate', isCritical: () => false },
   { reason: 'Unresponsive', labels: 'gcs', isCritical: (value) => value >= 3 && value <= 8 },
   {
     reason: 'High early warning score',

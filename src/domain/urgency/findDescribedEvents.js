@@ -35,6 +35,9 @@ const COMPOUNDS = createVocabulary({
     air mattress, speech therapy|therapist|pathology|path, atropine eye? drops, live|living alone|with|at|in|there|will,
     gtn|ntg|nitro|nitroglycerin patch|paste|ointment, stool softener|chart, emesis|vomit bag|bowl,
     is missing ${OWNER}|a, soaked|soaking through with serous|urine|sweat|exudate|pus|clear,
+    soaked through after|in the|a? shower|bath, soaked through comma weeping|incontinent|serous,
+    stoma is? bright red and|comma moist|budded|healthy|warm,
+    picc|cvc line? dressing|cap, central|arterial|art line dressing|cap,
     black coffee|tea, epi|adrenaline|epinephrine * for suturing|sutures|biopsy`,
 });
 

@@ -11,6 +11,8 @@ import { getTextRange, tokenize } from '../text/tokenize.js';
 import { createVocabulary, createWordSet, findPhrases, matchPhrase } from '../text/vocabulary.js';
 import { findCriticalResults } from './findCriticalResults.js';
 import { findDescribedEvents } from './findDescribedEvents.js';
+import { findRapidBloodLoss } from './findRapidBloodLoss.js';
+import { isRoutineMention } from './isRoutineMention.js';
 import { EVENT_SUFFIXES, OTHER_SENSE, URGENT_EVENTS } from './urgentEvents.js';
 
 const MAX_TIME_CUE_DISTANCE = 24;
@@ -160,6 +162,7 @@ function isAffirmedMention(tokens, contexts, mention) {
 
 // A cue inside a part belongs to the event ("doesn't want to live") and cancels nothing.
 function isAffirmedEvent(tokens, contexts, event) {
+  if (isRoutineMention(tokens, event)) return false;
   const parts = event.parts ?? [event];
   const isOuterScope = (scope) =>
     !parts.some(({ start, end }) => scope.start >= start && scope.start < end);
@@ -183,7 +186,8 @@ function removeOverlaps(mentions) {
 /**
  * Returns `{ reason, isAffirmed, startIndex, endIndex }` for each urgent event that `text` names,
  * in text order. `isAffirmed` is false when the event is negated, history, hypothetical, a
- * precaution or about another person. Other senses of a word ("fell asleep") are not mentions.
+ * precaution, routine or about another person. Other senses of a word ("fell asleep") are not
+ * mentions.
  */
 export function listEventMentions(text) {
   const tokens = tokenize(text);
@@ -191,6 +195,7 @@ export function listEventMentions(text) {
     ...findPhrases(URGENT_EVENTS, tokens).filter(({ tag }) => tag !== OTHER_SENSE),
     ...findDescribedEvents(tokens),
     ...findCriticalResults(tokens),
+    ...findRapidBloodLoss(tokens),
   ];
   if (events.length === 0) return [];
   const contexts = resolveContexts(tokens);

@@ -1,5 +1,5 @@
 import { createVocabulary } from '../text/vocabulary.js';
-import { BE, OWNER, SIDE, UNABLE } from './wordClasses.js';
+import { BE, CANNOT, OWNER, SIDE, UNABLE } from './wordClasses.js';
 
 const FALL = 'fall|falls|fell|fallen|falling';
 const SEAT = 'bed|chair|wheelchair|commode|toilet|recliner|stretcher|trolley';
@@ -15,6 +15,7 @@ const NON_EVENT_NOUNS =
   'score|scale|screen|screening|assessment|bundle|band|bracelet|wristband|sign|signage|mat|mats|' +
   'pads|alarm|kit|chart|diary|policy|class|training|drill|leaflet|clinic|history|hx|disorder|' +
   'disorders|med|meds|medication|medications|threshold|tendency|socks|trolley|cart|contract';
+const OLIGURIA_DURATION = '8|9|10|11|12|14|16|18|24 h|hr|hrs|hours';
 
 export const OTHER_SENSE = 'otherSense';
 
@@ -45,7 +46,8 @@ export const URGENT_EVENTS = createVocabulary({
     seized by|from, tumor|tumour|cancer|disease|wound|ulcer|edema|oedema ${BE}? unresponsive,
     unresponsive to * chemo|chemotherapy|radiotherapy|physio, coding query|team|department|error,
     coded as|for, color|colour coded, vt # ml, peep|fio2 # %? vt, blood in ${OWNER}? urine,
-    sleep apnea|apnoea, collapsed the`,
+    sleep apnea|apnoea, collapsed the, hit the nurse call|button|bell|light,
+    small|scant|tiny amount of? blood on the? gauze|dressing|bandage`,
   Fall: `${FALL},
     found|discovered * on ${OWNER}? bathroom|bedroom|shower|floor|fall? ${FLOOR}|mat|knees,
     landed on ${OWNER}? ${SIDE}? bottom|buttocks|back|hip|knee|knees|side|face|head|shoulder|arm|wrist,
@@ -108,6 +110,7 @@ export const URGENT_EVENTS = createVocabulary({
   Seizure: `seizure|seizures|seizing|seized|seize|sz|szs|gtc|gtcs|postictal, post ictal,
     convulsion|convulsions|convulsing|convulsed, tonic clonic, grand mal, status epilepticus,
     generalized|generalised|rhythmic jerking|twitching, jerking * limbs|extremities,
+    jerking of|in? both arms,
     eyes rolled|rolling back, had|having|has|into a|another fit,
     started|is|was|still|found|pt|patient|began|now fitting, epileptic|witnessed fit,
     fitting now|again|since, fitted|fitting|fit for|lasting|lasted|x about? #,
@@ -173,14 +176,21 @@ export const URGENT_EVENTS = createVocabulary({
   'Transfusion reaction': `transfusion|hemolytic|haemolytic reaction, trali,
     reaction to the? blood|transfusion`,
   'Wound dehiscence': `dehisced|dehiscence|evisceration|eviscerated,
-    wound|incision ${BE}? burst|split, bowel|bowels ${BE}? visible|protruding`,
+    wound|incision ${BE}? burst|split, bowel|bowels ${BE}? visible|protruding,
+    can|could see ${OWNER}? bowel|intestine|intestines`,
   'Missing patient': `eloped|absconded, missing from the? ward|unit, code pink|yellow,
-    left the ward|unit|hospital|building without telling|informing|notifying`,
+    left the ward|unit|hospital|building without telling|informing|notifying,
+    ${CANNOT} to? find the? pt|patient anywhere|on|in|comma|.`,
+  'Medication error': `given|gave|received|got|took another patient|patients|pt|pts med|meds|medication|medications|dose,
+    given|gave|received|got a? double|duplicate the? dose, med|medication|drug error,
+    x|times|twice|double the ordered|prescribed rate|dose`,
   Violence: `code grey|gray|black|white|violet,
-    assaulted|punched|attacked|bit|kicked a|the? nurse|staff|cna|rn`,
+    assaulted|punched|attacked|bit|kicked a|the? nurse|staff|cna|rn|hca|aide|tech|sitter,
+    hit|slapped|struck|shoved|headbutted a|an|the nurse|cna|rn|hca|aide|tech|sitter`,
   'Obstetric emergency': `eclampsia|eclamptic|abruption, cord prolapse, prolapsed cord,
     shoulder dystocia`,
-  'Limb ischemia': `acute limb ischemia|ischaemia, compartment syndrome, lost * pulse|pulses`,
+  'Limb ischemia': `acute limb ischemia|ischaemia, compartment syndrome, lost * pulse|pulses,
+    ${CANNOT} to? doppler, pain out of proportion`,
   Hypoglycemia: `severe|symptomatic hypo|hypoglycemia|hypoglycaemia, glucagon im? given,
     d 50 given|pushed, hypoglycemic|hypoglycaemic|hypo episode|event, gave glucagon`,
   'Critical glucose': `in|into dka|hhs, glucometer|meter|bg|bgl reads|read|reading lo|hi,
@@ -188,7 +198,13 @@ export const URGENT_EVENTS = createVocabulary({
   Deterioration: `rapidly|acutely|suddenly deteriorating|deteriorated|decompensated,
     deteriorating|deteriorated|decompensating rapidly|quickly|fast|suddenly,
     acute|sudden|rapid deterioration, critically unwell,
-    pt|patient|he|she is? crashing|deteriorating|decompensating`,
+    pt|patient|he|she is? crashing|deteriorating|decompensating,
+    no longer follows|following|obeys|obeying commands, now not following|obeying commands,
+    stopped following|obeying commands, increasingly lethargic|somnolent|drowsy,
+    much more lethargic|somnolent|drowsy, harder to wake|rouse|arouse`,
+  'Low urine output': `no urine output? for|in|x ${OLIGURIA_DURATION},
+    not passed any? urine for|in ${OLIGURIA_DURATION}, now|newly anuric|oliguric,
+    urine|uo|uop output? is|of|only|<? 0|5|10|15 ml|mls|cc /|per|an h|hr|hour`,
   'Critical result': `critical|panic lab|labs|result|results|value|values|troponin|trop,
     troponin|trop * critical`,
   'Suicide risk': `suicidal, suicide attempt|plan|note, goodbye letter|letters|note|notes, attempted|of|about suicide,

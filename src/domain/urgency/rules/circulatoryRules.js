@@ -99,4 +99,22 @@ export const CIRCULATORY_RULES = [
     subjects: 'transfusion|prbc|prbcs|platelets|ffp, unit of blood, into the? blood|unit',
     predicates: 'rigors|rigoring|chills|hives|wheeze|wheezing|spiked|febrile, back|flank|loin pain',
   },
+  {
+    reason: 'Stoma or flap ischemia',
+    subjects: 'stoma|ostomy|colostomy|ileostomy|flap',
+    predicates:
+      'dusky|necrotic|ischemic|ischaemic|mottled, looks|turning|turned|going black|purple|blue',
+  },
+  {
+    reason: 'Central line dislodged',
+    subjects:
+      'cvc|picc|vascath|permcath, central|arterial|art line, dialysis|hd catheter|cath|line',
+    predicates: 'dislodged|yanked, ripped|fell out, pt|patient|he|she pulled out',
+  },
+  {
+    reason: 'Extravasation',
+    subjects: 'extravasation|extravasated',
+    predicates: `chemo|chemotherapy|vesicant|doxorubicin|vincristine|levophed|norepinephrine,
+      noradrenaline|dopamine|pressor|amiodarone|calcium|potassium`,
+  },
 ];

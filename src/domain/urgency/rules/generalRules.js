@@ -73,4 +73,9 @@ export const GENERAL_RULES = [
     predicates: `searching|awol, is|went|gone|reported missing, ${CANNOT} be found|located,
       ${CANNOT} to? locate`,
   },
+  {
+    reason: 'Missing patient',
+    subjects: 'bed|room is|was|found? empty',
+    predicates: `searching, ${CANNOT} to? find|locate`,
+  },
 ];

@@ -60,4 +60,10 @@ export const RESPIRATORY_RULES = [
     subjects: 'speak|speaking|speaks|talk|talking',
     predicates: 'single|1 word|words',
   },
+  {
+    reason: 'Respiratory distress',
+    subjects: 'neck is? swelling|swollen|hematoma|haematoma',
+    predicates:
+      'hoarse, voice is? hoarse|muffled, hoarse|muffled voice, trouble|difficulty swallowing|breathing',
+  },
 ];
