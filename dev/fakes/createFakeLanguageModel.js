@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import upperFirst from 'lodash/upperFirst.js';
 
 const STAND_IN_NOTICE = '(Stand-in text for development, not written by an AI model.)';
-const EMPTY_SECTION = 'Nothing further recorded.';
+const EMPTY_SECTION = 'Nothing to add from the notes.';
 const MAX_SENTENCE_COUNT = 3;
 const MAX_TREND_COUNT = 3;
 
@@ -10,7 +10,8 @@ const PLAN_PATTERN =
   /\b(if|plan|awaiting|pending|recheck|rpt|needs|until|watch for|follow up|d\/c)\b/i;
 const EVENT_PATTERN =
   /\b(given|gave|started|held|stopped|refused|weaned|paged|called|aware|ordered|correction)\b/i;
-const VITALS_PATTERN = /\b(VS|BP|HR|temp|sats)\b\D{1,5}\d/i;
+const VITALS_PATTERN = /\b(VS|BP|HR|temp|sats)\b\D{1,5}\d|^pain [\d/]+$/i;
+const RECHECK_RESULT_PATTERN = /^(recheck|rpt) (?!at|in|by)[a-z]+ \d{1,3}(\.\d)?$/i;
 // Dictation has no punctuation, so an "if ... call" plan also starts a sentence.
 const SENTENCE_BOUNDARY_PATTERN = /(?<!\b(?:Dr|Mrs?|Ms))[.!](?:\s+|$)|\n|\s(?=if\s[^.,]*\bcall\b)/;
 
@@ -29,16 +30,23 @@ function isCorrected(text, laterNotes) {
   );
 }
 
-function listSentences(notes) {
+function listSentences({ notes, vitals }) {
+  // The app also quotes a note whose vitals are urgent.
+  const urgentTimes = new Set(vitals.filter(({ isUrgent }) => isUrgent).map(({ time }) => time));
   return notes.flatMap((note, noteIndex) =>
     splitSentences(note.text)
       .filter((text) => !isCorrected(text, notes.slice(noteIndex + 1)))
-      .map((text) => ({ ...note, text })),
+      .map((text) => ({
+        time: note.time,
+        text,
+        isUrgent: note.isUrgent || urgentTimes.has(note.time),
+      })),
   );
 }
 
 function classifySentence({ text, isUrgent }) {
   if (isUrgent) return 'addedByApp';
+  if (RECHECK_RESULT_PATTERN.test(text)) return 'findings';
   if (PLAN_PATTERN.test(text)) return 'plans';
   if (EVENT_PATTERN.test(text)) return 'events';
   return VITALS_PATTERN.test(text) ? 'addedByApp' : 'findings';
@@ -75,7 +83,7 @@ function buildSections(record) {
     events = [],
     findings = [],
     plans = [],
-  } = groupBy(listSentences(record.notes), classifySentence);
+  } = groupBy(listSentences(record), classifySentence);
   const latestFindings = findings.filter(({ time }) => time === findings.at(-1).time);
   const assessment = `${formatTrends(record.vitals)} ${formatLatestSentences(latestFindings)}`;
   const defaultPlan = record.tasks.length > 0 ? 'Continue with the open tasks.' : EMPTY_SECTION;

@@ -63,3 +63,15 @@ test('refers to the open tasks when no note has a plan', async () => {
   const { recommendation } = await generateSections({ ...RECORD, notes: [] });
   expect(recommendation).toBe('Continue with the open tasks.');
 });
+
+test('omits a note with urgent vitals, which the app quotes itself', async () => {
+  const notes = [{ time: '02:10', text: 'Pain 9, morphine given', isUrgent: false }];
+  const vitals = [{ time: '02:10', readings: ['Pain 9/10'], isUrgent: true }];
+  const sections = await generateSections({ ...RECORD, notes, vitals });
+  expect(JSON.stringify(sections)).not.toContain('morphine');
+});
+
+test('puts the result of a recheck in assessment', async () => {
+  const notes = [{ time: '03:20', text: 'recheck BG 104', isUrgent: false }];
+  expect((await generateSections({ ...RECORD, notes })).assessment).toContain('Recheck BG 104');
+});

@@ -61,13 +61,19 @@ export function addRecordFacts(sections, patientRecord, options) {
   const { now } = options;
   const entries = listReportEntries(patientRecord);
   const [urgentTasks, pendingTasks] = partition(listOpenTasks(tasks), isUrgentTask);
+  // The oncoming nurse needs each last-given time, and a narrative may omit it.
+  const givenMedications = medications.filter(({ lastGivenAt }) => lastGivenAt);
   return {
     situation: joinSection({
       narrative: sections.situation,
       linesAfter: listUrgentLines(entries, vitals, options),
     }),
     background: joinSection({
-      linesBefore: [...listPatientLines(patient), ...listMedicationLines(medications, 'held', now)],
+      linesBefore: [
+        ...listPatientLines(patient),
+        ...listMedicationLines(medications, 'held', now),
+        ...listMedicationLines(givenMedications, 'active', now),
+      ],
       narrative: sections.background,
     }),
     assessment: joinSection({

@@ -175,3 +175,10 @@ test('says that a carried-over patient is not yet checked against the chart', ()
   const { background } = buildFacts({ patient: buildPatient({ needsChartCheck: true }) });
   expect(background).toMatch(/^Check against the chart:/);
 });
+
+test('states when an active medication was last given', () => {
+  const medications = [buildMedication({ lastGivenAt: '2027-01-09T05:30' })];
+  expect(buildFacts({ medications }).background).toContain(
+    'Medication: Lisinopril 20 mg PO daily, last given 05:30',
+  );
+});

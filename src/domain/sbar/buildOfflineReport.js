@@ -6,7 +6,11 @@ import { isCriticalReading } from '../vitals/measures.js';
 import { addRecordFacts } from './addRecordFacts.js';
 import { listNoteLines } from './facts/entryLines.js';
 import { listReportEntries } from './facts/listReportEntries.js';
-import { formatDueMedicationNames, listMedicationLines } from './facts/medicationLines.js';
+import {
+  formatDueMedicationNames,
+  listDoseLines,
+  listMedicationLines,
+} from './facts/medicationLines.js';
 import { listVitalRangeLines } from './facts/vitalLines.js';
 import { joinLines } from './joinLines.js';
 
@@ -29,10 +33,14 @@ export function buildOfflineNarrative(patientRecord, options) {
   const { patient, vitals, medications, tasks } = patientRecord;
   const { now, tempUnit } = options;
   const entries = listReportEntries(patientRecord);
+  // addRecordFacts lists the medications that have a last-given time.
+  const ungivenMedications = medications.filter(({ lastGivenAt }) => !lastGivenAt);
+  const hasOpenItems =
+    listOpenTasks(tasks).length > 0 || listDoseLines(medications, now).length > 0;
   return {
     situation: formatSituation(patient, entries),
     background: joinLines([
-      ...listMedicationLines(medications, 'active', now),
+      ...listMedicationLines(ungivenMedications, 'active', now),
       formatDueMedicationNames(medications, now),
       ...listMedicationLines(medications, 'stopped', now),
     ]),
@@ -40,7 +48,7 @@ export function buildOfflineNarrative(patientRecord, options) {
       ...listNoteLines(entries, now),
       ...listVitalRangeLines(vitals, tempUnit),
     ]),
-    recommendation: listOpenTasks(tasks).length === 0 ? 'No open tasks recorded.' : '',
+    recommendation: hasOpenItems ? '' : 'No open tasks recorded.',
   };
 }
 

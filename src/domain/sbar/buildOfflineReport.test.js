@@ -98,3 +98,16 @@ test('does not say that nothing was flagged beside an unconfirmed critical value
   const notes = [buildNote({ text: 'HR 140', isDraft: true })];
   expect(buildSections({ notes }).situation).not.toContain('flagged');
 });
+
+test('does not say "No open tasks" above an overdue dose', () => {
+  const medications = [buildMedication({ nextDueAt: '2027-01-09T05:00' })];
+  expect(buildSections({ medications }).recommendation).toMatch(/^Overdue: Lisinopril/);
+});
+
+test.each([null, '2027-01-09T05:00'])(
+  'lists a medication with lastGivenAt %p once',
+  (lastGivenAt) => {
+    const { background } = buildSections({ medications: [buildMedication({ lastGivenAt })] });
+    expect(background.match(/Lisinopril/g)).toHaveLength(1);
+  },
+);
