@@ -34,11 +34,13 @@ export const selectArchiveIds = createSelector([selectPastShifts], (shifts) =>
   shifts.map(({ archiveId }) => archiveId),
 );
 
-const selectArchivedAudioUris = createSelector([selectPastShifts], (shifts) =>
+export const selectActiveAudioUris = createSelector([selectActiveNotes], listAudioUris);
+
+export const selectArchivedAudioUris = createSelector([selectPastShifts], (shifts) =>
   shifts.flatMap(({ audioUris }) => audioUris),
 );
 
 export const selectReferencedAudioUris = createSelector(
-  [selectActiveNotes, selectArchivedAudioUris],
-  (notes, archivedUris) => [...listAudioUris(notes), ...archivedUris],
+  [selectActiveAudioUris, selectArchivedAudioUris],
+  (activeUris, archivedUris) => [...activeUris, ...archivedUris],
 );
