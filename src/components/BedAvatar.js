@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/tokens.js';
@@ -6,11 +6,20 @@ import { t } from '../i18n/index.js';
 import { Text } from './Text.js';
 
 const MAX_SHORT_BED_LENGTH = 4;
+const MAX_SIZE_SCALE = 1.5;
 
 export function BedAvatar({ bed, isUrgent, isLarge }) {
   const { container, onContainer } = useTheme().tones[isUrgent ? 'urgent' : 'action'];
+  const { fontScale } = useWindowDimensions();
+  const size = (isLarge ? 48 : 36) * Math.min(fontScale, MAX_SIZE_SCALE);
   return (
-    <View style={[styles.avatar, isLarge && styles.large, { backgroundColor: container }]}>
+    <View
+      style={[
+        styles.avatar,
+        isLarge && styles.large,
+        { backgroundColor: container, minWidth: size, minHeight: size },
+      ]}
+    >
       {isLarge && (
         <Text variant="labelSmall" color={onContainer}>
           {t('patients.bed')}
@@ -30,14 +39,12 @@ export function BedAvatar({ bed, isUrgent, isLarge }) {
 
 const styles = StyleSheet.create({
   avatar: {
-    minWidth: 36,
-    minHeight: 36,
     maxWidth: 88,
     padding: SPACING.xs,
     borderRadius: 10,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  large: { minWidth: 48, minHeight: 48, borderRadius: RADIUS.input },
+  large: { borderRadius: RADIUS.input },
   bed: { maxWidth: '100%', textAlign: 'center' },
 });

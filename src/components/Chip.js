@@ -6,6 +6,8 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+const CHIP_GAP = 6;
+
 export function Chip({ label, icon, tone = 'neutral', isStruckThrough, style }) {
   const { container, onContainer } = useTheme().tones[tone];
   return (
@@ -50,10 +52,10 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: RADIUS.chip,
   },
-  buttonChip: { justifyContent: 'center', paddingHorizontal: 10, paddingVertical: SPACING.sm },
-  // The 48-point target extends into the gap between rows.
-  target: { maxWidth: '100%', marginVertical: -6 },
+  buttonChip: { justifyContent: 'center', paddingHorizontal: 10, paddingVertical: 10 },
+  // The 48-point target takes half of the gap between rows, so no two targets overlap.
+  target: { maxWidth: '100%', marginVertical: -CHIP_GAP / 2 },
   label: { flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: CHIP_GAP },
 });

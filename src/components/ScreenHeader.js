@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/tokens.js';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../constants/tokens.js';
 import { t } from '../i18n/index.js';
 import { IconButton } from './Button.js';
 import { Text } from './Text.js';
@@ -21,12 +21,18 @@ export function ScreenHeader({ title, subtitle, isForm, children }) {
       <View style={styles.titles}>
         <Text
           role="heading"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'titleMedium' : 'titleLarge'}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="bodySmall" tone="neutral" numberOfLines={isForm ? undefined : 1}>
+          <Text
+            variant="bodySmall"
+            tone="neutral"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            numberOfLines={isForm ? undefined : 1}
+          >
             {subtitle}
           </Text>
         )}

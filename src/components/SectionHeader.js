@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/tokens.js';
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/tokens.js';
 import { Button } from './Button.js';
 import { Text } from './Text.js';
 
@@ -19,13 +19,16 @@ export function SectionHeader({ title, tone = 'neutral', action }) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    columnGap: SPACING.sm,
     // The row is as tall as its action's touch target, and overlaps the gaps around it.
-    minHeight: 48,
+    minHeight: MIN_TOUCH_SIZE,
+    zIndex: 1,
     marginTop: -SPACING.md,
     marginBottom: -SPACING.lg,
     paddingHorizontal: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   action: { gap: SPACING.xs, paddingHorizontal: 0 },
 });

@@ -11,7 +11,7 @@ export function WriteFailureBanner() {
   if (!useSelector(selectHasWriteFailure)) return null;
   return (
     <View style={styles.container}>
-      <Banner accessible role="alert" tone="warning" icon="content-save-alert-outline">
+      <Banner isPinned accessible role="alert" tone="warning" icon="content-save-alert-outline">
         <TextSpan weight="semibold">{t('storage.unsavedTitle')}</TextSpan>{' '}
         {t('storage.unsavedMessage')}
       </Banner>
@@ -20,5 +20,5 @@ export function WriteFailureBanner() {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  container: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -6,6 +6,7 @@ import { formatReading } from '../domain/vitals/formatReading.js';
 import { t } from '../i18n/index.js';
 
 const VITAL_SPACING_PATTERN = /(?:BP|HR|Temp|SpO2|RR|Pain) \d| °/g;
+const DOSE_SPACING_PATTERN = /\d (?:g|mg|mcg|L|mL|mEq|mmol|units?)\b/gi;
 
 /** Joins the non-empty parts with a middle dot. */
 export function joinParts(...parts) {
@@ -37,6 +38,11 @@ export function formatShiftCounts({ patientCount, urgentCount }) {
 /** Keeps each value beside its label and unit, and adds the subscript. Not for copied text. */
 export function typesetVitals(text) {
   return text.replace(VITAL_SPACING_PATTERN, preventLineBreaks).replaceAll('SpO2', 'SpO₂');
+}
+
+/** Keeps each amount beside its unit. Not for copied text. */
+export function typesetDoses(text) {
+  return text.replace(DOSE_SPACING_PATTERN, preventLineBreaks);
 }
 
 export function formatDisplayReading(reading, tempUnit) {

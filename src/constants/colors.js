@@ -26,6 +26,7 @@ export const LIGHT_COLORS = {
   gradientEnd: '#0D47A1',
   onGradient: '#FFFFFF',
   gradientTile: 'rgba(4, 24, 62, 0.3)',
+  scrim: '#0A1018',
 };
 
 export const DARK_COLORS = {
@@ -56,4 +57,5 @@ export const DARK_COLORS = {
   gradientEnd: '#102F58',
   onGradient: '#FFFFFF',
   gradientTile: 'rgba(4, 24, 62, 0.35)',
+  scrim: '#000000',
 };

@@ -4,6 +4,9 @@ export const RADIUS = { chip: 8, input: 12, card: 16, sheet: 28, button: 24, rou
 
 export const MIN_TOUCH_SIZE = 48;
 
+/** Text in a bar that does not scroll stops growing here, as in the platforms' own bars. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const MOTION_DURATION_MS = 200;
 
 export const DOUBLE_TAP_TIMEOUT_MS = 350;

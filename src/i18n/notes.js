@@ -33,6 +33,8 @@ export const notes = {
   deleted: 'Note deleted',
   deleteVitals: 'Delete vitals',
   vitalsDeleted: 'Vitals deleted',
+  newFlags_one: 'New urgent finding: {{summary}}',
+  newFlags_other: 'New urgent findings: {{summary}}',
   flagsTitle: 'Urgent findings',
   flagsFootnote: 'Flagged vitals and notes from the past 12 hours, and open urgent tasks.',
   flagKinds: { vitals: 'Vitals', note: 'Note', task: 'Open task' },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 
@@ -13,9 +14,13 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, { borderColor: colors.outline }, style]}
+      style={[
+        styles.group,
+        { borderColor: colors.outline, backgroundColor: colors.outline },
+        style,
+      ]}
     >
-      {options.map((option, optionIndex) => {
+      {options.map((option) => {
         const isSelected = option.value === value;
         const { container, onContainer } = tones[option.tone ?? 'action'];
         return (
@@ -25,17 +30,10 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              optionIndex > 0 && { borderLeftWidth: 1, borderColor: colors.outline },
-              isSelected && { backgroundColor: container },
-            ]}
+            style={[styles.segment, { backgroundColor: isSelected ? container : colors.surface }]}
           >
-            <Text
-              variant="labelLarge"
-              weight={isSelected ? 'bold' : 'regular'}
-              color={isSelected ? onContainer : colors.onSurface}
-            >
+            {isSelected && <Icon name="check" size={14} color={onContainer} />}
+            <Text variant="labelLarge" color={isSelected ? onContainer : colors.onSurface}>
               {option.label}
             </Text>
           </Touchable>
@@ -58,8 +56,22 @@ export function FormSegmentedControl({ name, ...controlProps }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.button },
+  // The background shows through the gaps as dividers, also when large text wraps the segments.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 1,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: RADIUS.button,
+  },
   // Aligns with the outline of a neighbouring field, whose label rises above it.
   formGroup: { marginTop: 9 },
-  segment: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: SPACING.sm },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.xs,
+  },
 });

@@ -8,6 +8,15 @@ import { Text } from '../Text.js';
 import { FIELD_PADDING, FieldFrame } from './FieldFrame.js';
 import { TextInput } from './TextInput.js';
 
+function buildWrappingProps(onChangeText) {
+  return {
+    multiline: true,
+    scrollEnabled: false,
+    onChangeText: (text) => onChangeText(text.replace(/[\r\n]+/g, ' ')),
+  };
+}
+
+/** With `wrapsText` a one-line value wraps instead of scrolling sideways, so all of it shows. */
 export function TextField({
   label,
   isRequired,
@@ -15,6 +24,7 @@ export function TextField({
   warning,
   hint,
   suffix,
+  wrapsText,
   style,
   inputStyle,
   onBlur,
@@ -46,7 +56,9 @@ export function TextField({
         onBlur={handleBlur}
         onFocus={() => setIsFocused(true)}
         style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+        submitBehavior={wrapsText ? 'blurAndSubmit' : undefined}
         {...inputProps}
+        {...(wrapsText && buildWrappingProps(inputProps.onChangeText))}
       />
       {Boolean(suffix) && (
         <Text variant="bodySmall" tone="neutral" style={styles.suffix}>

@@ -30,7 +30,10 @@ function ConfirmationDialog({
       <View
         role="alertdialog"
         aria-label={title}
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        style={[
+          styles.dialog,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        ]}
       >
         <ScrollView contentContainerStyle={styles.content}>
           <Text ref={titleRef} role="heading" variant="titleLarge">
@@ -69,6 +72,12 @@ export function useDiscardConfirmation() {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '85%', gap: SPACING.xl, padding: SPACING.xl, borderRadius: RADIUS.sheet },
+  dialog: {
+    maxHeight: '85%',
+    gap: SPACING.xl,
+    padding: SPACING.xl,
+    borderWidth: 1,
+    borderRadius: RADIUS.sheet,
+  },
   content: { gap: SPACING.md },
 });

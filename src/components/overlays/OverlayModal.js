@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
+import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -18,6 +19,7 @@ const REDUCED_MOTION_DURATION_MS = 1;
 export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
   const { isOpen, unmountOverlay } = useCurrentOverlay();
   const { screenReader } = useServices();
+  const { colors } = useTheme();
   const frame = useSafeAreaFrame();
   const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : MOTION_DURATION_MS;
   // Until then a backdrop tap is the second half of a double tap on the opener.
@@ -48,7 +50,7 @@ export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
           accessible={false}
           disabled={!isShown || !isOpen}
           onPress={onDismiss}
-          style={styles.backdrop}
+          style={[styles.backdrop, { backgroundColor: colors.scrim }]}
         />
       }
       onModalShow={handleShow}
@@ -59,5 +61,5 @@ export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: '#0A1018' },
+  backdrop: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
 import { useCurrentOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
 import { IconButton } from '../Button.js';
@@ -22,11 +22,16 @@ function SheetHeader({ titleRef, title, subtitle, onDismiss }) {
         <View style={[styles.handle, { backgroundColor: colors.outline }]} />
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text ref={titleRef} role="heading" variant="titleLarge">
+            <Text
+              ref={titleRef}
+              role="heading"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              variant="titleLarge"
+            >
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text variant="bodySmall" tone="neutral">
+              <Text variant="bodySmall" tone="neutral" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {subtitle}
               </Text>
             )}

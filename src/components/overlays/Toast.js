@@ -5,7 +5,13 @@ import { useTheme } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, RADIUS, SPACING } from '../../constants/tokens.js';
+import {
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  MOTION_DURATION_MS,
+  RADIUS,
+  SPACING,
+} from '../../constants/tokens.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { t } from '../../i18n/index.js';
 import { Text } from '../Text.js';
@@ -45,6 +51,7 @@ export function Toast({ message, isAtTop, bottomOffset, onUndo, onHide }) {
       >
         <Text
           numberOfLines={5}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           variant="labelLarge"
           weight="regular"
           color={colors.inverseOnSurface}
@@ -54,7 +61,11 @@ export function Toast({ message, isAtTop, bottomOffset, onUndo, onHide }) {
         </Text>
         {onUndo && (
           <Touchable aria-label={t('common.undo')} onPress={undoAction} style={styles.undo}>
-            <Text variant="labelLarge" color={colors.inverseOnSurface}>
+            <Text
+              variant="labelLarge"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              color={colors.inverseOnSurface}
+            >
               {t('common.undo')}
             </Text>
           </Touchable>

@@ -16,7 +16,7 @@ export function EndShiftSuggestion({ shift }) {
   return (
     <Banner
       tone="warning"
-      icon="clock-alert-outline"
+      icon={isFull ? 'database-alert-outline' : 'clock-alert-outline'}
       actionLabel={endAction.title}
       onPress={endAction.onPress}
     >

@@ -3,7 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { BedAvatar } from '../../components/BedAvatar.js';
 import { Chip } from '../../components/Chip.js';
-import { formatCompactTime, formatPatientTitle } from '../../components/displayText.js';
+import {
+  formatCompactTime,
+  formatPatientTitle,
+  typesetDoses,
+} from '../../components/displayText.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Text, TextSpan } from '../../components/Text.js';
 import { isItemOverdue } from '../../domain/due/listDueItems.js';
@@ -14,14 +18,7 @@ import { getItemRoute } from './getItemRoute.js';
 
 function DueTime({ time, isOverdue }) {
   if (isOverdue) {
-    return (
-      <Chip
-        tone="warning"
-        icon="clock-alert-outline"
-        label={t('due.dueAt', { time })}
-        style={styles.chip}
-      />
-    );
+    return <Chip tone="warning" icon="clock-alert-outline" label={t('due.dueAt', { time })} />;
   }
   return (
     <Text variant="labelLarge" tone="neutral" style={styles.time}>
@@ -45,7 +42,7 @@ export function DueRow({ item, now }) {
         time: formatEventTime(item.dueAt, now),
       })}
       leading={<BedAvatar bed={patient.bed} />}
-      title={item.title}
+      title={typesetDoses(item.title)}
       subtitle={
         <>
           {patient.alias} ·{' '}
@@ -58,13 +55,12 @@ export function DueRow({ item, now }) {
           )}
         </>
       }
-      trailing={<DueTime time={formatCompactTime(item.dueAt, now)} isOverdue={isOverdue} />}
+      status={<DueTime time={formatCompactTime(item.dueAt, now)} isOverdue={isOverdue} />}
       onPress={() => navigation.navigate(route.name, route.params)}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '40%' },
   time: { textAlign: 'right' },
 });

@@ -34,16 +34,15 @@ export const HandoffRow = memo(function HandoffRow({ patient, urgentCount }) {
       ? preventLineBreaks(
           `${t(`reports.origins.${report.origin}`)} ${formatEventTime(report.createdAt, now)}`,
         )
-      : noteCount > 0 && t('reports.noteCount', { count: noteCount }),
+      : noteCount > 0 && preventLineBreaks(t('reports.noteCount', { count: noteCount })),
   );
   return (
     <ListRow
-      hasChevron
       aria-label={joinParts(formatPatientTitle(patient), statusLabel, subtitle)}
       leading={<BedAvatar bed={patient.bed} isUrgent={urgentCount > 0} />}
       title={patient.alias}
       subtitle={subtitle}
-      trailing={<Chip label={statusLabel} {...STATUS_CHIP_PROPS[status]} />}
+      status={<Chip label={statusLabel} {...STATUS_CHIP_PROPS[status]} />}
       onPress={() =>
         navigation.navigate(status === 'nothingLogged' ? 'PatientDetail' : 'Report', {
           patientId: patient.id,

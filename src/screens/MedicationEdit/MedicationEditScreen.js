@@ -47,7 +47,7 @@ function formatFrequencyHint(frequency) {
 
 function FrequencyField() {
   const hint = formatFrequencyHint(useWatch({ name: 'frequency' }));
-  return <MedicationTextField name="frequency" autoCapitalize="none" hint={hint} />;
+  return <MedicationTextField name="frequency" wrapsText autoCapitalize="none" hint={hint} />;
 }
 
 // With a dose given at 20:55, a next due time of 21:00 is tomorrow's.
@@ -106,9 +106,9 @@ export function MedicationEditScreen({ route }) {
       deletion={medication && { label: t('medications.delete'), onDelete: deleteMedication }}
       onSave={saveMedication}
     >
-      <MedicationTextField name="name" isRequired nextFieldName="dose" />
+      <MedicationTextField name="name" wrapsText isRequired nextFieldName="dose" />
       <FieldRow>
-        <MedicationTextField name="dose" autoCapitalize="none" nextFieldName="route" />
+        <MedicationTextField name="dose" wrapsText autoCapitalize="none" nextFieldName="route" />
         <MedicationTextField name="route" autoCapitalize="none" nextFieldName="frequency" />
       </FieldRow>
       <QuickChoices name="route" choices={ROUTE_CHOICES} />

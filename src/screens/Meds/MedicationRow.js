@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button.js';
 import { Chip } from '../../components/Chip.js';
-import { joinParts, preventLineBreaks } from '../../components/displayText.js';
+import { joinParts, preventLineBreaks, typesetDoses } from '../../components/displayText.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/tokens.js';
@@ -51,7 +51,7 @@ export function MedicationRow({ medication, isEditable, onEdit, onMarkGiven }) {
   const { name, dose, route, frequency, status } = medication;
   const { fontScale } = useWindowDimensions();
   const isActive = status === 'active';
-  const dosageText = joinParts(formatDose(dose), route, frequency);
+  const dosageText = joinParts(typesetDoses(formatDose(dose)), route, frequency);
   const Details = isEditable ? Touchable : View;
   const editProps = isEditable && { accessibilityHint: t('medications.edit'), onPress: onEdit };
   return (

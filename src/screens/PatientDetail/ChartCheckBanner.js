@@ -68,7 +68,7 @@ function ChartCheckSheet({ record: { patient, medications } }) {
             hasChevron
             title={medication.name}
             subtitle={joinParts(medication.dose, medication.route, medication.frequency)}
-            trailing={
+            status={
               medication.status === 'held' && (
                 <Chip tone="warning" icon="pause" label={t('medications.statuses.held')} />
               )
@@ -100,7 +100,7 @@ export function ChartCheckBanner({ record }) {
     onPress: () => openOverlay(<ChartCheckSheet record={record} />),
   };
   return (
-    <Banner tone="warning" icon="clipboard-search-outline" {...actionProps}>
+    <Banner isPinned tone="warning" icon="clipboard-search-outline" {...actionProps}>
       <TextSpan weight="semibold">{t('patients.chartCheck.title')}</TextSpan>
     </Banner>
   );

@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { typesetVitals, formatCompactTime } from '../../components/displayText.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
-import { SPACING } from '../../constants/tokens.js';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../constants/tokens.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
 import { formatReading, formatReadingValue } from '../../domain/vitals/formatReading.js';
 import { isCriticalReading, MEASURE_KEYS, MEASURES } from '../../domain/vitals/measures.js';
@@ -24,6 +24,11 @@ function describeReading(reading, { now, tempUnit }) {
     : description;
 }
 
+// The Vitals tab shows the same values at the full text size.
+function TileText(textProps) {
+  return <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} {...textProps} />;
+}
+
 function VitalTile({ measure, reading, options }) {
   const { tones } = useTheme();
   const { label } = MEASURES[measure];
@@ -41,19 +46,19 @@ function VitalTile({ measure, reading, options }) {
     >
       <View style={styles.label}>
         {isCritical && <Icon name="alert" size={11} color={captionColor} />}
-        <Text variant="labelSmall" color={captionColor}>
+        <TileText variant="labelSmall" color={captionColor}>
           {typesetVitals(label)}
-        </Text>
+        </TileText>
       </View>
-      <Text variant="titleMedium" weight="bold" color={reading ? onContainer : accent}>
+      <TileText variant="titleMedium" weight="bold" color={reading ? onContainer : accent}>
         {reading
           ? `${formatReadingValue(reading, options.tempUnit)}${VALUE_SUFFIXES[measure] ?? ''}`
           : '–'}
-      </Text>
+      </TileText>
       {reading && (
-        <Text variant="labelSmall" color={captionColor} style={styles.time}>
+        <TileText variant="labelSmall" color={captionColor} style={styles.time}>
           {formatCompactTime(reading.recordedAt, options.now)}
-        </Text>
+        </TileText>
       )}
     </View>
   );

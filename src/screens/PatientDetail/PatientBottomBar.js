@@ -7,7 +7,7 @@ import { Chip } from '../../components/Chip.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
 import { QuickNoteBar } from './QuickNoteBar.js';
@@ -22,9 +22,6 @@ const TAB_ICONS = {
 
 // iOS has no accessibility trait for the tab role.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
-
-// Five labels share one row, as in the platforms' own tab bars, which also limit their scaling.
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 function TabButton({ name, isSelected, onPress }) {
   const { colors } = useTheme();
@@ -51,7 +48,7 @@ function TabButton({ name, isSelected, onPress }) {
       <Text
         variant="labelMedium"
         tone={isSelected ? 'action' : 'neutral'}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {label}
       </Text>

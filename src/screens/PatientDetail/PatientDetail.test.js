@@ -1,10 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { createFakeTranscriber } from '../../../dev/fakes/createFakeTranscriber.js';
 import { buildNote, buildPatient, buildTask, buildVitalEntry } from '../../../test/factories.js';
 import { renderPatientDetail, restartApp } from '../../../test/renderApp.js';
 import {
   advanceTime,
   fillField,
+  openTab,
   pressButton,
   pressControl,
   sendQuickNote,
@@ -129,5 +131,79 @@ describe('header', () => {
     expect(screen.getByText('1 urgent')).toBeOnTheScreen();
     await advanceTime(60_000);
     expect(screen.queryByText('1 urgent')).toBeNull();
+  });
+});
+
+describe('urgent flag announcements', () => {
+  function listFlagAnnouncements({ services }) {
+    const messages = services.screenReader.announceMessage.mock.calls.flat();
+    return messages.filter((message) => message.startsWith('New urgent'));
+  }
+
+  async function dictateText(text) {
+    const transcriber = createFakeTranscriber();
+    jest
+      .spyOn(transcriber, 'start')
+      .mockImplementation(async ({ onPartial }) => onPartial({ text }));
+    jest.spyOn(transcriber, 'stop').mockResolvedValue({ text, status: 'done', durationMs: 1000 });
+    const app = await renderPatientDetail({ services: { transcriber } });
+    await pressButton('Dictate a note');
+    return app;
+  }
+
+  test('a typed finding is announced', async () => {
+    const app = await renderPatientDetail();
+    await sendQuickNote('Had a fall');
+    expect(listFlagAnnouncements(app)).toEqual(['New urgent finding: Fall']);
+  });
+
+  test('a critical value from the vitals form is announced', async () => {
+    const app = await renderPatientDetail();
+    await openTab('Vitals');
+    await pressButton('Add vitals');
+    await fillField('HR', '150');
+    await pressButton('Save');
+    expect(listFlagAnnouncements(app)).toEqual(['New urgent finding: HR 150']);
+  });
+
+  test('an urgent task is announced', async () => {
+    const app = await renderPatientDetail();
+    await openTab('Tasks');
+    await pressButton('Add task');
+    await fillField('Task', 'Repeat lactate');
+    await pressControl('radio', 'Urgent');
+    await pressButton('Save');
+    expect(listFlagAnnouncements(app)).toEqual(['New urgent finding: Repeat lactate']);
+  });
+
+  test('a dictated finding is not announced while recording', async () => {
+    const app = await dictateText('Had a fall');
+    expect(listFlagAnnouncements(app)).toEqual([]);
+  });
+
+  test.each([
+    ['Had a fall', 'New urgent finding: Fall'],
+    ['Heart rate 150', 'New urgent finding: HR 150'],
+  ])('dictating and saving %j is announced once', async (text, expectedMessage) => {
+    const app = await dictateText(text);
+    await pressButton('Stop');
+    await pressButton('Save note');
+    expect(listFlagAnnouncements(app)).toEqual([expectedMessage]);
+  });
+
+  test('editing a note does not repeat the announcement of its vitals', async () => {
+    const app = await renderPatientDetail();
+    await sendQuickNote('Resting, HR 150');
+    await pressButton(/Resting/);
+    await pressButton('Edit note');
+    await fillField('Note text', 'Resting in bed, HR 150');
+    await pressButton('Save note');
+    expect(listFlagAnnouncements(app)).toEqual(['New urgent finding: HR 150']);
+  });
+
+  test('opening a patient announces no existing flag', async () => {
+    const tasks = [buildTask({ priority: 'urgent' })];
+    const app = await renderPatientDetail({ activeShift: { tasks } });
+    expect(listFlagAnnouncements(app)).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -18,6 +18,17 @@ import { selectNoteDraft } from '../../store/selectors/patientSelectors.js';
 import { noteDraftChanged } from '../../store/slices/noteDraftsSlice.js';
 import { revertNoteToDraft, sendNoteDraft } from '../../store/thunks/noteThunks.js';
 import { VoiceNoteSheet } from '../VoiceNote/VoiceNoteSheet.js';
+
+// The row's padding and microphone, and its two texts at the default text size.
+const ROW_FIXED_WIDTH = 165;
+const ROW_TEXT_WIDTH = 185;
+
+/** An icon when its label does not fit, so that the bar stays one row tall. */
+function GenerateButton(buttonProps) {
+  const { width, fontScale } = useWindowDimensions();
+  if (width >= ROW_FIXED_WIDTH + ROW_TEXT_WIDTH * fontScale) return <Button {...buttonProps} />;
+  return <IconButton variant="filled" icon="creation" {...buttonProps} />;
+}
 
 export function QuickNoteBar({ patientId }) {
   const { colors } = useTheme();
@@ -90,7 +101,7 @@ export function QuickNoteBar({ patientId }) {
               label={t('voice.dictate')}
               onPress={dictateNote}
             />
-            <Button label={t('reports.generate')} onPress={generateReport} />
+            <GenerateButton label={t('reports.generate')} onPress={generateReport} />
           </>
         )}
       </View>
@@ -99,8 +110,8 @@ export function QuickNoteBar({ patientId }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { maxHeight: 136 },
-  previewContent: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  preview: { maxHeight: 144, marginBottom: SPACING.xs },
+  previewContent: { paddingHorizontal: SPACING.md, paddingVertical: 3 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,10 +6,8 @@ import { ListRow } from '../../components/ListRow.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
 import { Text, TextSpan } from '../../components/Text.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
-import { listUrgentFlags } from '../../domain/urgency/listUrgentFlags.js';
-import { useDisplayOptions } from '../../hooks/useDisplayOptions.js';
+import { useNow } from '../../hooks/useNow.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
-import { useRecordTime } from '../../hooks/useRecordTime.js';
 import { t } from '../../i18n/index.js';
 
 const FLAG_ICONS = {
@@ -39,26 +37,24 @@ function UrgentFlagsSheet({ patient, flags, now }) {
   );
 }
 
-export function UrgentBanner({ record }) {
+export function UrgentBanner({ patient, flags }) {
   const openOverlay = useOpenOverlay();
-  const options = useDisplayOptions();
-  const flags = listUrgentFlags(record, { ...options, now: useRecordTime(record.patient.id) });
+  const now = useNow();
   if (flags.length === 0) return null;
 
   const [{ time, summary }] = flags;
   return (
     <Banner
+      isPinned
       tone="urgent"
       icon="alert"
       trailingIcon="chevron-down"
       numberOfLines={2}
-      onPress={() =>
-        openOverlay(<UrgentFlagsSheet patient={record.patient} flags={flags} now={options.now} />)
-      }
+      onPress={() => openOverlay(<UrgentFlagsSheet patient={patient} flags={flags} now={now} />)}
     >
       <TextSpan weight="semibold">{t('patients.urgentCount', { count: flags.length })}</TextSpan>
       {' · '}
-      {time && `${formatEventTime(time, options.now)} `}
+      {time && `${formatEventTime(time, now)} `}
       {typesetVitals(summary)}
     </Banner>
   );

@@ -84,17 +84,17 @@ export function PatientEditScreen({ route }) {
           nextFieldName="age"
         />
       </FieldRow>
-      <FieldRow flexWeights={[1, 2.8]}>
+      <FieldRow flexWeights={[1, 3.5]}>
         <PatientTextField name="age" inputMode="numeric" nextFieldName="diagnosis" />
         <FormSegmentedControl name="sex" label={t('patients.form.sex')} options={SEX_OPTIONS} />
       </FieldRow>
       <Text role="heading" variant="titleMedium" style={styles.heading}>
         {t('patients.form.clinicalDetails')}
       </Text>
-      <PatientTextField name="diagnosis" nextFieldName="allergies" />
-      <PatientTextField name="allergies" nextFieldName="codeStatus" />
+      <PatientTextField name="diagnosis" wrapsText nextFieldName="allergies" />
+      <PatientTextField name="allergies" wrapsText nextFieldName="codeStatus" />
       <AllergyChoices />
-      <PatientTextField name="codeStatus" nextFieldName="history" />
+      <PatientTextField name="codeStatus" wrapsText nextFieldName="history" />
       <QuickChoices
         name="codeStatus"
         choices={t('patients.form.codeStatuses', { returnObjects: true })}

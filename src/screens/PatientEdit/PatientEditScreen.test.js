@@ -25,6 +25,7 @@ test.each([
   ['Bed', ' Bed 7 ', { bed: '7' }],
   ['Age', ' 0 ', { age: 0 }],
   ['Age', '', { age: null }],
+  ['Allergies', 'Latex,\r\niodine', { allergies: 'Latex, iodine' }],
   ['Allergies', ' Latex ', { allergies: 'Latex' }],
 ])('%s %j is stored as %j', async (label, text, expectedFields) => {
   const { getRecord } = await openPatientEdit();

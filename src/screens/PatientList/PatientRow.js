@@ -17,13 +17,14 @@ import { UrgentBadge } from '../../components/UrgentBadge.js';
 import { SPACING } from '../../constants/tokens.js';
 import { hasCodeLimitation } from '../../domain/patients/patientAlerts.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useNow } from '../../hooks/useNow.js';
 import { t } from '../../i18n/index.js';
 
 const MAX_FLAG_LINE_COUNT = 2;
+const MAX_INLINE_CODE_STATUS_LENGTH = 12;
 
-function UrgentFlagLines({ flags }) {
-  const now = useNow();
+function UrgentFlagLines({ flags, now }) {
   return (
     <>
       <Divider bold />
@@ -41,15 +42,24 @@ function UrgentFlagLines({ flags }) {
 
 export function PatientRow({ summary }) {
   const navigation = useNavigation();
+  const now = useNow();
+  const isLargeText = useIsLargeText();
   const { patient, urgentCount, urgentFlags, openTaskCount } = summary;
   const shownFlags = urgentFlags.slice(0, MAX_FLAG_LINE_COUNT);
   const taskCountText = t('patients.taskCount', { count: openTaskCount });
+  const isCodeStatusInline = patient.codeStatus.length <= MAX_INLINE_CODE_STATUS_LENGTH;
+  const codeStatusChip = hasCodeLimitation(patient) && (
+    <Chip label={patient.codeStatus} style={styles.chip} />
+  );
   const accessibilityLabel = joinParts(
     formatPatientTitle(patient),
     formatAgeAndSex(patient),
     hasCodeLimitation(patient) && patient.codeStatus,
     urgentCount > 0 && t('patients.urgentCount', { count: urgentCount }),
-    ...shownFlags.map((flag) => flag.summary),
+    ...shownFlags.map((flag) =>
+      joinParts(flag.summary, flag.time && formatEventTime(flag.time, now)),
+    ),
+    patient.diagnosis,
     taskCountText,
     patient.needsChartCheck && t('patients.chartCheck.title'),
   );
@@ -59,7 +69,7 @@ export function PatientRow({ summary }) {
       onPress={() => navigation.navigate('PatientDetail', { patientId: patient.id })}
     >
       <Card style={styles.card}>
-        <View style={styles.row}>
+        <View style={[styles.row, isLargeText && styles.wrappingRow]}>
           <BedAvatar isLarge bed={patient.bed} isUrgent={urgentCount > 0} />
           <View style={styles.details}>
             <View style={styles.identity}>
@@ -67,7 +77,7 @@ export function PatientRow({ summary }) {
                 {patient.alias}
               </Text>
               <Text tone="neutral">{formatAgeAndSex(patient)}</Text>
-              {hasCodeLimitation(patient) && <Chip label={patient.codeStatus} />}
+              {isCodeStatusInline && codeStatusChip}
             </View>
             {Boolean(patient.diagnosis) && (
               <Text variant="bodySmall" tone="neutral" numberOfLines={2}>
@@ -75,21 +85,23 @@ export function PatientRow({ summary }) {
               </Text>
             )}
           </View>
-          <View style={styles.counts}>
+          <View style={[styles.counts, isLargeText && styles.wrappedCounts]}>
             {urgentCount > 0 && <UrgentBadge count={urgentCount} />}
             <Text variant="bodySmall" tone="neutral">
               {taskCountText}
             </Text>
           </View>
         </View>
+        {!isCodeStatusInline && codeStatusChip}
         {patient.needsChartCheck && (
           <Chip
             tone="warning"
             icon="clipboard-search-outline"
             label={t('patients.chartCheck.title')}
+            style={styles.chip}
           />
         )}
-        {urgentCount > 0 && <UrgentFlagLines flags={shownFlags} />}
+        {urgentCount > 0 && <UrgentFlagLines flags={shownFlags} now={now} />}
       </Card>
     </Touchable>
   );
@@ -98,9 +110,12 @@ export function PatientRow({ summary }) {
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  wrappingRow: { flexWrap: 'wrap' },
   details: { flex: 1 },
   identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   alias: { maxWidth: '100%' },
   counts: { alignItems: 'flex-end', gap: SPACING.xs },
+  wrappedCounts: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  chip: { alignSelf: 'flex-start' },
   flags: { gap: 2, paddingHorizontal: SPACING.xs },
 });

@@ -1,9 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner.js';
 import { TextSpan } from '../../components/Text.js';
-import { SPACING } from '../../constants/tokens.js';
 import { SECTION_KEYS } from '../../domain/sbar/sections.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
@@ -22,7 +20,7 @@ function listClaims(report, matchClaims) {
   });
 }
 
-/** The result of checking the report against the record. It stays in view above the sections. */
+/** The result of checking the report against the record. */
 export const ClaimsBanner = memo(function ClaimsBanner({ report, patient, matchClaims }) {
   const openOverlay = useOpenOverlay();
   const isEditable = useIsPatientEditable(patient.id);
@@ -44,28 +42,20 @@ export const ClaimsBanner = memo(function ClaimsBanner({ report, patient, matchC
       ),
   };
 
-  return (
-    <View style={styles.container}>
-      {marks.length > 0 ? (
-        <Banner
-          tone="warning"
-          icon="help-circle-outline"
-          numberOfLines={2}
-          {...(isEditable ? reviewAction : sourcesAction)}
-        >
-          <TextSpan weight="semibold">{t('reports.unsupported', { count: marks.length })}</TextSpan>{' '}
-          {marks.map(({ claimText }) => claimText).join(', ')}
-        </Banner>
-      ) : (
-        <Banner tone="action" icon="text-box-check-outline" {...sourcesAction}>
-          {claims.every(({ source }) => source) && `${t('reports.numbersFound')}\n`}
-          {t('reports.readBeforeSharing')}
-        </Banner>
-      )}
-    </View>
+  return marks.length > 0 ? (
+    <Banner
+      tone="warning"
+      icon="help-circle-outline"
+      numberOfLines={2}
+      {...(isEditable ? reviewAction : sourcesAction)}
+    >
+      <TextSpan weight="semibold">{t('reports.unsupported', { count: marks.length })}</TextSpan>{' '}
+      {marks.map(({ claimText }) => claimText).join(', ')}
+    </Banner>
+  ) : (
+    <Banner tone="action" icon="text-box-check-outline" {...sourcesAction}>
+      {claims.every(({ source }) => source) && `${t('reports.numbersFound')}\n`}
+      {t('reports.readBeforeSharing')}
+    </Banner>
   );
-});
-
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -13,7 +13,7 @@ export function ReportMissing({ record }) {
     <EmptyState
       icon="file-document-outline"
       title={t('reports.emptyTitle')}
-      message={isEditable && !hasEntries && t('reports.needsEntries')}
+      message={isEditable && t(hasEntries ? 'reports.emptyMessage' : 'reports.needsEntries')}
     >
       {isEditable && hasEntries && (
         <Button icon="creation" label={t('reports.generate')} onPress={generateReport} />

@@ -1,13 +1,16 @@
 import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar.js';
 import { Button } from '../../components/Button.js';
 import { ButtonRow } from '../../components/ButtonRow.js';
 import { OutdatedReportBanner } from '../../components/OutdatedReportBanner.js';
 import { ScreenContent } from '../../components/Screen.js';
+import { SPACING } from '../../constants/tokens.js';
 import { SECTION_KEYS } from '../../domain/sbar/sections.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useGenerateReport } from '../../hooks/useGenerateReport.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { useReportExport } from '../../hooks/useReportExport.js';
@@ -19,6 +22,7 @@ import { SectionText } from './SectionText.js';
 import { useClaimMatcher } from './useClaimMatcher.js';
 
 export function ReportView({ report, record }) {
+  const isLargeText = useIsLargeText();
   const openOverlay = useOpenOverlay();
   const generateReport = useGenerateReport(report.patientId);
   const isEditable = useIsPatientEditable(report.patientId);
@@ -34,10 +38,16 @@ export function ReportView({ report, record }) {
     );
   }
 
+  // With large text the banner scrolls, because pinning it would leave no room for the report.
+  const claimsBanner = (
+    <ClaimsBanner report={deferredReport} patient={record.patient} matchClaims={matchClaims} />
+  );
+
   return (
     <>
-      <ClaimsBanner report={deferredReport} patient={record.patient} matchClaims={matchClaims} />
+      {!isLargeText && <View style={styles.pinnedBanner}>{claimsBanner}</View>}
       <ScreenContent>
+        {isLargeText && claimsBanner}
         <OutdatedReportBanner report={report} />
         {SECTION_KEYS.map((sectionKey) => (
           <SectionCard
@@ -61,3 +71,7 @@ export function ReportView({ report, record }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pinnedBanner: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -38,11 +38,12 @@ export function GeneralSettings() {
           leading={<Icon name="thermometer" />}
           title={t('settings.temperature')}
           style={styles.temperatureRow}
-          trailing={
+          status={
             <SegmentedControl
               label={t('settings.temperature')}
               options={TEMP_UNIT_OPTIONS}
               value={settings.tempUnit}
+              style={styles.unitControl}
               onChange={(tempUnit) => dispatch(settingsChanged({ tempUnit }))}
             />
           }
@@ -80,5 +81,6 @@ export function GeneralSettings() {
 }
 
 const styles = StyleSheet.create({
+  unitControl: { minWidth: 124 },
   temperatureRow: { paddingVertical: SPACING.sm },
 });

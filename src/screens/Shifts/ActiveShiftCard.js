@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { formatShiftCounts, preventLineBreaks } from '../../components/displayText.js';
+import { formatShiftCounts, joinParts, preventLineBreaks } from '../../components/displayText.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -46,7 +46,13 @@ export function ActiveShiftCard({ shift, onPress }) {
   const patientCount = summaries.length;
   const urgentCount = sumBy(summaries, 'urgentCount');
   const { readyCount } = useHandoffStatuses(summaries);
-  const summary = formatShiftCounts({ patientCount, urgentCount });
+  const statusText = formatStatus(shift, now);
+  const reportsText = t('shifts.reportsProgress', { readyCount, patientCount });
+  const summary = joinParts(
+    formatShiftCounts({ patientCount, urgentCount }),
+    `${t('shifts.reportsTile')} ${reportsText}`,
+    statusText,
+  );
   return (
     <Touchable aria-label={t('shifts.open', { label: shift.label, summary })} onPress={onPress}>
       <LinearGradient
@@ -55,16 +61,16 @@ export function ActiveShiftCard({ shift, onPress }) {
         end={{ x: 1, y: 1 }}
         style={styles.card}
       >
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <Text variant="bodySmall" color={colors.onGradient}>
-              {formatStatus(shift, now)}
-            </Text>
-            <Text variant="titleLarge" color={colors.onGradient}>
+        <View style={styles.titles}>
+          <Text variant="bodySmall" color={colors.onGradient}>
+            {statusText}
+          </Text>
+          <View style={styles.labelRow}>
+            <Text variant="titleLarge" color={colors.onGradient} style={styles.label}>
               {shift.label}
             </Text>
+            <Icon name="chevron-right" color={colors.onGradient} />
           </View>
-          <Icon name="chevron-right" color={colors.onGradient} />
         </View>
         <View style={styles.tiles}>
           <StatTile
@@ -72,10 +78,7 @@ export function ActiveShiftCard({ shift, onPress }) {
             label={t('shifts.patientsTile', { count: patientCount })}
           />
           <StatTile value={urgentCount} label={t('shifts.urgentTile')} isUrgent={urgentCount > 0} />
-          <StatTile
-            value={t('shifts.reportsProgress', { readyCount, patientCount })}
-            label={t('shifts.reportsTile')}
-          />
+          <StatTile value={reportsText} label={t('shifts.reportsTile')} />
         </View>
       </LinearGradient>
     </Touchable>
@@ -84,8 +87,9 @@ export function ActiveShiftCard({ shift, onPress }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, padding: 20, borderRadius: RADIUS.button },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1, gap: 2 },
+  titles: { gap: 2 },
+  labelRow: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,

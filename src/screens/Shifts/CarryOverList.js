@@ -30,6 +30,7 @@ export function CarryOverList({ records, selectedIds, onChange }) {
               role="checkbox"
               aria-checked={isSelected}
               aria-label={formatPatientTitle(patient)}
+              accessibilityHint={patient.diagnosis}
               leading={<BedAvatar bed={patient.bed} />}
               title={patient.alias}
               subtitle={patient.diagnosis}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
-import { SPACING } from '../../constants/tokens.js';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../constants/tokens.js';
 import { useNow } from '../../hooks/useNow.js';
 import { t } from '../../i18n/index.js';
 
@@ -14,10 +14,10 @@ export function ShiftsHeader() {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="bodySmall" tone="neutral">
+        <Text variant="bodySmall" tone="neutral" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {format(now, 'EEEE, MMM d')}
         </Text>
-        <Text role="heading" variant="headlineMedium">
+        <Text role="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="headlineMedium">
           {t('shifts.title')}
         </Text>
       </View>

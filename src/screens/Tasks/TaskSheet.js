@@ -81,6 +81,7 @@ export function TaskSheet({ patientId, task }) {
           rules={TITLE_RULES}
           label={t('tasks.form.title')}
           isRequired
+          wrapsText
           autoFocus={!task}
         />
         <FormSegmentedControl

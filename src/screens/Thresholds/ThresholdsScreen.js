@@ -45,7 +45,7 @@ export function ThresholdsScreen() {
                 accessible
                 title={t(`settings.fields.${fieldName}`)}
                 subtitle={formatThresholds(fieldName, critical, tempUnit)}
-                trailing={
+                status={
                   <Text variant="bodySmall" tone="neutral">
                     {fieldName === 'tempC' ? `°${tempUnit}` : unit}
                   </Text>

@@ -49,6 +49,7 @@ export function NoteActionsSheet({ note }) {
       title: patient.alias,
       subtitle: patient.diagnosis,
       'aria-label': formatPatientTitle(patient),
+      accessibilityHint: patient.diagnosis,
       onPress: () => moveToPatient(patient),
     }));
     openOverlay(<ActionSheet title={t('notes.move')} subtitle={subtitle} actions={actions} />);

@@ -8,7 +8,9 @@ import { formatCompactTime } from '../../components/displayText.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/tokens.js';
+import { formatEventTime } from '../../domain/time/formatTime.js';
 import { useDisplayOptions } from '../../hooks/useDisplayOptions.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
@@ -22,6 +24,7 @@ import { VitalEntryActionsSheet } from './VitalEntryActionsSheet.js';
 function TimelineItemCard({ item }) {
   const openOverlay = useOpenOverlay();
   const options = useDisplayOptions();
+  const isLargeText = useIsLargeText();
   const { note, vitals } = item;
   const isEditable = useIsPatientEditable((note ?? vitals[0]).patientId);
   const [isLongPressed, setIsLongPressed] = useState(false);
@@ -48,21 +51,26 @@ function TimelineItemCard({ item }) {
     else openActions();
   }
 
+  const formatTime = isLargeText ? formatEventTime : formatCompactTime;
   const Content = isEditable ? Touchable : View;
   const controlProps = {
     accessibilityHint: t('notes.itemHint'),
     onPress: handlePress,
   };
   return (
-    <View style={styles.row}>
-      <Text variant="labelMedium" tone={tone ?? 'neutral'} style={styles.time}>
-        {formatCompactTime(item.time, options.now)}
+    <View style={[styles.item, !isLargeText && styles.row]}>
+      <Text variant="labelMedium" tone={tone ?? 'neutral'} style={!isLargeText && styles.time}>
+        {formatTime(item.time, options.now)}
       </Text>
       <GestureDetector
         gesture={Gesture.LongPress().enabled(isEditable).runOnJS(true).onStart(handleLongPress)}
         touchAction="pan-y"
       >
-        <Card collapsable={false} tone={tone} style={styles.card}>
+        <Card
+          collapsable={false}
+          tone={tone}
+          style={[styles.card, !isLargeText && styles.cardInRow]}
+        >
           <Content accessible style={styles.content} {...(isEditable && controlProps)}>
             <TimelineCaptions item={item} isEditable={isEditable} />
             {Boolean(note?.text) && <Text>{note.text}</Text>}
@@ -83,9 +91,11 @@ function TimelineItemCard({ item }) {
 export const TimelineItem = memo(TimelineItemCard, isEqual);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs },
+  item: { gap: SPACING.xs },
+  row: { flexDirection: 'row' },
   time: { minWidth: 42, paddingTop: 14 },
-  card: { flex: 1, gap: 0, padding: 0 },
+  card: { gap: 0, padding: 0 },
+  cardInRow: { flex: 1 },
   recording: { marginTop: -SPACING.sm, padding: SPACING.md, paddingTop: 0 },
   content: { gap: 6, padding: SPACING.md },
 });

@@ -7,7 +7,7 @@ import { Banner } from '../../components/Banner.js';
 import { playHaptic } from '../../components/playHaptic.js';
 import { Text, TextSpan } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
 import { MAX_RECORDING_MS } from '../../domain/audio/recordingLimit.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -79,13 +79,18 @@ export function RecordingControls({ isRecording, isBehind, elapsedMs, levels }) 
   return (
     <>
       {isBehind && (
-        <Banner tone="warning" icon="cloud-off-outline">
+        <Banner isPinned tone="warning" icon="cloud-off-outline">
           {t('voice.behind')}
         </Banner>
       )}
       <LevelMeter levels={levels} />
       <View>
-        <Text role="timer" variant="displaySmall" style={[styles.centered, styles.timer]}>
+        <Text
+          role="timer"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          variant="displaySmall"
+          style={[styles.centered, styles.timer]}
+        >
           {formatRecordingTime(elapsedMs)}
         </Text>
         {isRecording ? (
