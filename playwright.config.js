@@ -9,16 +9,16 @@ import {
 } from './e2e/support/settings.js';
 import { findChromium } from './scripts/findChromium.js';
 
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 360, height: 640 },
+const PHONES = [
+  { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } },
+  { viewport: { width: 360, height: 640 }, safeAreaInsets: { top: 24, bottom: 16 } },
 ];
 
-const screenshotProjects = VIEWPORTS.flatMap((viewport) =>
+const screenshotProjects = PHONES.flatMap((phone) =>
   ['light', 'dark'].map((colorScheme) => ({
-    name: `${colorScheme}-${viewport.width}`,
+    name: `${colorScheme}-${phone.viewport.width}`,
     testDir: 'e2e/screenshots',
-    use: { viewport, colorScheme, deviceScaleFactor: 2 },
+    use: { ...phone, colorScheme, deviceScaleFactor: 2 },
   })),
 );
 
@@ -39,7 +39,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'flows', testDir: 'e2e/flows', use: { viewport: VIEWPORTS[0] } },
+    { name: 'flows', testDir: 'e2e/flows', use: { viewport: PHONES[0].viewport } },
     ...screenshotProjects,
   ],
   webServer: [

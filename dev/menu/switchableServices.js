@@ -6,6 +6,15 @@ import { createFakeTranscriber } from '../fakes/createFakeTranscriber.js';
 
 export const DEFAULT_MODE = 'default';
 
+/** Without a microphone, starting a recording rejects. */
+function createMenuTranscriber({ mode }) {
+  if (mode !== 'no microphone') return createFakeTranscriber({ mode });
+  return {
+    ...createFakeTranscriber(),
+    start: () => Promise.reject(new Error(`Cannot start recording in mode "${mode}"`)),
+  };
+}
+
 /** One row of the dev menu for each key of `createServices()`'s result that has a fake. */
 export const SWITCHABLE_SERVICES = {
   reportService: {
@@ -15,8 +24,8 @@ export const SWITCHABLE_SERVICES = {
   },
   transcriber: {
     label: 'Transcriber',
-    fakeModes: ['working', 'failing', 'silent'],
-    createFake: createFakeTranscriber,
+    fakeModes: ['working', 'failing', 'silent', 'no microphone'],
+    createFake: createMenuTranscriber,
   },
   microphone: { label: 'Microphone', fakeModes: ['denied'], createFake: createFakeMicrophone },
   notifier: { label: 'Notifications', fakeModes: ['denied'], createFake: createFakeNotifier },

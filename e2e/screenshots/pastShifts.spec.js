@@ -20,9 +20,9 @@ test('ending a shift', async ({ page, saveScreenshot }) => {
 test('swiping a shift', async ({ page, saveScreenshot }) => {
   await openDemoWard(page);
   await pressButton(page, 'Back');
-  await page.mouse.move(320, 150);
+  await page.getByRole('button', { name: /^Open shift/ }).hover({ position: { x: 300, y: 70 } });
   await page.mouse.down();
-  await page.mouse.move(60, 150, { steps: 10 });
+  await page.mouse.move(60, 200, { steps: 10 });
   await page.mouse.up();
   await saveScreenshot('swipe');
 });

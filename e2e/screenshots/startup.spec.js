@@ -1,5 +1,5 @@
 import { test } from '../support/screenshotFixtures.js';
-import { expectText, startFirstShift } from '../support/steps.js';
+import { acceptNotice, expectText, startFirstShift } from '../support/steps.js';
 
 test('first-run notice', async ({ page, saveScreenshot }) => {
   await expectText(page, 'Get started');
@@ -14,4 +14,12 @@ test('unreadable storage', async ({ page, saveScreenshot }) => {
   await page.reload();
   await expectText(page, 'open your records');
   await saveScreenshot('recovery');
+});
+
+test('render error', async ({ page, saveScreenshot }) => {
+  // Home formats the weekday while it renders.
+  await page.evaluate(() => delete Date.prototype.getDay);
+  await acceptNotice(page);
+  await expectText(page, 'Something went wrong');
+  await saveScreenshot('crash');
 });

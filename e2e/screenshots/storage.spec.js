@@ -1,3 +1,4 @@
+import { FULL_SHIFT_BYTE_LENGTH } from '../../src/store/persistence/sizeLimits.js';
 import { selectServiceMode } from '../support/devMenu.js';
 import { test } from '../support/screenshotFixtures.js';
 import {
@@ -26,6 +27,18 @@ function breakStorageMethod(page, methodName) {
   }, methodName);
 }
 
+/** Pads JSON that contains `text` to the shift's size limit, which would take minutes to type. */
+function padToShiftLimit(page, text) {
+  return page.evaluate(
+    ([marker, byteLength]) => {
+      const encodeText = TextEncoder.prototype.encode.bind(new TextEncoder());
+      TextEncoder.prototype.encode = (json) =>
+        encodeText(json.includes(marker) ? json.padEnd(byteLength) : json);
+    },
+    [text, FULL_SHIFT_BYTE_LENGTH],
+  );
+}
+
 test('app lock', async ({ page, saveScreenshot }) => {
   await acceptNotice(page);
   await pressButton(page, 'Settings');
@@ -46,6 +59,17 @@ test('failed write', async ({ page, saveScreenshot }) => {
   await addQuickNote(page, 'Awake, eating breakfast');
   await expectText(page, 'aren’t saved yet');
   await saveScreenshot('unsaved');
+});
+
+test('full shift', async ({ page, saveScreenshot }) => {
+  await openDemoWard(page);
+  await openPatient(page, '12');
+  await padToShiftLimit(page, 'Awake, eating breakfast');
+  await addQuickNote(page, 'Awake, eating breakfast');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await expectText(page, 'This shift is full');
+  await saveScreenshot('full-shift');
 });
 
 test('shift open for over 24 hours', async ({ page, saveScreenshot }) => {

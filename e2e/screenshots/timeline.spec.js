@@ -69,3 +69,14 @@ test('a note past the length limit', async ({ page, saveScreenshot }) => {
   await fillField(page, 'Quick note', 'Slept well. '.repeat(900));
   await saveScreenshot('note-too-long');
 });
+
+test('scrolling, which collapses the header on a short screen', async ({
+  page,
+  saveScreenshot,
+}) => {
+  await openDemoWard(page);
+  await openPatient(page, '2');
+  await page.getByText('Urgent vitals').first().hover();
+  await page.mouse.wheel(0, 100);
+  await saveScreenshot('scrolled');
+});

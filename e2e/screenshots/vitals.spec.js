@@ -60,7 +60,7 @@ test('a shift of entries', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Close');
 
   // A browser has no font scale, so a narrow window stands in for large text.
-  await page.setViewportSize({ width: 220, height: 640 });
+  await page.setViewportSize({ width: 320, height: 640 });
   await getTableRows(page).first().scrollIntoViewIfNeeded();
   await saveScreenshot('large-text-layout');
 });

@@ -43,3 +43,19 @@ test('denied microphone', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Dictate a note');
   await saveScreenshot('denied');
 });
+
+test('unavailable microphone', async ({ page, saveScreenshot }) => {
+  await selectServiceMode(page, 'Transcriber', 'no microphone');
+  await pressButton(page, 'Dictate a note');
+  await expectText(page, 'Type instead');
+  await saveScreenshot('unavailable');
+});
+
+test('the last 30 s of a recording', async ({ page, saveScreenshot }) => {
+  test.slow();
+  await pressButton(page, 'Dictate a note');
+  await expectText(page, 'Second bolus');
+  await page.clock.runFor('04:30');
+  await expectText(page, 'Stops in');
+  await saveScreenshot('ending-soon');
+});
