@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { RADIUS, SPACING } from '../constants/tokens.js';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../constants/tokens.js';
 import { t } from '../i18n/index.js';
 import { Text } from './Text.js';
 
@@ -12,6 +12,7 @@ export function BedAvatar({ bed, isUrgent, isLarge }) {
   const { container, onContainer } = useTheme().tones[isUrgent ? 'urgent' : 'action'];
   const { fontScale } = useWindowDimensions();
   const size = (isLarge ? 48 : 36) * Math.min(fontScale, MAX_SIZE_SCALE);
+  const isLongBed = bed.length > MAX_SHORT_BED_LENGTH;
   return (
     <View
       style={[
@@ -26,7 +27,8 @@ export function BedAvatar({ bed, isUrgent, isLarge }) {
         </Text>
       )}
       <Text
-        variant={bed.length > MAX_SHORT_BED_LENGTH ? 'labelMedium' : 'titleMedium'}
+        maxFontSizeMultiplier={isLongBed ? MAX_BAR_FONT_SCALE : undefined}
+        variant={isLongBed ? 'labelMedium' : 'titleMedium'}
         weight="bold"
         color={onContainer}
         style={styles.bed}

@@ -8,13 +8,21 @@ import { Touchable } from './Touchable.js';
 
 const CHIP_GAP = 6;
 
-export function Chip({ label, icon, tone = 'neutral', isStruckThrough, style }) {
+export function Chip({
+  label,
+  icon,
+  tone = 'neutral',
+  isStruckThrough,
+  maxFontSizeMultiplier,
+  style,
+}) {
   const { container, onContainer } = useTheme().tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: container }, style]}>
       {icon && <Icon name={icon} size={14} color={onContainer} />}
       <Text
         variant="labelMedium"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         color={onContainer}
         style={[styles.label, isStruckThrough && styles.struckThrough]}
       >
@@ -54,7 +62,7 @@ const styles = StyleSheet.create({
   },
   buttonChip: { justifyContent: 'center', paddingHorizontal: 10, paddingVertical: 10 },
   // The 48-point target takes half of the gap between rows, so no two targets overlap.
-  target: { maxWidth: '100%', marginVertical: -CHIP_GAP / 2 },
+  target: { maxWidth: '100%', marginVertical: -CHIP_GAP / 2, paddingVertical: CHIP_GAP / 2 },
   label: { flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: CHIP_GAP },

@@ -2,7 +2,7 @@ import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
 import { useCurrentOverlay, useOpenOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
 import { Button } from '../Button.js';
@@ -35,8 +35,13 @@ function ConfirmationDialog({
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         ]}
       >
-        <ScrollView contentContainerStyle={styles.content}>
-          <Text ref={titleRef} role="heading" variant="titleLarge">
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+          <Text
+            ref={titleRef}
+            role="heading"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            variant="titleLarge"
+          >
             {title}
           </Text>
           <Text tone="neutral">{message}</Text>

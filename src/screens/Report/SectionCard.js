@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
-import { RADIUS, SPACING } from '../../constants/tokens.js';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
 import { t } from '../../i18n/index.js';
 
 export function SectionCard({ sectionKey, onEdit, children }) {
@@ -14,7 +14,12 @@ export function SectionCard({ sectionKey, onEdit, children }) {
     <Card>
       <View style={styles.header}>
         <View aria-hidden style={[styles.letter, { backgroundColor: colors.primary }]}>
-          <Text variant="labelLarge" weight="bold" color={colors.onPrimary}>
+          <Text
+            variant="labelLarge"
+            weight="bold"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            color={colors.onPrimary}
+          >
             {title[0]}
           </Text>
         </View>

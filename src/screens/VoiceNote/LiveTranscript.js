@@ -5,6 +5,7 @@ import { splitTextRuns } from '../../components/splitTextRuns.js';
 import { Highlight, Text } from '../../components/Text.js';
 import { isCriticalReading } from '../../domain/vitals/measures.js';
 import { parseVitals } from '../../domain/vitals/parseVitals.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { t } from '../../i18n/index.js';
 
 function splitVitalsRuns(text) {
@@ -19,8 +20,10 @@ function splitVitalsRuns(text) {
 }
 
 export const LiveTranscript = memo(function LiveTranscript({ text }) {
+  // With large text the reserved height would scroll the first lines out of view.
+  const style = useIsLargeText() ? undefined : styles.transcript;
   return (
-    <Text variant="bodyLarge" tone={text ? undefined : 'neutral'} style={styles.transcript}>
+    <Text variant="bodyLarge" tone={text ? undefined : 'neutral'} style={style}>
       {text === '' && t('voice.listening')}
       {splitVitalsRuns(text).map((run, runIndex) =>
         run.kind ? (
