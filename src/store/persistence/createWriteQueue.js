@@ -10,16 +10,16 @@ const RETRY_INTERVAL_MS = 2000;
 export function createWriteQueue({ hasChanges, writeChanges }) {
   const enqueueTask = createSerialQueue();
   let isThrottled = false;
-  let timer;
+  let timeoutId;
 
   function startInterval(intervalMs) {
-    clearTimeout(timer);
-    timer = setTimeout(() => {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(() => {
       isThrottled = false;
       requestWrite();
     }, intervalMs);
     // Under Node, endless retries must not keep the process alive.
-    timer.unref?.();
+    timeoutId.unref?.();
   }
 
   /** Writes without waiting for the interval. Resolves to whether the state is stored. */

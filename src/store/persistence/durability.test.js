@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import omit from 'lodash/omit.js';
+import range from 'lodash/range.js';
 
 import { buildPatient } from '../../../test/factories.js';
 import { createTestDevice } from '../../../test/fixtures/createTestDevice.js';
@@ -47,7 +48,7 @@ const COMMANDS = {
   deleteAllData: ({ dispatch }) => dispatch(deleteAllData()),
 };
 
-/** Resolves to the records and audio durations of every shift, as the nurse would find them. */
+/** Resolves to the records and audio durations of every shift. */
 async function readShifts({ dispatch, getState, services }) {
   const shifts = [];
   for (const { id } of listShifts(getState())) {
@@ -117,7 +118,10 @@ async function runSteps(app, steps) {
   return snapshots;
 }
 
-test('random actions, failures and stops lose nothing that was reported as stored', async () => {
+// One test for each seed keeps every test far below the timeout on a loaded machine.
+const SEEDS = range(1, 11);
+
+test.each(SEEDS)('random failures lose nothing reported as stored (seed %i)', async (seed) => {
   const runsArbitrary = fc.array(fc.array(stepArbitrary, { minLength: 1 }), {
     minLength: 1,
     maxLength: 3,
@@ -138,5 +142,5 @@ test('random actions, failures and stops lose nothing that was reported as store
       }
     }
   });
-  await fc.assert(property, { seed: 20270108, numRuns: 200 });
+  await fc.assert(property, { seed, numRuns: 20 });
 });

@@ -37,6 +37,7 @@ async function countRecordings({ audioStore }) {
 }
 
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 test('audio is deleted once the transcript is stored', async () => {
   const { store, services } = await recordTwoSeconds('working');
@@ -69,9 +70,9 @@ test.each([
 
 test('a transcript that arrives for a deleted note is dropped', async () => {
   const { store } = await recordTwoSeconds('working');
-  const stopping = store.dispatch(stopDictation());
+  const pendingStop = store.dispatch(stopDictation());
   store.dispatch(noteDeleted({ id: noteId, patientId }));
-  await stopping;
+  await pendingStop;
   expect(selectActiveNote(store.getState(), noteId)).toBeUndefined();
 });
 

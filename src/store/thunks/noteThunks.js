@@ -20,16 +20,16 @@ export function addNote(fields) {
     dispatch(saveNote(buildNewNoteFields(fields, { createId, now: new Date() })));
 }
 
-/** Applies `changes` to the stored note, which a transcript may have changed since the caller read it. */
+/**
+ * Applies `changes` to the stored note, which a transcript may have changed since the caller read
+ * it. Does nothing when the note was deleted or its shift has ended.
+ */
 export function updateNote({ id }, changes) {
-  return (dispatch, getState) =>
-    dispatch(
-      saveNote({
-        ...selectActiveNote(getState(), id),
-        ...changes,
-        updatedAt: new Date().toISOString(),
-      }),
-    );
+  return (dispatch, getState) => {
+    const storedNote = selectActiveNote(getState(), id);
+    if (!storedNote) return undefined;
+    return dispatch(saveNote({ ...storedNote, ...changes, updatedAt: new Date().toISOString() }));
+  };
 }
 
 export function toggleNoteUrgency(note) {

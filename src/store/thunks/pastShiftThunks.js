@@ -14,7 +14,7 @@ import { patientDeleted } from '../slices/patientsSlice.js';
 import { deleteArchives } from './cleanupThunks.js';
 
 // A transcript that arrives after the end is dropped, so its note keeps the audio as failed.
-function settleNote(note) {
+function failPendingTranscript(note) {
   return note.transcriptStatus === 'pending' ? { ...note, transcriptStatus: 'failed' } : note;
 }
 
@@ -39,7 +39,7 @@ function buildEndedRecords(activeRecords) {
   return {
     ...activeRecords,
     shift: { ...activeRecords.shift, status: 'ended', endedAt: new Date().toISOString() },
-    notes: mapValues(activeRecords.notes, (notes) => notes.map(settleNote)),
+    notes: mapValues(activeRecords.notes, (notes) => notes.map(failPendingTranscript)),
   };
 }
 

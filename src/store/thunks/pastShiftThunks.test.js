@@ -6,6 +6,7 @@ import {
   seedActiveShift,
 } from '../../../test/createTestStore.js';
 import { buildNote, buildPatient, buildShift } from '../../../test/factories.js';
+import { listArchiveIds } from '../persistence/createShiftArchive.js';
 import { selectNotes } from '../selectors/patientSelectors.js';
 import { selectActiveShift, selectPastShifts } from '../selectors/shiftSelectors.js';
 import { noteDraftChanged } from '../slices/noteDraftsSlice.js';
@@ -31,7 +32,7 @@ async function countStoredItems() {
   await setImmediate();
   const rowKeys = await services.storage.getAllKeys();
   return {
-    archiveCount: rowKeys.filter((key) => key.startsWith('archive:')).length,
+    archiveCount: listArchiveIds(rowKeys).length,
     recordingCount: (await services.audioStore.listAudioUris()).length,
   };
 }
@@ -68,17 +69,17 @@ test('ending saves the vitals in an unsent quick note', async () => {
 });
 
 test('a shift that starts while the archive is written stays active', async () => {
-  const ending = store.dispatch(endShift());
+  const pendingEnd = store.dispatch(endShift());
   store.dispatch(deleteShift(buildShift()));
   seedActiveShift(store, { shift: buildShift({ id: 'next-shift' }) });
-  await ending;
+  await pendingEnd;
   expect(selectActiveShift(store.getState())).toMatchObject({ id: 'next-shift' });
 });
 
 test('a note that arrives while the archive is written is archived', async () => {
-  const ending = store.dispatch(endShift());
+  const pendingEnd = store.dispatch(endShift());
   store.dispatch(addNote({ patientId: patient.id, text: 'Late' }));
-  await ending;
+  await pendingEnd;
   expect(await readArchivedNoteTexts()).toEqual(['Awake', 'Late']);
 });
 

@@ -20,8 +20,9 @@ export function addPatient(details) {
 /** Deletes a patient of any shift, with all their records. Resolves to whether it succeeded. */
 export function deletePatient(patient) {
   return async (dispatch, getState) => {
-    if (!selectIsPatientEditable(getState(), patient.id))
+    if (!selectIsPatientEditable(getState(), patient.id)) {
       return dispatch(deletePastPatient(patient));
+    }
     dispatch(patientDeleted(patient.id));
     return true;
   };

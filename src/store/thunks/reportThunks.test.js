@@ -25,7 +25,7 @@ function generate(payload, { signal }) {
   });
 }
 
-async function answerLastCall(outcome) {
+async function settleLastCall(outcome) {
   const { resolve, reject } = calls.at(-1);
   (outcome instanceof Error ? reject : resolve)(outcome);
   await jest.advanceTimersByTimeAsync(0);
@@ -41,6 +41,8 @@ beforeEach(async () => {
   seedActiveShift(store, { notes: [buildNote()] });
   store.dispatch(generateReport(patientId));
 });
+
+afterEach(() => jest.useRealTimers());
 
 test('a second request for an unchanged record sends nothing', () => {
   store.dispatch(generateReport(patientId));
@@ -64,27 +66,27 @@ test.each([
   ['a body without four sections', { ...FIXED_SECTIONS, assessment: ' ' }],
   ['INVALID_MODEL_OUTPUT', new ServiceError('INVALID_MODEL_OUTPUT')],
 ])('%s is retried', async (description, outcome) => {
-  await answerLastCall(outcome);
-  await answerLastCall(FIXED_SECTIONS);
+  await settleLastCall(outcome);
+  await settleLastCall(FIXED_SECTIONS);
   expect(getReports()).toMatchObject([{ origin: 'ai' }]);
 });
 
 test('malformed output is retried only once', async () => {
-  await answerLastCall({});
-  await answerLastCall({});
+  await settleLastCall({});
+  await settleLastCall({});
   expect(calls).toHaveLength(2);
   expect(getRequest().errorCode).toBe('INVALID_MODEL_OUTPUT');
 });
 
 test('the retry shares the 30 s of the first attempt', async () => {
   await jest.advanceTimersByTimeAsync(20_000);
-  await answerLastCall({});
+  await settleLastCall({});
   await jest.advanceTimersByTimeAsync(10_000);
   expect(getRequest().status).toBe('failed');
 });
 
 test('a refusal is not retried', async () => {
-  await answerLastCall(new ServiceError('RATE_LIMITED'));
+  await settleLastCall(new ServiceError('RATE_LIMITED'));
   expect(calls).toHaveLength(1);
 });
 
@@ -97,30 +99,30 @@ test('cancelling aborts the call and leaves no failure', async () => {
 
 test('an offline draft replaces the pending request', async () => {
   store.dispatch(addOfflineReport(patientId));
-  await answerLastCall(FIXED_SECTIONS);
+  await settleLastCall(FIXED_SECTIONS);
   expect(getReports()).toMatchObject([{ origin: 'offline' }]);
 });
 
 test('a reply for a deleted patient is dropped', async () => {
   store.dispatch(patientDeleted(patientId));
-  await answerLastCall(FIXED_SECTIONS);
+  await settleLastCall(FIXED_SECTIONS);
   expect(getReports()).toEqual([]);
 });
 
 test('an urgent note logged during the request is in the report', async () => {
   store.dispatch(addNote({ patientId, text: 'Found unresponsive' }));
-  await answerLastCall(FIXED_SECTIONS);
+  await settleLastCall(FIXED_SECTIONS);
   expect(getReports()[0].situation).toMatch(/^URGENT: .*Found unresponsive/m);
 });
 
 test('a report whose record changed during the request is outdated', async () => {
   store.dispatch(addNote({ patientId, text: 'Awake' }));
-  await answerLastCall(FIXED_SECTIONS);
+  await settleLastCall(FIXED_SECTIONS);
   expect(selectIsReportOutdated(store.getState(), getReports()[0])).toBe(true);
 });
 
 test('a reply for an ended shift is dropped', async () => {
   await store.dispatch(endShift());
-  await answerLastCall(FIXED_SECTIONS);
+  await settleLastCall(FIXED_SECTIONS);
   expect(JSON.stringify(store.getState())).not.toContain(FIXED_SECTIONS.situation);
 });

@@ -13,11 +13,12 @@ import { deleteArchives, deleteUnreferencedAudio } from './cleanupThunks.js';
 import { recoverInterruptedNotes, stopDictation } from './dictationThunks.js';
 
 /** An app stopped between the two writes of ending a shift has it both listed and active. */
-function finishInterruptedEnd() {
+function finishInterruptedShiftEnd() {
   return (dispatch, getState) => {
     const activeShiftId = selectActiveShift(getState())?.id;
-    if (selectPastShifts(getState()).some(({ id }) => id === activeShiftId))
+    if (selectPastShifts(getState()).some(({ id }) => id === activeShiftId)) {
       dispatch(activeShiftCleared());
+    }
   };
 }
 
@@ -32,7 +33,7 @@ function restoreState() {
       return false;
     }
     const orphanArchiveIds = difference(storedArchiveIds, selectArchiveIds(getState()));
-    dispatch(finishInterruptedEnd());
+    dispatch(finishInterruptedShiftEnd());
     await dispatch(recoverInterruptedNotes());
     dispatch(loadSucceeded());
     // Stopping deletes a playback file that a killed app left in the cache.

@@ -4,7 +4,7 @@ import { listEntryReadingKeys } from '../../domain/vitals/listEntryReadingKeys.j
 import { buildVitalValues, getEntryReadings } from '../../domain/vitals/vitalEntries.js';
 import { selectNotes } from '../selectors/patientSelectors.js';
 import { vitalEntryDeleted, vitalEntrySaved } from '../slices/vitalsSlice.js';
-import { saveNote, updateNote } from './noteThunks.js';
+import { updateNote } from './noteThunks.js';
 
 /** Stores an entry from the vitals form with its urgency derived again, and returns it. */
 export function saveVitalEntry(fields) {
@@ -31,6 +31,6 @@ export function deleteVitalEntry(entry) {
     // Each save of a note derives its entries again, so the note must record the deletion.
     const excludedReadingKeys = union(note.excludedReadingKeys, listEntryReadingKeys(entry, note));
     dispatch(updateNote(note, { excludedReadingKeys }));
-    return saveNote(note);
+    return updateNote(note, { excludedReadingKeys: note.excludedReadingKeys });
   };
 }

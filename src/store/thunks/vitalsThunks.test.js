@@ -1,7 +1,7 @@
 import { createLoadedStore, seedActiveShift } from '../../../test/createTestStore.js';
 import { buildNote, buildPatient } from '../../../test/factories.js';
 import { selectNotes, selectVitals } from '../selectors/patientSelectors.js';
-import { saveNote } from './noteThunks.js';
+import { saveNote, updateNote } from './noteThunks.js';
 import { deleteVitalEntry } from './vitalsThunks.js';
 
 const PATIENT_ID = buildPatient().id;
@@ -34,3 +34,12 @@ test.each([
     expect(getEntries()).toMatchObject([{ recordedAt: entries[keptIndex].recordedAt }]);
   },
 );
+
+test('undoing a deletion keeps text that the note received since', async () => {
+  const { dispatch, getEntries } = await createStoreWithNote('HR 80.');
+  const [entry] = getEntries();
+  const undoAction = dispatch(deleteVitalEntry(entry));
+  dispatch(updateNote({ id: entry.noteId }, { text: 'HR 80. BP 82/50.' }));
+  dispatch(undoAction);
+  expect(getEntries()).toMatchObject([{ heartRate: 80, systolic: 82 }]);
+});
