@@ -76,7 +76,7 @@ test('answers SERVER_BUSY beyond the concurrent call limit', async (t) => {
   });
   const pendingResponse = postSbar();
   t.after(() => pendingResponse);
-  await once(upstream.server, 'request');
+  await once(upstream.server, 'requestRecorded');
 
   assertErrorResponse(await postSbar(), 503, 'SERVER_BUSY');
 });

@@ -37,11 +37,10 @@ async function readRequestBody(request) {
 export async function startUpstream(testContext, handler = writeSuccessResponse) {
   const requests = [];
   const server = createServer(async (request, response) => {
-    requests.push({
-      url: request.url,
-      headers: request.headers,
-      body: await readRequestBody(request),
-    });
+    const body = await readRequestBody(request).catch(() => null);
+    // The backend's deadline can abort a request before its body arrives.
+    if (!request.complete) return;
+    requests.push({ url: request.url, headers: request.headers, body });
     handler(response, requests.at(-1));
     server.emit('requestRecorded', response);
   });

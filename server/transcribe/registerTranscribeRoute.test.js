@@ -68,7 +68,7 @@ test('names STT_BASE_URL when no speech model is configured', async (t) => {
 
 test('answers UPSTREAM_TIMEOUT after TRANSCRIBE_TIMEOUT_MS', async (t) => {
   const { postAudio } = await startBackend(t, {
-    settings: { TRANSCRIBE_TIMEOUT_MS: 300 },
+    settings: { TRANSCRIBE_TIMEOUT_MS: 100 },
     upstreamHandler: writeUnfinishedResponse,
   });
 

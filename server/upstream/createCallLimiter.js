@@ -1,7 +1,7 @@
 import { ApiError } from '../errors.js';
 
 function getUtcDate() {
-  return new Date().toISOString().slice(0, 10);
+  return new Date(Date.now()).toISOString().slice(0, 10);
 }
 
 /**

@@ -15,11 +15,12 @@ test('stops counting a failed call as concurrent', async () => {
 });
 
 test('restarts the daily count at 00:00 UTC', async (t) => {
-  t.mock.timers.enable({ apis: ['Date'], now: Date.parse('2027-01-05T23:59:59Z') });
+  let now = Date.parse('2027-01-05T23:59:59Z');
+  t.mock.method(Date, 'now', () => now);
   const runWithinLimits = createCallLimiter({ maxConcurrentCalls: 1, maxDailyCalls: 1 });
   await runWithinLimits(returnResult);
 
-  t.mock.timers.tick(1000);
+  now += 1000;
 
   assert.equal(await runWithinLimits(returnResult), 'result');
 });

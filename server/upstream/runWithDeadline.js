@@ -7,23 +7,23 @@ import { ApiError } from '../errors.js';
  * for `reply` disconnects.
  */
 export async function runWithDeadline({ reply, timeoutMs }, callUpstream) {
-  const controller = new AbortController();
-  const timer = setTimeout(() => {
-    controller.abort(
+  const abortController = new AbortController();
+  const timeoutId = setTimeout(() => {
+    abortController.abort(
       new ApiError('UPSTREAM_TIMEOUT', `Model server did not respond within ${timeoutMs} ms`),
     );
   }, timeoutMs);
   // `request.signal` follows the request stream, which also closes when its body has been read.
   const removeDisconnectListener = finished(reply.raw, () => {
-    controller.abort(new ApiError('CLIENT_DISCONNECTED', 'Client closed the connection'));
+    abortController.abort(new ApiError('CLIENT_DISCONNECTED', 'Client closed the connection'));
   });
 
   try {
-    return await callUpstream(controller.signal);
+    return await callUpstream(abortController.signal);
   } catch (error) {
-    throw controller.signal.aborted ? controller.signal.reason : error;
+    throw abortController.signal.aborted ? abortController.signal.reason : error;
   } finally {
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     removeDisconnectListener();
   }
 }
