@@ -19,7 +19,7 @@ const PREVIEW_ORIGIN_PATTERNS = [
   /^http:\/\/(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+)+(:\d+)?$/,
 ];
 
-function selectLanguageModel(environment) {
+function createDevLanguageModel(environment) {
   if (environment.LLM_BASE_URL || environment.LLM_MODEL) {
     const modelConfig = parseLanguageModelConfig(environment);
     console.log(`Reports come from the model "${modelConfig.LLM_MODEL}".`);
@@ -31,7 +31,7 @@ function selectLanguageModel(environment) {
   return createFakeLanguageModel();
 }
 
-function selectSpeechModel(environment) {
+function createDevSpeechModel(environment) {
   const modelConfig = parseSpeechModelConfig(environment);
   if (modelConfig) {
     console.log(`Transcripts come from the model "${modelConfig.STT_MODEL}".`);
@@ -49,8 +49,8 @@ try {
   const config = parseServerConfig(environment);
   const server = buildServer({
     config,
-    languageModel: selectLanguageModel(environment),
-    speechModel: selectSpeechModel(environment),
+    languageModel: createDevLanguageModel(environment),
+    speechModel: createDevSpeechModel(environment),
   });
   server.register(cors, { origin: PREVIEW_ORIGIN_PATTERNS });
   await startServer(server, config);

@@ -6,12 +6,12 @@ const {
   withPlugins,
 } = require('expo/config-plugins');
 
-const name = 'colorAccent';
+const COLOR_NAME = 'colorAccent';
 
 function createColorMod(value) {
   return (modConfig) => {
     modConfig.modResults = AndroidConfig.Colors.assignColorValue(modConfig.modResults, {
-      name,
+      name: COLOR_NAME,
       value,
     });
     return modConfig;
@@ -22,8 +22,8 @@ function addThemeItem(modConfig) {
   modConfig.modResults = AndroidConfig.Styles.assignStylesValue(modConfig.modResults, {
     add: true,
     parent: AndroidConfig.Styles.getAppThemeGroup(),
-    name,
-    value: `@color/${name}`,
+    name: COLOR_NAME,
+    value: `@color/${COLOR_NAME}`,
   });
   return modConfig;
 }

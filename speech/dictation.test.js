@@ -31,7 +31,8 @@ const SAMPLE_RATE = 16_000;
 const PCM16_FULL_SCALE = 32_768;
 const BUFFER_MS = 100;
 const BUFFER_LENGTH = (SAMPLE_RATE * BUFFER_MS) / 1000;
-const ONE_SECOND_PAUSE = new Float32Array(SAMPLE_RATE);
+// Not zero, or a slow recogniser would extend a pause to MUTED_TIMEOUT_MS and end the recording.
+const ONE_SECOND_PAUSE = new Float32Array(SAMPLE_RATE).fill(Number.EPSILON);
 const POLL_INTERVAL_MS = 20;
 const TEST_TIMEOUT_MS = 180_000;
 
@@ -84,7 +85,7 @@ test('a dictated note', { timeout: TEST_TIMEOUT_MS }, async (t) => {
     for (const samples of sampleArrays) await emitInRealTime(microphone, samples, t.signal);
   }
 
-  await store.dispatch(startDictation({ patientId: PATIENT_ID, noteId: NOTE_ID, onProgress() {} }));
+  await store.dispatch(startDictation({ patientId: PATIENT_ID, noteId: NOTE_ID }));
   await emitAudio(firstSentence, ONE_SECOND_PAUSE);
   while (getNote().text === '') await emitAudio(ONE_SECOND_PAUSE);
 

@@ -2,7 +2,6 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { selectPatientRecords } from '../../src/store/selectors/patientSelectors.js';
-import { selectActiveShift } from '../../src/store/selectors/shiftSelectors.js';
 import { medicationSaved } from '../../src/store/slices/medicationsSlice.js';
 import { noteSaved } from '../../src/store/slices/notesSlice.js';
 import { patientSaved } from '../../src/store/slices/patientsSlice.js';
@@ -21,9 +20,7 @@ export function loadDemoWard(now) {
       nearestTo: 30,
       roundingMethod: 'floor',
     });
-    dispatch(startShift({ startedAt: startTime.toISOString() }));
-
-    const shiftId = selectActiveShift(getState()).id;
+    const { id: shiftId } = dispatch(startShift({ startedAt: startTime.toISOString() }));
     const occupiedBeds = selectPatientRecords(getState()).map(({ patient }) =>
       patient.bed.toUpperCase(),
     );

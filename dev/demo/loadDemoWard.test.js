@@ -1,11 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
-import { createStore } from '../../src/store/createStore.js';
 import { selectPatientRecords } from '../../src/store/selectors/patientSelectors.js';
 import { selectActiveShift } from '../../src/store/selectors/shiftSelectors.js';
 import { addPatient } from '../../src/store/thunks/patientThunks.js';
 import { startShift } from '../../src/store/thunks/shiftThunks.js';
-import { createMemoryStorage } from '../fakes/createMemoryStorage.js';
+import { createLoadedStore } from '../../test/createTestStore.js';
 import { loadDemoWard } from './loadDemoWard.js';
 
 const NOW = new Date('2027-01-08T06:40:00');
@@ -16,8 +13,8 @@ function getPatients() {
   return selectPatientRecords(store.getState()).map(({ patient }) => patient);
 }
 
-beforeEach(() => {
-  store = createStore({ storage: createMemoryStorage(), createId: randomUUID });
+beforeEach(async () => {
+  store = await createLoadedStore();
 });
 
 test('adds the five demo patients', () => {

@@ -3,9 +3,7 @@ import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
 import uniqueId from 'lodash/uniqueId.js';
 
-import { analyzeNote } from '../../src/domain/notes/analyzeNote.js';
-import { EMPTY_NOTE_DRAFT } from '../../src/domain/notes/noteDraft.js';
-import { groupReadingsIntoEntries } from '../../src/domain/vitals/groupReadingsIntoEntries.js';
+import { buildNewNoteFields, buildNoteWithVitals } from '../../src/domain/notes/buildNote.js';
 import { buildVitalValues, getEntryReadings } from '../../src/domain/vitals/vitalEntries.js';
 import scenarios from './wardScenarios.json' with { type: 'json' };
 
@@ -37,21 +35,10 @@ export function buildScenarioRecord(
     return { ...details, id: patientId, shiftId, admitDate, createdAt: getTimestamp(0) };
   }
 
-  function buildNoteWithVitals({ minute, ...fields }) {
-    const createdAt = getTimestamp(minute);
-    const { readings, isUrgent, urgentReason } = analyzeNote(fields);
-    const note = addIds({
-      ...EMPTY_NOTE_DRAFT,
-      ...fields,
-      audioUri: null,
-      transcriptStatus: 'done',
-      isUrgent,
-      urgentReason,
-      createdAt,
-      updatedAt: createdAt,
-    });
-    const entries = groupReadingsIntoEntries(readings, createdAt);
-    return { note, vitals: entries.map((entry) => addIds({ ...entry, noteId: note.id })) };
+  function buildScenarioNote({ minute, ...fields }) {
+    const now = addMinutes(shiftStartTime, minute);
+    const noteFields = buildNewNoteFields({ ...fields, patientId }, { createId, now });
+    return buildNoteWithVitals(noteFields, createId);
   }
 
   function buildFormEntry({ minute, ...values }) {
@@ -70,7 +57,7 @@ export function buildScenarioRecord(
     return addIds({ ...fields, sortIndex, dueAt: getTimestamp(dueMinute), completedAt });
   }
 
-  const notesWithVitals = scenario.notes.map(buildNoteWithVitals);
+  const notesWithVitals = scenario.notes.map(buildScenarioNote);
   return {
     patient: buildPatient(scenario.patient),
     notes: notesWithVitals.map(({ note }) => note),

@@ -16,13 +16,13 @@ test('the slow mode resolves after its delay', async () => {
 });
 
 test('the slow mode rejects when the signal aborts', async () => {
-  const controller = new AbortController();
+  const abortController = new AbortController();
   const response = createFakeReportService({ mode: 'slow' }).generate(
     {},
-    { signal: controller.signal },
+    { signal: abortController.signal },
   );
 
-  controller.abort();
+  abortController.abort();
 
   await expect(response).rejects.toMatchObject({ code: 'UNREACHABLE' });
 });

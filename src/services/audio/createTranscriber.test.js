@@ -62,10 +62,15 @@ test('writes a segment before posting it', async () => {
   expect((await transcriber.stop()).text).toBe(`${AUDIO_URI}/0.wav`);
 });
 
-test('a silent recording is kept and not sent', async () => {
+test('a silent recording is not sent', async () => {
   await recordSignals(SILENCE);
   expect((await transcriber.stop()).status).toBe('noSpeech');
   expect(post).not.toHaveBeenCalled();
+});
+
+test('a silent recording is kept', async () => {
+  await recordSignals(SILENCE);
+  await transcriber.stop();
   expect(await audioStore.getDurationMs(AUDIO_URI)).toBe(5000);
 });
 
@@ -109,11 +114,19 @@ test('a long pause does not interrupt', async () => {
   expect(options.onInterrupt).not.toHaveBeenCalled();
 });
 
-test('failed writes interrupt once, and their segments are still transcribed', async () => {
-  jest.spyOn(fileSystem, 'writeFile').mockRejectedValue(new Error('Disk is full'));
-  await recordSignals(SENTENCE, SENTENCE);
-  expect(options.onInterrupt.mock.calls).toEqual([['storage']]);
-  expect(await transcriber.stop()).toMatchObject({ text: 'word word', status: 'done' });
+describe('segments whose writes fail', () => {
+  beforeEach(async () => {
+    jest.spyOn(fileSystem, 'writeFile').mockRejectedValue(new Error('Disk is full'));
+    await recordSignals(SENTENCE, SENTENCE);
+  });
+
+  test('interrupt once', () => {
+    expect(options.onInterrupt.mock.calls).toEqual([['storage']]);
+  });
+
+  test('are still transcribed', async () => {
+    expect(await transcriber.stop()).toMatchObject({ text: 'word word', status: 'done' });
+  });
 });
 
 test('a microphone failure rejects start and allows another start', async () => {

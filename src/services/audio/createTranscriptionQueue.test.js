@@ -28,7 +28,7 @@ function addSegments(requests) {
   requests.forEach((request, segmentIndex) => queue.addSegment(segmentIndex, request));
 }
 
-async function drainWithin(durationMs) {
+async function drainQueueWithin(durationMs) {
   const result = queue.drainQueue();
   await jest.advanceTimersByTimeAsync(durationMs);
   return Promise.race([result, 'pending']);
@@ -73,14 +73,14 @@ test('repeats a hung request after its timeout', async () => {
 test('draining without a network fails without sending the backlog', async () => {
   const requests = times(20, () => createRefusal('UNREACHABLE'));
   addSegments(requests);
-  expect(await drainWithin(0)).toEqual({ text: '', status: 'failed' });
+  expect(await drainQueueWithin(0)).toEqual({ text: '', status: 'failed' });
   expect(requests.at(-1)).not.toHaveBeenCalled();
 });
 
 test('draining repeats a request that a busy server refused', async () => {
   const error = new ServiceError('SERVER_BUSY');
   addSegments([createReply('one').mockRejectedValueOnce(error).mockRejectedValueOnce(error)]);
-  expect(await drainWithin(4000)).toEqual({ text: 'one', status: 'done' });
+  expect(await drainQueueWithin(4000)).toEqual({ text: 'one', status: 'done' });
 });
 
 test.each([
@@ -88,18 +88,18 @@ test.each([
   ['a server that stays busy', createRefusal('RATE_LIMITED')],
 ])('draining fails at the timeout with %s', async (name, request) => {
   addSegments([createReply('one'), request]);
-  expect(await drainWithin(REQUEST_TIMEOUT_MS + 1)).toEqual({ text: 'one', status: 'failed' });
+  expect(await drainQueueWithin(REQUEST_TIMEOUT_MS + 1)).toEqual({ text: 'one', status: 'failed' });
   expect(jest.getTimerCount()).toBe(0);
 });
 
 test('draining continues past the timeout while replies arrive', async () => {
   addSegments(times(6, () => createReply('word', 20000)));
-  expect((await drainWithin(60000)).status).toBe('done');
+  expect((await drainQueueWithin(60000)).status).toBe('done');
 });
 
 test('a refused segment leaves a gap and does not block the others', async () => {
   addSegments([createReply('denies'), createRefusal('UPSTREAM_ERROR'), createReply('chest pain')]);
-  expect(await drainWithin(10)).toEqual({
+  expect(await drainQueueWithin(10)).toEqual({
     text: `denies ${GAP_MARKER} chest pain`,
     status: 'failed',
   });

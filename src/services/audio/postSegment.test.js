@@ -23,8 +23,12 @@ beforeEach(async () => {
 
 afterEach(() => once(server.close(), 'close'));
 
-test('posts the WAV bytes and resolves to the trimmed text', async () => {
+test('resolves to the trimmed text', async () => {
   expect(await postSegment(client, SEGMENT)).toBe('Denies pain.');
+});
+
+test('posts the WAV bytes', async () => {
+  await postSegment(client, SEGMENT);
   expect(receivedRequest).toEqual({
     url: '/transcribe',
     contentType: 'audio/wav',

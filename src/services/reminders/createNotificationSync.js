@@ -10,16 +10,23 @@ function listIds(notifications) {
 }
 
 async function applySchedule(notifier, notifications) {
-  const pending = await notifier.listPendingNotifications();
+  const pendingNotifications = await notifier.listPendingNotifications();
   const deliveredIds = await notifier.listDeliveredIds();
-  const upcoming = notifications.filter(({ date }) => date > Date.now());
-  const retainedIds = listIds(difference(notifications, upcoming.slice(MAX_PENDING_COUNT)));
-  const missingNotifications = upcoming
+  const futureNotifications = notifications.filter(({ date }) => date > Date.now());
+  const retainedIds = listIds(
+    difference(notifications, futureNotifications.slice(MAX_PENDING_COUNT)),
+  );
+  const missingNotifications = futureNotifications
     .slice(0, MAX_PENDING_COUNT)
-    .filter(({ id, title }) => !pending.some((other) => other.id === id && other.title === title));
+    .filter(
+      ({ id, title }) =>
+        !pendingNotifications.some((other) => other.id === id && other.title === title),
+    );
 
   const removals = await Promise.allSettled([
-    ...difference(listIds(pending), retainedIds).map((id) => notifier.cancelNotification(id)),
+    ...difference(listIds(pendingNotifications), retainedIds).map((id) =>
+      notifier.cancelNotification(id),
+    ),
     ...difference(deliveredIds, retainedIds).map((id) => notifier.dismissNotification(id)),
   ]);
   const additions = await Promise.allSettled(
