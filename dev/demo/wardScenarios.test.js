@@ -1,5 +1,5 @@
-import { addRecordFacts } from '../../src/domain/sbar/addRecordFacts.js';
 import { buildOfflineReport } from '../../src/domain/sbar/buildOfflineReport.js';
+import { composeAiReport } from '../../src/domain/sbar/composeAiReport.js';
 import { SECTION_KEYS } from '../../src/domain/sbar/sections.js';
 import { buildScenarioRecord, scoreReport, WARD_SCENARIOS } from './wardScenarios.js';
 
@@ -76,7 +76,9 @@ describe.each(WARD_SCENARIOS)('$id', (scenario) => {
   });
 
   test('a narrative of "Stable." still yields every critical fact', () => {
-    const text = joinSections(addRecordFacts(STABLE_SECTIONS, record, { now: NOW, tempUnit: 'C' }));
+    const text = joinSections(
+      composeAiReport(STABLE_SECTIONS, record, { now: NOW, tempUnit: 'C' }),
+    );
     expect(CRITICAL_FACTS[scenario.id].filter((fact) => !text.includes(fact))).toEqual([]);
   });
 });
