@@ -8,7 +8,7 @@ const MIN_SEGMENT_FRAME_COUNT = 2000 / FRAME_MS;
 const MAX_SEGMENT_FRAME_COUNT = 10000 / FRAME_MS;
 const PAUSE_FRAME_COUNT = 500 / FRAME_MS;
 // The end of a pause opens the next segment, because it can hold the soft onset of a word.
-const LEAD_IN_FRAME_COUNT = 200 / FRAME_MS;
+const PRE_ROLL_FRAME_COUNT = 200 / FRAME_MS;
 const FORCED_CUT_SEARCH_FRAME_COUNT = 3000 / FRAME_MS;
 const SILENCE_MARGIN_DB = 3;
 // A pause stays within this fraction of the range from the noise floor to the segment's peak.
@@ -59,7 +59,7 @@ export function createSegmenter(sampleRate, onSegment) {
   }
 
   function emitSegmentIfComplete() {
-    const cutIndex = frames.length - LEAD_IN_FRAME_COUNT;
+    const cutIndex = frames.length - PRE_ROLL_FRAME_COUNT;
     if (cutIndex >= MIN_SEGMENT_FRAME_COUNT && isInPause()) {
       emitSegment(cutIndex);
     } else if (frames.length >= MAX_SEGMENT_FRAME_COUNT) {

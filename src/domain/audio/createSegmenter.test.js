@@ -69,17 +69,28 @@ test.each([0, 0.0001, 0.2])('noise of amplitude %d alone is silent', (noiseAmpli
   expect(segments.map(({ isSilent }) => isSilent)).toEqual([true, true, true, true, true]);
 });
 
-test('sends a whisper that follows louder noise', () => {
+test('sends low-amplitude speech that follows louder noise', () => {
   const noise = synthesizeSignal({ speechMs: 0, pauseMs: 14000, noiseAmplitude: 0.2 });
-  const whisper = synthesizeSignal({ speechMs: 500, pauseMs: 300, speechAmplitude: 0.01 });
-  expect(segmentBuffers([noise, whisper]).at(-1).isSilent).toBe(false);
+  const quietSpeech = synthesizeSignal({ speechMs: 500, pauseMs: 300, speechAmplitude: 0.01 });
+  expect(segmentBuffers([noise, quietSpeech]).at(-1).isSilent).toBe(false);
 });
 
-test.each([1, 0.01])('the level follows speech and silence at input gain %d', (gain) => {
-  const segmenter = createSegmenter(16000, () => {});
+describe.each([1, 0.01])('the level at input gain %d', (gain) => {
   const amplitudes = { speechAmplitude: 0.3 * gain, noiseAmplitude: 0.002 * gain };
-  segmenter.appendSamples(synthesizeSignal({ ...amplitudes, speechMs: 0 }));
-  expect(segmenter.getLevel()).toBeLessThan(0.1);
-  segmenter.appendSamples(synthesizeSignal({ ...amplitudes, pauseMs: 0 }));
-  expect(segmenter.getLevel()).toBeGreaterThan(0.8);
+  const silence = synthesizeSignal({ ...amplitudes, speechMs: 0 });
+  const speech = synthesizeSignal({ ...amplitudes, pauseMs: 0 });
+
+  function measureLevel(buffers) {
+    const segmenter = createSegmenter(16000, () => {});
+    buffers.forEach(segmenter.appendSamples);
+    return segmenter.getLevel();
+  }
+
+  test('is low in silence', () => {
+    expect(measureLevel([silence])).toBeLessThan(0.1);
+  });
+
+  test('is high in speech', () => {
+    expect(measureLevel([silence, speech])).toBeGreaterThan(0.8);
+  });
 });

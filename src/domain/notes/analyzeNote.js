@@ -1,10 +1,11 @@
 import difference from 'lodash/difference.js';
 import uniq from 'lodash/uniq.js';
 
-import { detectUrgentFindings } from '../urgency/detectUrgentFindings.js';
+import { listUrgentFindings } from '../urgency/detectUrgentFindings.js';
 import { formatReading, formatRejectedReading } from '../vitals/formatReading.js';
 import { isCriticalReading } from '../vitals/measures.js';
-import { parseVitals } from '../vitals/parseVitals.js';
+import { annotateNote } from '../vitals/parser/annotateNote.js';
+import { findReadings } from '../vitals/parseVitals.js';
 
 export const MANUAL_URGENT_REASON = 'Marked urgent';
 
@@ -30,14 +31,15 @@ export function analyzeNote({
   dismissedReasons = [],
   isDraft = false,
 }) {
-  const { readings, rejectedReadings } = parseVitals(text);
+  const annotation = annotateNote(text);
+  const { readings, rejectedReadings } = findReadings(annotation);
   const parsedReadings = addReadingKeys(readings, excludedReadingKeys);
   const criticalRanges = rejectedReadings.filter(({ isCritical }) => isCritical);
   const includedReadings = parsedReadings.filter(({ isExcluded }) => !isExcluded);
   // An unconfirmed voice note has no vitals entries yet, so its critical readings flag the note.
   const unconfirmedReadings = isDraft ? includedReadings.filter(isCriticalReading) : [];
   const detectedReasons = uniq([
-    ...detectUrgentFindings(text).map(({ reason }) => reason),
+    ...listUrgentFindings(annotation).map(({ reason }) => reason),
     ...criticalRanges.map(formatRejectedReading),
     ...unconfirmedReadings.map((reading) =>
       formatReading(reading, reading.enteredTempF ? 'F' : 'C'),

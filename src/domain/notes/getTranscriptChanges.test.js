@@ -30,7 +30,7 @@ test('a failed retry keeps the text so far', () => {
   );
 });
 
-test('a confirmed note that gains words needs confirming again', () => {
+test('a confirmed note whose text is extended becomes a draft', () => {
   const changes = getTranscriptChanges(
     { ...FAILED_NOTE, isDraft: false },
     { status: 'done', text: 'Bolus is in. HR 118.' },
@@ -38,7 +38,7 @@ test('a confirmed note that gains words needs confirming again', () => {
   expect(changes.isDraft).toBe(true);
 });
 
-test('a confirmed note that gains no words stays confirmed', () => {
+test('a confirmed note whose text is unchanged stays confirmed', () => {
   const note = { ...FAILED_NOTE, isDraft: false };
   expect(getTranscriptChanges(note, { status: 'done', text: note.text }).isDraft).toBe(false);
 });

@@ -7,7 +7,6 @@ import { isUnfinishedVoiceNote, isUntranscribedVoiceNote } from '../notes/voiceN
 import { isUrgentTask, listOpenTasks } from '../tasks/listOpenTasks.js';
 import { formatCalendarDate, formatEventTime } from '../time/formatTime.js';
 import { sortOldestFirst } from '../time/sortByTime.js';
-import { listReportEntries } from './facts/listReportEntries.js';
 import { listUrgentLines } from './facts/listUrgentLines.js';
 import { listDoseLines, listMedicationLines } from './facts/medicationLines.js';
 import { formatLatestVitals, listUnverifiedLines } from './facts/vitalLines.js';
@@ -55,11 +54,13 @@ function joinSection({ linesBefore = [], narrative, linesAfter = [] }) {
   return compact([joinLines(linesBefore), narrative.trim(), joinLines(linesAfter)]).join('\n');
 }
 
-/** Returns `sections` plus the facts that every report states, whatever wrote its narrative. */
-export function addRecordFacts(sections, patientRecord, options) {
+/**
+ * Returns `sections` plus the facts that every report states, whatever wrote its narrative.
+ * `entries` is from `listReportEntries`.
+ */
+export function addRecordFacts(sections, patientRecord, entries, options) {
   const { patient, notes, vitals, medications, tasks } = patientRecord;
   const { now } = options;
-  const entries = listReportEntries(patientRecord);
   const [urgentTasks, pendingTasks] = partition(listOpenTasks(tasks), isUrgentTask);
   // The oncoming nurse needs each last-given time, and a narrative may omit it.
   const givenMedications = medications.filter(({ lastGivenAt }) => lastGivenAt);

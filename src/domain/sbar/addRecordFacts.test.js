@@ -7,15 +7,14 @@ import {
   buildVitalEntry,
 } from '../../../test/factories.js';
 import { addRecordFacts } from './addRecordFacts.js';
+import { listReportEntries } from './facts/listReportEntries.js';
 
 const NOW = new Date('2027-01-09T06:40');
 const EMPTY_SECTIONS = { situation: '', background: '', assessment: '', recommendation: '' };
 
 function buildFacts(recordOverrides, tempUnit = 'C') {
-  return addRecordFacts(EMPTY_SECTIONS, buildPatientRecord(recordOverrides), {
-    now: NOW,
-    tempUnit,
-  });
+  const record = buildPatientRecord(recordOverrides);
+  return addRecordFacts(EMPTY_SECTIONS, record, listReportEntries(record), { now: NOW, tempUnit });
 }
 
 function buildNoteRecord(noteFields, vitalFields) {
@@ -75,13 +74,13 @@ describe('urgent lines', () => {
     [[125, 150, 130, 90], 'Worst HR 150 at 02:00; latest HR 90 at 04:00'],
     [[125, 130, 150], 'Worst and latest HR 150 at 03:00'],
     [[40, 150, 130], 'Worst HR 40 at 01:00; worst HR 150 at 02:00; latest HR 130 at 03:00'],
-  ])('folds the heart rates %j into one line', (heartRates, expected) => {
+  ])('merges the heart rates %j into one line', (heartRates, expected) => {
     expect(buildFacts({ vitals: buildHourlyHeartRates(heartRates) }).situation).toBe(
       `URGENT: 03:00 HR repeatedly critical. ${expected}`,
     );
   });
 
-  test('keeps the other critical value of an entry with a folded measure', () => {
+  test('keeps the other critical value of an entry with a recurring measure', () => {
     const vitals = [
       ...buildHourlyHeartRates([125, 130]),
       buildVitalEntry({ heartRate: 140, spo2: 85 }),

@@ -29,18 +29,17 @@ function formatSituation(patient, entries) {
 }
 
 /** Returns the sections that replace a model's narrative: notes, vital ranges and medications. */
-export function buildOfflineNarrative(patientRecord, options) {
+export function buildOfflineNarrative(patientRecord, entries, options) {
   const { patient, vitals, medications, tasks } = patientRecord;
   const { now, tempUnit } = options;
-  const entries = listReportEntries(patientRecord);
   // addRecordFacts lists the medications that have a last-given time.
-  const ungivenMedications = medications.filter(({ lastGivenAt }) => !lastGivenAt);
+  const medicationsWithoutLastDose = medications.filter(({ lastGivenAt }) => !lastGivenAt);
   const hasOpenItems =
     listOpenTasks(tasks).length > 0 || listDoseLines(medications, now).length > 0;
   return {
     situation: formatSituation(patient, entries),
     background: joinLines([
-      ...listMedicationLines(ungivenMedications, 'active', now),
+      ...listMedicationLines(medicationsWithoutLastDose, 'active', now),
       formatDueMedicationNames(medications, now),
       ...listMedicationLines(medications, 'stopped', now),
     ]),
@@ -54,5 +53,7 @@ export function buildOfflineNarrative(patientRecord, options) {
 
 /** Returns the four sections of a report built from the record alone, without a model. */
 export function buildOfflineReport(patientRecord, options) {
-  return addRecordFacts(buildOfflineNarrative(patientRecord, options), patientRecord, options);
+  const entries = listReportEntries(patientRecord);
+  const narrative = buildOfflineNarrative(patientRecord, entries, options);
+  return addRecordFacts(narrative, patientRecord, entries, options);
 }

@@ -1,10 +1,11 @@
 import escapeRegExp from 'lodash/escapeRegExp.js';
 
+import { annotateNote } from '../vitals/parser/annotateNote.js';
 import { extractClaims } from './claims/extractClaims.js';
 import { SECTION_KEYS } from './sections.js';
 
 /** Follows an unsupported claim. As plain text, it survives editing and pasting. */
-export const CHECK_MARK = '[check]';
+const CHECK_MARK = '[check]';
 
 const MARK_PATTERN = new RegExp(` ?${escapeRegExp(CHECK_MARK)}`, 'gi');
 
@@ -25,7 +26,8 @@ function findClaimStart(text, claims, minIndex, markStartIndex) {
 export function listCheckMarks(text) {
   const matches = [...text.matchAll(MARK_PATTERN)];
   if (matches.length === 0) return [];
-  const { claims } = extractClaims(text.replace(MARK_PATTERN, (mark) => ' '.repeat(mark.length)));
+  const unmarkedText = text.replace(MARK_PATTERN, (mark) => ' '.repeat(mark.length));
+  const { claims } = extractClaims(annotateNote(unmarkedText));
   let markEndIndex = 0;
   return matches.map(({ 0: mark, index: markStartIndex }) => {
     const claimStartIndex = findClaimStart(text, claims, markEndIndex, markStartIndex);

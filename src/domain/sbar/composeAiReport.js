@@ -3,8 +3,11 @@ import { buildOfflineNarrative } from './buildOfflineReport.js';
 import { insertCheckMarks, removeCheckMarks } from './checkMarks.js';
 import { createClaimMatcher } from './claims/matchClaims.js';
 import { convertToPlainText } from './convertToPlainText.js';
+import { createNoteAnnotator } from './createNoteAnnotator.js';
+import { listReportEntries } from './facts/listReportEntries.js';
 import { SECTION_KEYS } from './sections.js';
 
+// "URGENT: " at the start of a line, after any symbols: "!! Urgent: ".
 const URGENT_PREFIX_PATTERN = /^(?:[^\w\n]{0,8}urgent *: *)+/gim;
 const MIN_DISTINCT_WORD_COUNT = 20;
 
@@ -27,18 +30,20 @@ function isUninformative(checkedSections) {
  * No critical fact depends on the model, and the offline narrative follows an uninformative reply.
  */
 export function composeAiReport(modelSections, patientRecord, options) {
-  const matchClaims = createClaimMatcher(patientRecord, options);
+  const getNoteAnnotation = createNoteAnnotator();
+  const entries = listReportEntries(patientRecord, getNoteAnnotation);
+  const matchClaims = createClaimMatcher(patientRecord, options, getNoteAnnotation);
   const checkedSections = SECTION_KEYS.map((key) => {
     const text = normalizeModelText(modelSections[key]);
     return { key, text, claims: matchClaims(text) };
   });
   const offlineNarrative = isUninformative(checkedSections)
-    ? buildOfflineNarrative(patientRecord, options)
+    ? buildOfflineNarrative(patientRecord, entries, options)
     : null;
-  const sectionEntries = checkedSections.map(({ key, text, claims }) => {
+  const sectionPairs = checkedSections.map(({ key, text, claims }) => {
     const unsupportedClaims = claims.filter(({ source }) => source === null);
     const markedText = insertCheckMarks(text, unsupportedClaims);
     return [key, offlineNarrative ? `${markedText}\n${offlineNarrative[key]}` : markedText];
   });
-  return addRecordFacts(Object.fromEntries(sectionEntries), patientRecord, options);
+  return addRecordFacts(Object.fromEntries(sectionPairs), patientRecord, entries, options);
 }

@@ -6,6 +6,7 @@ import {
 import { buildNote, buildPatientRecord, buildVitalEntry } from '../../../test/factories.js';
 import { addRecordFacts } from './addRecordFacts.js';
 import { composeAiReport } from './composeAiReport.js';
+import { listReportEntries } from './facts/listReportEntries.js';
 
 const options = { now: new Date('2027-01-09T06:40'), tempUnit: 'C' };
 const modelSections = {
@@ -34,7 +35,7 @@ test.each([
   const record = buildPatientRecord({ vitals: [buildVitalEntry({ heartRate: 124 })] });
   const sections = { ...modelSections, situation };
   expect(composeAiReport(sections, record, options)).toEqual(
-    addRecordFacts(sections, record, options),
+    addRecordFacts(sections, record, listReportEntries(record), options),
   );
 });
 

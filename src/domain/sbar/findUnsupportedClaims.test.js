@@ -128,14 +128,14 @@ describe.each([
   ['grade 2 sore', 'A stage 2 ulcer.', 'A grade 3 ulcer.'],
   ['DNACPR', 'She is not for resuscitation.', 'She is for resuscitation.'],
   ['found on floor, denies hitting head', 'She fell, with no head strike.', 'She hit her head.'],
-])('with the note "%s"', (text, faithfulText, incorrectText) => {
+])('with the note "%s"', (text, supportedText, incorrectText) => {
   const record = buildPatientRecord({
     patient: buildPatient({ codeStatus: '' }),
     notes: [buildNote({ text })],
   });
 
-  test(`accepts "${faithfulText}"`, () => {
-    expect(listMarkedTexts(faithfulText, record)).toEqual([]);
+  test(`accepts "${supportedText}"`, () => {
+    expect(listMarkedTexts(supportedText, record)).toEqual([]);
   });
 
   test(`marks "${incorrectText}"`, () => {

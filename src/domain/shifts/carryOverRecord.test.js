@@ -6,7 +6,7 @@ import { carryOverRecord } from './carryOverRecord.js';
 const PAST_TIME = new Date('2027-01-09T09:00').toISOString();
 const FUTURE_TIME = new Date('2027-01-09T21:00').toISOString();
 
-function carryOver(recordOverrides) {
+function buildCarriedRecord(recordOverrides) {
   const options = {
     shiftId: 'shift-2',
     now: new Date('2027-01-09T19:00'),
@@ -16,7 +16,7 @@ function carryOver(recordOverrides) {
 }
 
 test('the patient is a new record that needs checking against the chart', () => {
-  expect(carryOver().patient).toMatchObject({
+  expect(buildCarriedRecord().patient).toMatchObject({
     id: expect.stringMatching(/^new-/),
     shiftId: 'shift-2',
     alias: 'R.M.',
@@ -24,16 +24,16 @@ test('the patient is a new record that needs checking against the chart', () => 
   });
 });
 
-test('active and held medications come along, and stopped ones do not', () => {
+test('active and held medications are carried over, and stopped ones are not', () => {
   const medications = ['active', 'held', 'stopped'].map((status) => buildMedication({ status }));
-  expect(carryOver({ medications }).medications).toMatchObject([
+  expect(buildCarriedRecord({ medications }).medications).toMatchObject([
     { status: 'active' },
     { status: 'held' },
   ]);
 });
 
-test('only open tasks come along, under the new patient', () => {
-  const { patient, tasks } = carryOver({
+test('only open tasks are carried over, with the new patientId', () => {
+  const { patient, tasks } = buildCarriedRecord({
     tasks: [buildTask({ title: 'Open' }), buildTask({ completed: true })],
   });
   expect(tasks).toMatchObject([{ title: 'Open', patientId: patient.id }]);
@@ -41,7 +41,7 @@ test('only open tasks come along, under the new patient', () => {
 
 test('the last-given time is cleared', () => {
   expect(
-    carryOver({ medications: [buildMedication({ lastGivenAt: PAST_TIME })] }).medications,
+    buildCarriedRecord({ medications: [buildMedication({ lastGivenAt: PAST_TIME })] }).medications,
   ).toMatchObject([{ lastGivenAt: null }]);
 });
 
@@ -50,7 +50,7 @@ test.each([
   ['future', FUTURE_TIME, FUTURE_TIME],
 ])('a %s due time %s becomes %s', (description, dueAt, expectedDueAt) => {
   expect(
-    carryOver({
+    buildCarriedRecord({
       medications: [buildMedication({ nextDueAt: dueAt })],
       tasks: [buildTask({ dueAt })],
     }),

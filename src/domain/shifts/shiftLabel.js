@@ -1,4 +1,5 @@
 import { getHours } from 'date-fns/getHours';
+
 import { formatCalendarDate } from '../time/formatTime.js';
 
 // Each boundary is an hour before the earliest usual start (06:00, 18:00), as nurses arrive early.

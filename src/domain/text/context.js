@@ -1,7 +1,6 @@
 import takeWhile from 'lodash/takeWhile.js';
 
 import { splitClauses } from './clauses.js';
-import { findClockTimes } from './clockTimes.js';
 import {
   CONTEXT_CUES,
   EXCLUDED_RELATIVES_BY_PRONOUN,
@@ -146,7 +145,7 @@ function carryScopes(scopes, clause) {
  * token, if any; a clock time is a `present` cue. `scopes` holds the earlier cues that govern the
  * token, as `{ tag, start, end }`. A scope ends with its clause, unless a list continues it.
  */
-export function resolveContexts(tokens, clockTimes = findClockTimes(tokens)) {
+export function resolveContexts(tokens, clockTimes) {
   const cues = findCues(tokens, clockTimes);
   const contexts = [];
   let scopes = [];

@@ -1,6 +1,6 @@
 import { mergeNumberWords } from './numberWords.js';
 import { correctSpelling } from './spelling.js';
-import { createVocabulary, createWordSet, matchPhrase } from './vocabulary.js';
+import { createVocabulary, createWordSet, hasWord, matchPhrase } from './vocabulary.js';
 
 const CHARACTER_VARIANTS = [
   [/[‘’ʼ`´′]/g, "'"],
@@ -35,9 +35,9 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 const HESITATIONS = createWordSet('uh uhh uhm um umm erm hm hmm ah eh yeah … .. ... ....');
-// A full stop after the first word of these is an abbreviation mark or a dictation error.
-const STRAY_STOPS = createVocabulary({
-  stray: `dr|mr|mrs|approx|resp ., heart|respiratory|pulse . rate|ox, blood . pressure,
+// A period after the first word of these is an abbreviation mark or a dictation error.
+const NON_TERMINAL_PERIODS = createVocabulary({
+  period: `dr|mr|mrs|approx|resp ., heart|respiratory|pulse . rate|ox, blood . pressure,
     chest . pain, rapid . response, code . blue, o2|oxygen . sat|sats|saturation, point|over . #`,
 });
 
@@ -72,7 +72,7 @@ function createToken({ 0: source, 1: word, 2: number, index: startIndex }) {
 }
 
 function removeHesitations(tokens) {
-  if (!tokens.some(({ text }) => HESITATIONS.has(text))) return tokens;
+  if (!hasWord(tokens, HESITATIONS)) return tokens;
   const isHesitation = (index) => HESITATIONS.has(tokens[index]?.text);
   const isRemoved = tokens.map(({ text }, index) =>
     text === ',' ? isHesitation(index - 1) || isHesitation(index + 1) : isHesitation(index),
@@ -82,11 +82,13 @@ function removeHesitations(tokens) {
     .filter((_, index) => !isRemoved[index]);
 }
 
-function removeStrayStops(tokens) {
+function removeNonTerminalPeriods(tokens) {
   return tokens.filter(
     ({ text }, index) =>
       text !== '.' ||
-      !(tokens[index + 1]?.text === 'point' || matchPhrase(STRAY_STOPS, tokens, index - 1)),
+      !(
+        tokens[index + 1]?.text === 'point' || matchPhrase(NON_TERMINAL_PERIODS, tokens, index - 1)
+      ),
   );
 }
 
@@ -101,7 +103,7 @@ export function tokenize(text) {
   const tokens = [];
   // `matchAll` would copy the pattern on each call.
   for (let match; (match = TOKEN_PATTERN.exec(normalizedText));) tokens.push(createToken(match));
-  return mergeNumberWords(removeStrayStops(removeHesitations(tokens)));
+  return mergeNumberWords(removeNonTerminalPeriods(removeHesitations(tokens)));
 }
 
 /** Converts a `{ start, end }` token span to indices in the original text. */

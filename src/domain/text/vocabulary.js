@@ -7,6 +7,11 @@ export function createWordSet(source) {
   return new Set(source.trim().split(/\s+/));
 }
 
+/** Returns whether any of `tokens` is in the Set `words`. */
+export function hasWord(tokens, words) {
+  return tokens.some(({ text }) => words.has(text));
+}
+
 function parseSlots(phrase) {
   return phrase.split(/\s+/).flatMap((slot) => {
     if (slot === WORD_GAP) return Array(MAX_GAP_WORD_COUNT).fill({ words: null, isOptional: true });

@@ -25,7 +25,7 @@ export function formatCalendarDate(time) {
 }
 
 /** Returns "Today", "Yesterday", "Tomorrow" or "Jan 5". */
-export function formatDayLabel(time, now) {
+function formatDayLabel(time, now) {
   return DAY_LABELS_BY_OFFSET[getDayOffset(time, now)] ?? formatCalendarDate(time);
 }
 
@@ -36,10 +36,11 @@ export function formatDayAndTime(time, now) {
 
 /** Returns a time for use inside a sentence: "06:40" (today), "yesterday 23:50", "Jan 5 19:00". */
 export function formatEventTime(time, now) {
-  const dayOffset = getDayOffset(time, now);
-  if (dayOffset === 0) return formatClockTime(time);
-  const dayLabel = DAY_LABELS_BY_OFFSET[dayOffset]?.toLowerCase() ?? formatCalendarDate(time);
-  return `${dayLabel} ${formatClockTime(time)}`;
+  const date = parseTime(time);
+  const dayOffset = getDayOffset(date, now);
+  if (dayOffset === 0) return formatClockTime(date);
+  const dayLabel = DAY_LABELS_BY_OFFSET[dayOffset]?.toLowerCase() ?? formatCalendarDate(date);
+  return `${dayLabel} ${formatClockTime(date)}`;
 }
 
 /** Returns "11 h 40 min", "2 h" or "20 min". A negative `durationMs` reads "0 min". */

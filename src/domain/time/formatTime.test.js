@@ -1,7 +1,7 @@
 import {
+  formatCalendarDate,
   formatClockTime,
   formatDayAndTime,
-  formatDayLabel,
   formatDuration,
   formatEventTime,
 } from './formatTime.js';
@@ -16,20 +16,16 @@ test.each([
 });
 
 test.each([
-  ['2027-01-09T23:59', 'Today'],
-  ['2027-01-08T23:50', 'Yesterday'],
-  ['2027-01-10T00:00', 'Tomorrow'],
-  ['2027-01-05T19:00', 'Jan 5'],
-])('labels the day of %s as %s', (time, expected) => {
-  expect(formatDayLabel(time, now)).toBe(expected);
+  ['2027-01-09T23:59', 'Today 23:59'],
+  ['2027-01-08T23:50', 'Yesterday 23:50'],
+  ['2027-01-10T00:00', 'Tomorrow 00:00'],
+  ['2027-01-05T19:00', 'Jan 5 19:00'],
+])('formats the day and time of %s as "%s"', (time, expected) => {
+  expect(formatDayAndTime(time, now)).toBe(expected);
 });
 
 test('keeps a date-only string on its local day', () => {
-  expect(formatDayLabel('2027-01-05', now)).toBe('Jan 5');
-});
-
-test('combines the day label and the clock time', () => {
-  expect(formatDayAndTime('2027-01-09T19:00', now)).toBe('Today 19:00');
+  expect(formatCalendarDate('2027-01-05')).toBe('Jan 5');
 });
 
 test.each([

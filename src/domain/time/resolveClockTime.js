@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { closestTo } from 'date-fns/closestTo';
 import { max } from 'date-fns/max';
+
 import { formatClockTime } from './formatTime.js';
 import { truncateToMinute } from './truncateToMinute.js';
 

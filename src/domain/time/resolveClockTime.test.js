@@ -19,10 +19,7 @@ test.each([
 });
 
 // The UTC offsets below are those of the time zone that the Jest configuration sets.
-const isNewYorkTime = Intl.DateTimeFormat().resolvedOptions().timeZone === 'America/New_York';
-const describeInNewYork = isNewYorkTime ? describe : describe.skip;
-
-describeInNewYork('across a clock change', () => {
+describe('across a clock change', () => {
   test.each([
     [23, 0, 'past', '2027-03-14T04:00-04:00', '2027-03-13T23:00-05:00'],
     [6, 0, 'future', '2027-03-13T22:00-05:00', '2027-03-14T06:00-04:00'],

@@ -10,7 +10,7 @@ import { GENERAL_RULES } from './rules/generalRules.js';
 import { NEUROLOGICAL_RULES } from './rules/neurologicalRules.js';
 import { RESPIRATORY_RULES } from './rules/respiratoryRules.js';
 import { RESPONSE_RULES } from './rules/responseRules.js';
-import { OWNER } from './wordClasses.js';
+import { DETERMINER } from './wordClasses.js';
 
 const MAX_GAP_LENGTH = 4;
 const MAX_PREDICATE_LENGTH = 4;
@@ -34,7 +34,7 @@ const COMPOUNDS = createVocabulary({
     blood thinner|thinners|results, chest tube|drain|x|xray|physio|infection, face mask|cloth,
     air mattress, speech therapy|therapist|pathology|path, atropine eye? drops, live|living alone|with|at|in|there|will,
     gtn|ntg|nitro|nitroglycerin patch|paste|ointment, stool softener|chart, emesis|vomit bag|bowl,
-    is missing ${OWNER}|a, soaked|soaking through with serous|urine|sweat|exudate|pus|clear,
+    is missing ${DETERMINER}|a, soaked|soaking through with serous|urine|sweat|exudate|pus|clear,
     soaked through after|in the|a? shower|bath, soaked through comma weeping|incontinent|serous,
     stoma is? bright red and|comma moist|budded|healthy|warm,
     picc|cvc line? dressing|cap, central|arterial|art line dressing|cap,

@@ -1,4 +1,4 @@
-import { createVocabulary, createWordSet, listPhrasesAt } from '../text/vocabulary.js';
+import { createVocabulary, createWordSet, hasWord, listPhrasesAt } from '../text/vocabulary.js';
 import { SIDE } from './wordClasses.js';
 
 const MAX_PREFIX_LENGTH = 4;
@@ -38,7 +38,7 @@ export function isRoutineMention(tokens, { tag, start, end }) {
   for (let index = Math.max(0, start - MAX_PREFIX_LENGTH); index <= lastIndex; index += 1) {
     const phrases = listPhrasesAt(ROUTINE_PHRASES, tokens, index);
     if (phrases.some((phrase) => phrase.tag === tag && phrase.end >= start)) {
-      return !tokens.some(({ text }) => CHANGE_WORDS.has(text));
+      return !hasWord(tokens, CHANGE_WORDS);
     }
   }
   return false;

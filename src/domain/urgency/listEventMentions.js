@@ -1,208 +1,39 @@
 import sortBy from 'lodash/sortBy.js';
 
-import {
-  getTokensBefore,
-  getTokensFrom,
-  isClauseSeparator,
-  isSentenceSeparator,
-} from '../text/clauses.js';
-import { listTimeCues, resolveContexts } from '../text/context.js';
-import { getTextRange, tokenize } from '../text/tokenize.js';
-import { createVocabulary, createWordSet, findPhrases, matchPhrase } from '../text/vocabulary.js';
+import { findPhrases } from '../text/vocabulary.js';
 import { findCriticalResults } from './findCriticalResults.js';
 import { findDescribedEvents } from './findDescribedEvents.js';
 import { findRapidBloodLoss } from './findRapidBloodLoss.js';
-import { isRoutineMention } from './isRoutineMention.js';
-import { EVENT_SUFFIXES, OTHER_SENSE, URGENT_EVENTS } from './urgentEvents.js';
-
-const MAX_TIME_CUE_DISTANCE = 24;
-const MAX_ONSET_DISTANCE = 3;
-const MAX_TAIL_LENGTH = 5;
-const MAX_VERB_CUE_DISTANCE = 2;
-const PAST_TENSE_VERBS = createWordSet(`fell found slid slipped tripped collapsed fainted passed
-  seized bled coded arrested choked stopped`);
-const VERB_PREFIXES = createWordSet('he she they pt patient that been ever yet had has have think');
-const ANSWER_SEPARATORS = createWordSet(': - ? = , (');
-const NEGATIVE_ANSWERS = createVocabulary({
-  negative: `no|none|nil|denies|denied|negative|neg|absent|0|ve seen|noted|reported|overnight|today?,
-    none|nil this shift, he|she|pt|patient says|said|states no, he|she|pt|patient denies`,
-});
-const REAFFIRMATIONS = createVocabulary({
-  affirmed: `but|comma but? he|she|pt? has|does|is|had|having it|some|1|another? now|today|tonight,
-    but|comma but? now he|she|pt? has|having it|some|1,
-    but|comma but? it? is|came|has? back now|again, but|comma but? it? has? recurred|restarted,
-    but|comma but? he|she|pt? had another 1? at|this|just, until now|today|tonight,
-    stopping|slowing|easing|settling, 1|2|3|4|5|6|7|8|9|10 /|out of? 10`,
-});
-const HISTORY_TAGS = createWordSet('history historyModifier');
-const NEGATION_TAGS = createWordSet('negated denied');
-const ORDER_WORDS = createWordSet('call activate initiate start for');
-const CONDITION_WORDS = createWordSet('if prn needed should');
-const ONSET_WORDS = createWordSet('since started began starting onset');
-const RECENT_ONSETS = createVocabulary({
-  recent: `for|x|over * #? minutes|min|mins|hour|hours|hr|hrs|day|days,
-    since|starting|started yesterday|breakfast|lunch|dinner, since|starting|started last night`,
-});
-const AFFIRMING_PREDICATES = createVocabulary({
-  affirmed: `is|has still|now|getting|come? present|worse|worsening|ongoing|back|severe|started,
-    started|began|continues|persists|returned`,
-});
-const SYMPTOM_NOUNS = createWordSet(`nausea vomiting fever fevers chills cough sob dyspnea pain
-  dizziness headache diarrhea diarrhoea complaints`);
-
-// "no fever chest pain is worse" is two statements, but "no active bleeding is present" is one.
-function isOwnStatement(tokens, { start, end }, scope) {
-  const previousText = tokens[start - 1].text;
-  const followsItem =
-    SYMPTOM_NOUNS.has(previousText) || (tokens[start].followsPause && previousText !== 'or');
-  return (
-    start > scope.end && followsItem && matchPhrase(AFFIRMING_PREDICATES, tokens, end) !== null
-  );
-}
-
-// "known epileptic seizure at 0300", "history of chest pain for two days"
-function hasPresentTime(tokens, contexts, { end }) {
-  if (matchPhrase(RECENT_ONSETS, tokens, end)) return true;
-  const { length } = getTokensFrom(tokens, end, MAX_ONSET_DISTANCE);
-  return listTimeCues(contexts, end, end + length).some(({ tag }) => tag === 'present');
-}
-
-function isCancelledByScope(tokens, contexts, mention) {
-  const { start } = mention;
-  const isPastTense = PAST_TENSE_VERBS.has(tokens[start].text);
-  return mention.scopes.some((scope) => {
-    const { tag, end } = scope;
-    if (NEGATION_TAGS.has(tag) && isOwnStatement(tokens, mention, scope)) return false;
-    if (HISTORY_TAGS.has(tag) && hasPresentTime(tokens, contexts, mention)) return false;
-    if (!isPastTense || tag === 'otherPerson' || tag === 'conditional') return true;
-    // A past-tense verb is its own statement: "never fell", but not "no socks on fell".
-    const gap = tokens.slice(end, Math.min(start, end + MAX_VERB_CUE_DISTANCE + 1));
-    return gap.length <= MAX_VERB_CUE_DISTANCE && gap.every(({ text }) => VERB_PREFIXES.has(text));
-  });
-}
-
-// "Bleeding: none", "Chest pain? No."
-function hasNegativeAnswer(tokens, { end }) {
-  const questionEnd = end + getTokensFrom(tokens, end, MAX_TAIL_LENGTH).length;
-  const separatorIndex = tokens[questionEnd]?.text === '?' ? questionEnd : end;
-  const answerIndex = ANSWER_SEPARATORS.has(tokens[separatorIndex]?.text)
-    ? separatorIndex + 1
-    : end;
-  const answer = matchPhrase(NEGATIVE_ANSWERS, tokens, answerIndex);
-  return answer !== null && (tokens[answer.end]?.kind ?? 'symbol') === 'symbol';
-}
-
-// "call rapid response if worse", "nitro for chest pain PRN"
-function isStandingOrder(tokens, { start, end }) {
-  const hasOrderWord = getTokensBefore(tokens, start, 2).some(({ text }) => ORDER_WORDS.has(text));
-  return (
-    hasOrderWord && getTokensFrom(tokens, end, 2).some(({ text }) => CONDITION_WORDS.has(text))
-  );
-}
-
-function isMinusPrefix(tokens, index) {
-  const sign = tokens[index];
-  return (
-    sign?.text === '-' &&
-    sign.endIndex === tokens[index + 1]?.startIndex &&
-    sign.startIndex !== tokens[index - 1]?.endIndex
-  );
-}
-
-// "-CP -SOB". A single hyphen that starts a line is a bullet.
-function hasMinusSign(tokens, { start, end }) {
-  if (!isMinusPrefix(tokens, start - 1)) return false;
-  const isLineStart = start === 1 || tokens[start - 2].text === '\n';
-  return !isLineStart || isMinusPrefix(tokens, tokens[end]?.text === ',' ? end + 1 : end);
-}
-
-// The clause's own time cues decide. Without any, those earlier in the sentence apply, unless the
-// clause could be a separate item of a terse note ("surgery 3 days ago, wound bleeding").
-function isRemoteEvent(tokens, contexts, { start, end }) {
-  const clauseBefore = getTokensBefore(tokens, start, MAX_TIME_CUE_DISTANCE);
-  const isNarrative =
-    PAST_TENSE_VERBS.has(tokens[start].text) || clauseBefore.some(({ text }) => text === 'had');
-  const clauseAfter = getTokensFrom(tokens, end, MAX_TIME_CUE_DISTANCE);
-  if (
-    !isNarrative &&
-    clauseAfter.slice(0, MAX_ONSET_DISTANCE).some(({ text }) => ONSET_WORDS.has(text))
-  )
-    return false;
-
-  const hasSubject = clauseBefore.some(({ text }) => VERB_PREFIXES.has(text));
-  const boundaries =
-    isNarrative && hasSubject ? [isClauseSeparator, isSentenceSeparator] : [isClauseSeparator];
-  for (const isBoundary of boundaries) {
-    const before = getTokensBefore(tokens, start, MAX_TIME_CUE_DISTANCE, isBoundary);
-    const cues = listTimeCues(contexts, start - before.length, end + clauseAfter.length).filter(
-      (cue) => tokens[cue.start].text !== 'again' || cue.start >= end,
-    );
-    if (cues.length > 0) return cues.every(({ tag }) => tag === 'remoteTime');
-  }
-  return false;
-}
-
-// "never had chest pain before but has it now", "no sign of the bleeding stopping"
-function isReaffirmed(tokens, { end }) {
-  const clauseEnd = end + getTokensFrom(tokens, end, MAX_TAIL_LENGTH).length;
-  return [end, clauseEnd].some((index) => matchPhrase(REAFFIRMATIONS, tokens, index));
-}
-
-function isAffirmedMention(tokens, contexts, mention) {
-  if (isReaffirmed(tokens, mention)) return true;
-  return !(
-    matchPhrase(EVENT_SUFFIXES, tokens, mention.end)?.tag === 'cancelled' ||
-    hasNegativeAnswer(tokens, mention) ||
-    hasMinusSign(tokens, mention) ||
-    isStandingOrder(tokens, mention) ||
-    isCancelledByScope(tokens, contexts, mention) ||
-    isRemoteEvent(tokens, contexts, mention)
-  );
-}
-
-// A cue inside a part belongs to the event ("doesn't want to live") and cancels nothing.
-function isAffirmedEvent(tokens, contexts, event) {
-  if (isRoutineMention(tokens, event)) return false;
-  const parts = event.parts ?? [event];
-  const isOuterScope = (scope) =>
-    !parts.some(({ start, end }) => scope.start >= start && scope.start < end);
-  return parts.every(({ start, end }) => {
-    const scopes = contexts[start].scopes.filter(isOuterScope);
-    return isAffirmedMention(tokens, contexts, { start, end, scopes });
-  });
-}
+import { isAffirmedEvent } from './isAffirmedEvent.js';
+import { OTHER_SENSE, URGENT_EVENTS } from './urgentEvents.js';
 
 // Several rules may match the same words.
 function removeOverlaps(mentions) {
   const lastByReason = new Map();
   return mentions.filter((mention) => {
     const last = lastByReason.get(mention.reason);
-    if (last?.isAffirmed === mention.isAffirmed && mention.startIndex < last.endIndex) return false;
+    if (last?.isAffirmed === mention.isAffirmed && mention.start < last.end) return false;
     lastByReason.set(mention.reason, mention);
     return true;
   });
 }
 
 /**
- * Returns `{ reason, isAffirmed, startIndex, endIndex }` for each urgent event that `text` names,
- * in text order. `isAffirmed` is false when the event is negated, history, hypothetical, a
- * precaution, routine or about another person. Other senses of a word ("fell asleep") are not
- * mentions.
+ * Returns `{ reason, isAffirmed, start, end }` for each urgent event in `tokens`, in text order.
+ * Other senses of a word ("fell asleep") are not mentions.
  */
-export function listEventMentions(text) {
-  const tokens = tokenize(text);
+export function listEventMentions({ tokens, getContexts }) {
   const events = [
     ...findPhrases(URGENT_EVENTS, tokens).filter(({ tag }) => tag !== OTHER_SENSE),
     ...findDescribedEvents(tokens),
     ...findCriticalResults(tokens),
     ...findRapidBloodLoss(tokens),
   ];
-  if (events.length === 0) return [];
-  const contexts = resolveContexts(tokens);
   const mentions = sortBy(events, 'start').map((event) => ({
     reason: event.tag,
-    isAffirmed: isAffirmedEvent(tokens, contexts, event),
-    ...getTextRange(tokens, event),
+    isAffirmed: isAffirmedEvent(tokens, getContexts(), event),
+    start: event.start,
+    end: event.end,
   }));
   return removeOverlaps(mentions);
 }

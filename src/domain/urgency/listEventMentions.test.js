@@ -1,12 +1,13 @@
+import { parseText } from '../text/parseText.js';
 import { listEventMentions } from './listEventMentions.js';
 
 test('lists negated and affirmed mentions', () => {
-  expect(listEventMentions('no seizure but fell')).toEqual([
-    { reason: 'Seizure', isAffirmed: false, startIndex: 3, endIndex: 10 },
-    { reason: 'Fall', isAffirmed: true, startIndex: 15, endIndex: 19 },
+  expect(listEventMentions(parseText('no seizure but fell'))).toEqual([
+    { reason: 'Seizure', isAffirmed: false, start: 1, end: 2 },
+    { reason: 'Fall', isAffirmed: true, start: 3, end: 4 },
   ]);
 });
 
 test('omits another sense of an event word', () => {
-  expect(listEventMentions('fell back to sleep')).toEqual([]);
+  expect(listEventMentions(parseText('fell back to sleep'))).toEqual([]);
 });

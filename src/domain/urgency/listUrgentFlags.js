@@ -1,6 +1,7 @@
 import { isBefore } from 'date-fns/isBefore';
 import { subHours } from 'date-fns/subHours';
 import truncate from 'lodash/truncate.js';
+
 import { MANUAL_URGENT_REASON } from '../notes/analyzeNote.js';
 import { isUrgentTask, listOpenTasks } from '../tasks/listOpenTasks.js';
 import { sortNewestFirst } from '../time/sortByTime.js';

@@ -1,7 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import minBy from 'lodash/minBy.js';
 
-import { listTimedReadings } from './vitalEntries.js';
 import {
   getCriticalDirection,
   getFieldValues,
@@ -9,6 +8,7 @@ import {
   MEASURES,
   VITAL_FIELDS,
 } from './measures.js';
+import { listTimedReadings } from './vitalEntries.js';
 
 const PADDING_RATIO = 0.3;
 // A share of the plausible range, so that a small change does not fill the chart.

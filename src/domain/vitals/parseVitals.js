@@ -1,15 +1,17 @@
 import { getTextRange } from '../text/tokenize.js';
+import { addClockTimes } from './parser/addClockTimes.js';
 import { annotateNote } from './parser/annotateNote.js';
 import { applyCorrections } from './parser/corrections.js';
 import { removeNonReadings } from './parser/exclusions.js';
+import { findReadingSupport } from './parser/findReadingSupport.js';
+import { joinSplitValues } from './parser/joinSplitValues.js';
 import { linkQuantities } from './parser/linkQuantities.js';
 import { orderReadings } from './parser/orderReadings.js';
-import { addClockTimes, findOxygenSupport } from './parser/qualifiers.js';
-import { findRejection, joinSplitValues } from './parser/rejections.js';
+import { findRejection } from './parser/rejections.js';
 import { addSurroundings } from './parser/surroundings.js';
 import { buildBoundReadings } from './parser/values.js';
 
-// Each step is `(note, links) → links`. A link is a quantity assigned to a measure.
+// Each step is `(annotation, links) → links`. A link is a quantity assigned to a measure.
 const STEPS = [
   linkQuantities,
   joinSplitValues,
@@ -19,27 +21,31 @@ const STEPS = [
   addClockTimes,
 ];
 
-function buildReading(note, link) {
+function buildReading(annotation, link) {
   const { measure, quantity, clockTime } = link;
   const [reading] = buildBoundReadings(measure, quantity);
-  const oxygenSupport = measure === 'spo2' && findOxygenSupport(note, link);
+  const oxygenSupport = measure === 'spo2' && findReadingSupport(annotation, link);
   if (clockTime) reading.clockTime = clockTime;
   if (oxygenSupport) reading.oxygenSupport = oxygenSupport;
-  return Object.assign(reading, getTextRange(note.tokens, link));
+  return Object.assign(reading, getTextRange(annotation.tokens, link));
 }
 
 /**
- * Returns the vital signs in `text`. Within each measure, `readings` are in the order taken.
+ * Returns the vital signs in `annotation`. Within each measure, `readings` are in the order taken.
  * `rejectedReadings` holds `{ measure, valueText, reason, isCritical, startIndex, endIndex }` for
  * each value that is 'implausible', a 'range' or 'ambiguous'. Only a range can be critical.
  */
-export function parseVitals(text) {
-  const note = annotateNote(text);
-  const links = STEPS.reduce((stepLinks, runStep) => runStep(note, stepLinks), []);
-  const rejections = links.map((link) => findRejection(note, link));
+export function findReadings(annotation) {
+  const links = STEPS.reduce((stepLinks, runStep) => runStep(annotation, stepLinks), []);
+  const rejections = links.map((link) => findRejection(annotation, link));
   const acceptedLinks = links.filter((_, index) => !rejections[index]);
   return {
-    readings: orderReadings(acceptedLinks).map((link) => buildReading(note, link)),
+    readings: orderReadings(acceptedLinks).map((link) => buildReading(annotation, link)),
     rejectedReadings: rejections.filter(Boolean),
   };
+}
+
+/** Returns `findReadings` for a text that has no annotation yet. */
+export function parseVitals(text) {
+  return findReadings(annotateNote(text));
 }

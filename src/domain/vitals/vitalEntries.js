@@ -1,6 +1,7 @@
 import isNil from 'lodash/isNil.js';
 import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
+
 import { sortOldestFirst } from '../time/sortByTime.js';
 import { formatReading, formatReadings } from './formatReading.js';
 import {

@@ -1,3 +1,5 @@
+import { minutesInHour } from 'date-fns/constants';
+
 import { createVocabulary, matchPhrase } from '../../text/vocabulary.js';
 
 // Each row is a base unit, the factor that converts to it, and the phrases.
@@ -42,7 +44,6 @@ const FREQUENCIES = createVocabulary({
   12: 'bid|bd, twice a|per? day|daily, 2 times a|per? day|daily',
   24: 'daily|nightly|qhs|qd, once a|per? day|daily, every day|night|morning',
 });
-const MINUTES_PER_HOUR = 60;
 
 function matchUnit({ tokens, labelAt }, numberIndex) {
   const index = tokens[numberIndex + 1]?.text === '-' ? numberIndex + 2 : numberIndex + 1;
@@ -56,8 +57,16 @@ export function matchFrequency({ tokens }, start) {
   const phrase = matchPhrase(FREQUENCIES, tokens, start);
   if (!phrase) return null;
   const value = Number(phrase.tag);
-  const baseValue = value * MINUTES_PER_HOUR;
-  return { value, baseValue, unit: 'interval', per: null, isWorded: true, start, end: phrase.end };
+  const baseValue = value * minutesInHour;
+  return {
+    value,
+    baseValue,
+    unit: 'interval',
+    per: null,
+    isFrequencyPhrase: true,
+    start,
+    end: phrase.end,
+  };
 }
 
 /**

@@ -1,9 +1,8 @@
 import reject from 'lodash/reject.js';
-import sortedIndexBy from 'lodash/sortedIndexBy.js';
 
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
 import { listEventMentions } from '../../urgency/listEventMentions.js';
-import { hasNearbyWord, hasOrderWord } from './annotateText.js';
+import { hasNearbyWord, hasOrderWord } from './tokenQueries.js';
 import { isCriticalClaim } from './vitalClaims.js';
 
 // In order of precedence.
@@ -77,16 +76,11 @@ function findPhraseClaims(annotation, vocabulary) {
  * 'history' or 'hypothetical'.
  */
 export function findEventClaims(annotation) {
-  const { text, tokens } = annotation;
-  const getTokenIndex = (startIndex) => sortedIndexBy(tokens, { startIndex }, 'startIndex');
   const headStrikeClaims = findPhraseClaims(annotation, HEAD_STRIKES);
-  const eventClaims = listEventMentions(text).map(
-    ({ reason, isAffirmed, startIndex, endIndex }) => {
-      const [start, end] = [startIndex, endIndex].map(getTokenIndex);
-      const assertion = getAssertion(annotation, { isAffirmed, start, end });
-      return { type: 'event', reason, assertion, start, end };
-    },
-  );
+  const eventClaims = listEventMentions(annotation).map((mention) => {
+    const { reason, start, end } = mention;
+    return { type: 'event', reason, assertion: getAssertion(annotation, mention), start, end };
+  });
   const symptomClaims = findPhraseClaims(annotation, SYMPTOMS).map((claim) => ({
     ...claim,
     isSymptom: true,

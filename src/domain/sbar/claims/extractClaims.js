@@ -1,11 +1,12 @@
 import once from 'lodash/once.js';
 
 import { getTextRange } from '../../text/tokenize.js';
-import { annotateText, isContentWord, listNearbyIndices } from './annotateText.js';
 import { findEventClaims } from './eventClaims.js';
+import { extendAnnotation } from './extendAnnotation.js';
 import { findNumberClaims } from './numberClaims.js';
 import { findStatusClaims, listAllergyFieldClaims } from './statusClaims.js';
 import { findDateClaims, findTimeClaims } from './timeClaims.js';
+import { isContentWord, listNearbyIndices } from './tokenQueries.js';
 import { findVitalClaims } from './vitalClaims.js';
 
 // Words with the same first letters count as one topic: "paged" and "page".
@@ -70,17 +71,20 @@ function indexMinutesByLine({ lineAt }, claims) {
 }
 
 /**
- * Returns `{ claims, topics }` for a report's text or a record entry's. Every claim has a `type`
- * ('vital', 'time', 'number', 'term' or 'event'), a text range, and these functions:
+ * Returns `{ claims, topics }` for an annotated report section or record entry. Every claim has a
+ * `type` ('vital', 'time', 'number', 'term' or 'event'), a text range, and these functions:
  * - `getTopics()` lists the topics near it.
  * - `hasSubject()` says whether a drug, test, vital or event is among them.
  * - `citesEntry(entry)` says whether its line gives the time of `entry`.
  * - `quotesEntry(entry)` says whether its line holds the whole text of a note.
  * Claims may overlap.
  */
-export function extractClaims(text, { extraDrugNames = [], isAllergyField = false } = {}) {
-  const annotation = annotateText(text, extraDrugNames);
-  const { tokens, segmentAt, sentenceAt, lineAt } = annotation;
+export function extractClaims(
+  noteAnnotation,
+  { extraDrugNames = [], isAllergyField = false } = {},
+) {
+  const annotation = extendAnnotation(noteAnnotation, extraDrugNames);
+  const { text, tokens, segmentAt, sentenceAt, lineAt } = annotation;
   const claims = [
     ...findClaims(annotation),
     ...(isAllergyField ? listAllergyFieldClaims(annotation) : []),

@@ -6,13 +6,14 @@ import once from 'lodash/once.js';
 import { formatMedication } from '../../medications/formatMedication.js';
 import { analyzeNote } from '../../notes/analyzeNote.js';
 import { formatCalendarDate, formatClockTime, formatEventTime } from '../../time/formatTime.js';
+import { getLocalMinuteOfDay } from '../../time/minuteOfDay.js';
 import { sortNewestFirst } from '../../time/sortByTime.js';
 import { formatReadings } from '../../vitals/formatReading.js';
 import { groupReadingsIntoEntries } from '../../vitals/groupReadingsIntoEntries.js';
+import { annotateNote } from '../../vitals/parser/annotateNote.js';
 import { getEntryReadings, getLatestReadings } from '../../vitals/vitalEntries.js';
 import { extractClaims } from './extractClaims.js';
 import { listUnknownDrugNames } from './subjects.js';
-import { getMinuteOfDay } from './timeClaims.js';
 
 function listPatientEntries(patient, now) {
   const { alias, bed, age, diagnosis, allergies, codeStatus, admitDate, history } = patient;
@@ -38,7 +39,7 @@ function listEntries({ patient, notes, vitals, medications, tasks }, { now, temp
   const formatTime = (label, time) =>
     time ? `, ${label} ${formatEventTime(new Date(time), now)}` : '';
   const timelineEntries = [
-    ...notes.map(({ createdAt, text }) => ({ kind: 'note', time: createdAt, text })),
+    ...notes.map((note) => ({ kind: 'note', time: note.createdAt, text: note.text, note })),
     ...vitals.map((entry) => ({
       kind: 'vitals',
       time: entry.recordedAt,
@@ -87,12 +88,13 @@ function listAllVitals({ notes, vitals }, vitalFacts) {
  * Returns `{ facts, extraDrugNames, getLatestReadings }`. A fact is a claim that the record makes,
  * with the `entry` that makes it. `facts` is keyed by claim type; notes and vitals are newest first.
  */
-export function indexRecord(patientRecord, options) {
+export function indexRecord(patientRecord, options, getNoteAnnotation) {
   const extraDrugNames = listUnknownDrugNames(patientRecord.medications);
   const facts = { vital: [], time: [], number: [], term: [], event: [] };
-  for (const { kind, time, text, isAllergyField } of listEntries(patientRecord, options)) {
-    const { claims, topics } = extractClaims(text, { extraDrugNames, isAllergyField });
-    const entry = { kind, time, text, topics, minute: time && getMinuteOfDay(time) };
+  for (const { kind, time, text, note, isAllergyField } of listEntries(patientRecord, options)) {
+    const annotation = note ? getNoteAnnotation(note) : annotateNote(text);
+    const { claims, topics } = extractClaims(annotation, { extraDrugNames, isAllergyField });
+    const entry = { kind, time, text, topics, minute: time && getLocalMinuteOfDay(time) };
     for (const claim of [...claims, ...listTimestampClaims(entry)]) {
       facts[claim.type].push(Object.assign(claim, { entry }));
     }

@@ -1,5 +1,5 @@
 import { createWordSet } from '../../text/vocabulary.js';
-import { listNearbyIndices } from './annotateText.js';
+import { listNearbyIndices } from './tokenQueries.js';
 
 const LATEST_WORDS = createWordSet('now currently current latest last recent recently');
 // The words that may stand between one of LATEST_WORDS and the values that it describes.

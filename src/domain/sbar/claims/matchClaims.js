@@ -1,5 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 
+import { annotateNote } from '../../vitals/parser/annotateNote.js';
+import { createNoteAnnotator } from '../createNoteAnnotator.js';
 import { findEventFact, isCheckableEvent } from './eventClaims.js';
 import { extractClaims } from './extractClaims.js';
 import { indexRecord } from './indexRecord.js';
@@ -35,7 +37,7 @@ function matchClaim(claim, recordIndex) {
   };
 }
 
-// Two readings of the same words need one source between them. Of other overlapping matches, an
+// Two claims with the same range need only one source. Of other overlapping matches, an
 // unsupported one is kept before a supported one, and then the shorter one.
 function selectMatch(first, second) {
   const getLength = ({ startIndex, endIndex }) => endIndex - startIndex;
@@ -59,10 +61,15 @@ function removeOverlaps(matches) {
  * unsupported claim, or else `{ kind, time, text }` with an excerpt of the supporting entry.
  * `isCritical` is true for a vital past its threshold.
  */
-export function createClaimMatcher(patientRecord, options) {
-  const recordIndex = indexRecord(patientRecord, options);
+export function createClaimMatcher(
+  patientRecord,
+  options,
+  getNoteAnnotation = createNoteAnnotator(),
+) {
+  const recordIndex = indexRecord(patientRecord, options, getNoteAnnotation);
+  const { extraDrugNames } = recordIndex;
   return function matchClaims(text) {
-    const { claims } = extractClaims(text, { extraDrugNames: recordIndex.extraDrugNames });
+    const { claims } = extractClaims(annotateNote(text), { extraDrugNames });
     return removeOverlaps(claims.flatMap((claim) => matchClaim(claim, recordIndex)));
   };
 }

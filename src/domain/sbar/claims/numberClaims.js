@@ -4,11 +4,11 @@ import round from 'lodash/round.js';
 
 import { createWordSet, scanTokens } from '../../text/vocabulary.js';
 import { matchFrequency, readAmount } from './amounts.js';
-import { hasNearbyWord, hasOrderWord, isContentWord, listNearbyIndices } from './annotateText.js';
 import { isStatedAsLatest } from './isStatedAsLatest.js';
 import { acceptsUnit, includesSubject } from './subjects.js';
+import { hasNearbyWord, hasOrderWord, isContentWord, listNearbyIndices } from './tokenQueries.js';
 
-const LEAD_IN_LENGTH = 4;
+const PREFIX_TOKEN_COUNT = 4;
 const MAX_FOLLOWING_DISTANCE = 3;
 // A unitless integer up to this is common enough to occur in any record by chance.
 const MAX_COUNT = 10;
@@ -82,8 +82,8 @@ function getBedLetter({ tokens }, { end }, subjects) {
 }
 
 // "no one", "one more" and "daily weights" state no value.
-function isIdiom(annotation, { start, end, value, unit, isWorded }, subjects) {
-  if (isWorded) return subjects.length === 0 || isContentWord(annotation, end);
+function isIdiom(annotation, { start, end, value, unit, isFrequencyPhrase }, subjects) {
+  if (isFrequencyPhrase) return subjects.length === 0 || isContentWord(annotation, end);
   const isIdentifier = subjects[0]?.kind === 'identifier';
   return Boolean(annotation.tokens[start].isSpoken) && value <= 1 && !unit && !isIdentifier;
 }
@@ -94,9 +94,9 @@ function isResult({ value }, [subject]) {
   return subject?.kind === 'result';
 }
 
-function getLeadIn(tokens, start) {
+function getPrefixText(tokens, start) {
   return tokens
-    .slice(Math.max(start - LEAD_IN_LENGTH, 0), start)
+    .slice(Math.max(start - PREFIX_TOKEN_COUNT, 0), start)
     .map(({ text }) => text)
     .join(' ');
 }
@@ -121,7 +121,7 @@ function buildClaim(annotation, amount) {
     isCount: !unit && isContentWord(annotation, end),
     isLatest: isStatedAsLatest(annotation, start),
     isInOrder: hasOrderWord(annotation, segmentAt[start], start),
-    leadIn: getLeadIn(tokens, start),
+    prefixText: getPrefixText(tokens, start),
     isDecade: tokens[start].isDecade,
     isIdiom: isIdiom(annotation, amount, subjects),
     isNegated: RETRACTION_WORDS.has(tokens[start - 1]?.text),
@@ -213,7 +213,7 @@ export function findNumberFact(claim, { facts }) {
   const numberFact = candidates.find((fact) => {
     if (!hasSameSubject(claim, fact)) return false;
     if (!fact.unit && hasOtherUnitElsewhere(claim, facts.number)) return false;
-    const isQuotation = claim.citesEntry(fact.entry) && claim.leadIn.endsWith(fact.leadIn);
+    const isQuotation = claim.citesEntry(fact.entry) && claim.prefixText.endsWith(fact.prefixText);
     if (isQuotation || claim.isNegated || claim.isInCorrection) return true;
     const isOutdated = claim.isLatest && claim.isResult && isSuperseded(fact, facts.number);
     return !isOutdated && !isRetracted(fact, candidates);

@@ -1,5 +1,6 @@
+import { indexSpans } from '../../text/spans.js';
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
-import { hasNearbyWord, isContentWord, listNearbyIndices } from './annotateText.js';
+import { hasNearbyWord, isContentWord, listNearbyIndices } from './tokenQueries.js';
 
 const UNRECORDED = 'recorded|documented|provided|entered|listed|known|specified';
 const STATUSES = createVocabulary({
@@ -67,8 +68,7 @@ function listAllergyIndices(annotation, cueIndex) {
 export function findStatusClaims(annotation) {
   const { tokens, segmentAt } = annotation;
   const phrases = findPhrases(STATUSES, tokens);
-  const isInPhrase = Array(tokens.length).fill(false);
-  for (const { start, end } of phrases) isInPhrase.fill(true, start, end);
+  const phraseAt = indexSpans(tokens, phrases);
 
   const statusClaims = phrases
     .filter(({ start }) => !hasNearbyWord(annotation, segmentAt[start], start, DISCUSSION_WORDS))
@@ -78,9 +78,9 @@ export function findStatusClaims(annotation) {
     });
   const allergyClaims = tokens
     .flatMap(({ text }, index) =>
-      ALLERGY_WORDS.has(text) && !isInPhrase[index] ? listAllergyIndices(annotation, index) : [],
+      ALLERGY_WORDS.has(text) && !phraseAt[index] ? listAllergyIndices(annotation, index) : [],
     )
-    .filter((index) => !isInPhrase[index])
+    .filter((index) => !phraseAt[index])
     .map((index) => buildAllergyClaim(annotation, index));
   return [...statusClaims, ...allergyClaims];
 }

@@ -1,9 +1,9 @@
+import { minutesInDay } from 'date-fns/constants';
 import minBy from 'lodash/minBy.js';
 
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
+import { getMinuteOfDay } from '../../time/minuteOfDay.js';
 
-const MINUTES_PER_DAY = 1440;
-const MINUTES_PER_HALF_DAY = 720;
 const TIME_PREPOSITIONS = createWordSet('at @ by due until since');
 const O_CLOCK = "o'clock";
 const MERIDIEMS = createWordSet('am pm');
@@ -14,22 +14,18 @@ const DATES = createVocabulary({
     sep|sept|september|oct|october|nov|november|dec|december #`,
 });
 const MAX_DAY_OF_MONTH = 31;
+// 1000 to 2359. `findClockTimes` reads every time with a leading zero.
+const BARE_TIME_PATTERN = /^(?:1\d|2[0-3])[0-5]\d$/;
 
-/** Returns the local minute of the day, from 0 to 1439. */
-export function getMinuteOfDay(time) {
-  const date = new Date(time);
-  return date.getHours() * 60 + date.getMinutes();
-}
-
-function buildTimeClaim({ tokens }, { clockTime: { hours, minutes }, start, end }) {
+function buildTimeClaim({ tokens }, { clockTime, start, end }) {
   const { text } = tokens[start];
   const previousText = tokens[start - 1]?.text;
-  const minute = hours * 60 + minutes;
+  const minute = getMinuteOfDay(clockTime);
   const suffix = tokens[end - 1].text;
   const lacksMeridiem = suffix === O_CLOCK || (/^[1-9]$/.test(text) && !MERIDIEMS.has(suffix));
   return {
     type: 'time',
-    minutes: lacksMeridiem ? [minute, (minute + MINUTES_PER_HALF_DAY) % MINUTES_PER_DAY] : [minute],
+    minutes: lacksMeridiem ? [minute, (minute + minutesInDay / 2) % minutesInDay] : [minute],
     // "net 1400" has the form of a clock time, so it is read as a number too.
     isAmbiguous:
       /^[12]\d{3}$/.test(text) && end === start + 1 && !TIME_PREPOSITIONS.has(previousText),
@@ -45,7 +41,7 @@ function findBareTimes({ tokens, quantities }) {
     const { text, value, startIndex, endIndex } = tokens[start];
     if (tokens[start + 1]?.text === O_CLOCK)
       return { clockTime: { hours: value, minutes: 0 }, start, end: start + 2 };
-    const isTime = !unit && endIndex - startIndex === 4 && /^(?:1\d|2[0-3])[0-5]\d$/.test(text);
+    const isTime = !unit && endIndex - startIndex === 4 && BARE_TIME_PATTERN.test(text);
     const clockTime = { hours: Math.floor(value / 100), minutes: value % 100 };
     return isTime ? { clockTime, start, end: start + 1 } : [];
   });
@@ -70,9 +66,10 @@ export function findDateClaims({ tokens }) {
 
 // In a note, "7:30" means whichever of 07:30 and 19:30 is nearer to the note's time.
 function resolveMinute({ minutes, entry }) {
+  if (minutes.length === 1) return minutes[0];
   return minBy(minutes, (minute) => {
     const distance = Math.abs(minute - entry.minute);
-    return Math.min(distance, MINUTES_PER_DAY - distance);
+    return Math.min(distance, minutesInDay - distance);
   });
 }
 

@@ -5,8 +5,9 @@ import sortBy from 'lodash/sortBy.js';
 import { createWordSet } from '../../text/vocabulary.js';
 import { getCriticalDirection, getFieldValues, MEASURES } from '../../vitals/measures.js';
 import { removeNonReadings } from '../../vitals/parser/exclusions.js';
+import { joinSplitValues } from '../../vitals/parser/joinSplitValues.js';
 import { linkQuantities } from '../../vitals/parser/linkQuantities.js';
-import { findComparator, joinSplitValues } from '../../vitals/parser/rejections.js';
+import { findComparator } from '../../vitals/parser/rejections.js';
 import { addSurroundings } from '../../vitals/parser/surroundings.js';
 import {
   buildBoundReadings,
@@ -15,16 +16,16 @@ import {
   MEASURES_BY_UNIT,
 } from '../../vitals/parser/values.js';
 import { convertFahrenheitToCelsius } from '../../vitals/temperature.js';
-import { hasOrderWord, isContentWord, listNearbyIndices } from './annotateText.js';
 import { isStatedAsLatest } from './isStatedAsLatest.js';
+import { hasOrderWord, isContentWord, listNearbyIndices } from './tokenQueries.js';
 
-const SELF_EVIDENT_UNITS = createWordSet('pair score celsius');
+const UNAMBIGUOUS_UNITS = createWordSet('pair score celsius');
 
 // Prose puts more words between a label and its values than the parser accepts in a note.
 function inferMeasure(annotation, quantity) {
   const { labelAt, subjectAt, sentenceAt, segmentAt } = annotation;
   const { unit, start, end } = quantity;
-  if (SELF_EVIDENT_UNITS.has(unit)) return MEASURES_BY_UNIT[unit][0];
+  if (UNAMBIGUOUS_UNITS.has(unit)) return MEASURES_BY_UNIT[unit][0];
   if (unit === 'other' || isContentWord(annotation, end)) return null;
   const indices = listNearbyIndices({ ...sentenceAt[start], end: start }, start);
   const labelIndex = indices.findLast((index) => labelAt[index] || subjectAt[index]);

@@ -15,10 +15,10 @@ import {
   isCriticalReading,
   MEASURES,
 } from '../../vitals/measures.js';
-import { URGENT_PREFIX } from '../sections.js';
-import { formatEntryLine, getUrgentQuote } from './entryLines.js';
-import { listRecurringMeasures } from './listReportEntries.js';
 import { listTimedReadings } from '../../vitals/vitalEntries.js';
+import { URGENT_PREFIX } from '../sections.js';
+import { formatEntryLine } from './entryLines.js';
+import { listRecurringMeasures } from './listReportEntries.js';
 
 function formatTimedReading(reading, { now, tempUnit }) {
   return `${formatReading(reading, tempUnit)} at ${formatEventTime(reading.recordedAt, now)}`;
@@ -39,7 +39,7 @@ function buildEntryItem(entry, options) {
     if (!isSameMinute(reading.recordedAt, entry.time)) return formatTimedReading(reading, options);
     return isValueInText(reading, entry, tempUnit) ? null : formatReading(reading, tempUnit);
   });
-  const text = compact([compact(readingTexts).join(', '), getUrgentQuote(entry)]).join('. Note: ');
+  const text = compact([compact(readingTexts).join(', '), entry.urgentQuote]).join('. Note: ');
   return { time: entry.time, text: formatEntryLine(entry, text, now) };
 }
 
@@ -76,7 +76,7 @@ function buildRecurringItem(measure, vitals, options) {
   return { time, text: formatEntryLine({ time }, summary, options.now) };
 }
 
-/** Returns the urgent lines of the whole shift, newest first. `entries` are listReportEntries'. */
+/** Returns the urgent lines of the shift, newest first. `entries` is from `listReportEntries`. */
 export function listUrgentLines(entries, vitals, options) {
   const items = [
     ...listRecurringMeasures(entries).map((measure) =>

@@ -1,8 +1,13 @@
 const { raw } = String;
 
+/** Returns a regex source that matches any of `sources`. */
+export function joinSources(sources) {
+  return `(?:${sources.join('|')})`;
+}
+
 /** Returns a regex source that matches any of the whitespace-separated alternatives. */
 export function joinAlternatives(alternatives) {
-  return `(?:${alternatives.trim().split(/\s+/).join('|')})`;
+  return joinSources(alternatives.trim().split(/\s+/));
 }
 
 export const RELATIVE = joinAlternatives(raw`
@@ -43,12 +48,14 @@ const YEAR = joinAlternatives(raw`${FULL_YEAR} ['’]?\d\d ${SPOKEN_PAIR}`);
 const STANDALONE_YEAR = raw`(?<!(?:verified|confirmed)\s)${FULL_YEAR}`;
 const DATE_GAP = raw`[\s,./-]{0,3}(?:(?:of|the|slash|dash)\s){0,2}`;
 
-export const DATE = joinAlternatives(raw`
-  \d{4}[\s./-](?:\d\d?|${MONTH})[\s./-]\d\d?
-  (?:${MONTH}${DATE_GAP}${DAY}|${DAY}${DATE_GAP}${MONTH})${DATE_GAP}${YEAR}
-  (?:${MONTH}|${HOLIDAY})${DATE_GAP}${FULL_YEAR}
-  ${STANDALONE_YEAR}
-  (?!\d{3})${DAY}${DATE_GAP}${DAY}${DATE_GAP}${YEAR}
-  ${MONTH}${DATE_GAP}${DAY}
-  ${DAY}${DATE_GAP}${MONTH}
-  \d{8} \d{6}`);
+export const DATE = joinSources([
+  raw`\d{4}[\s./-](?:\d\d?|${MONTH})[\s./-]\d\d?`, // 1951-03-14
+  raw`(?:${MONTH}${DATE_GAP}${DAY}|${DAY}${DATE_GAP}${MONTH})${DATE_GAP}${YEAR}`, // 14 March 1951
+  raw`(?:${MONTH}|${HOLIDAY})${DATE_GAP}${FULL_YEAR}`, // March 1951
+  STANDALONE_YEAR, // 1951
+  raw`(?!\d{3})${DAY}${DATE_GAP}${DAY}${DATE_GAP}${YEAR}`, // 03/14/51
+  raw`${MONTH}${DATE_GAP}${DAY}`, // March 14th
+  raw`${DAY}${DATE_GAP}${MONTH}`, // 14th of March
+  raw`\d{8}`, // 03141951
+  raw`\d{6}`, // 140351
+]);

@@ -4,6 +4,7 @@ import { GIVEN_NAMES, HOMOGRAPH_NAMES, SURNAMES } from './personNames.js';
 
 const { raw } = String;
 
+// A separator and a whole word: " Smith-Jones", ", O'Neil", but not the "c" of "c/o".
 const WORD_PATTERN =
   /^(?<separator>,? {0,3}|\. ?)(?<word>\p{L}+(?:(?:-|['’](?!s\b))\p{L}+)*)(?![\p{L}\d/&+])/iu;
 
@@ -21,6 +22,7 @@ const PERSON_CONTEXT_PATTERN = new RegExp(
   raw`^[ ,()]{1,3}(?:(?:is|was|has)\s)?${PERSON_PREDICATE}\b`,
   'i',
 );
+// A redacted identifier: ", DOB [birth date]".
 const IDENTIFIER_CUE_PATTERN = /^[ ,(]{1,3}(?:d\.?o\.?b|mrn|nhs|ur|born)\b[^[]{1,12}\[/i;
 const ORDER_STATUS =
   joinAlternatives(raw`held due given stopped started ordered booked pending on\shold
@@ -28,10 +30,12 @@ const ORDER_STATUS =
 const NOT_BEFORE_ORDER_STATUS = raw`(?!,? (?:(?:is|was|has|will|been|be|now) ){0,3}${ORDER_STATUS}\b)`;
 const VERB = joinAlternatives(raw`is was has had will can needs refused declined admitted
   (?:in\s)?(?:bed|room)`);
+// " is", " in bed", "'s", but not " is held", which follows a drug.
 const VERB_PATTERN = new RegExp(raw`^${NOT_BEFORE_ORDER_STATUS}(?: ${VERB}|['’]s)\b`, 'i');
 const PHRASE_START = joinAlternatives(
   `${VERB} at in on and from for to with here present left he she`,
 );
+// The end of the text, punctuation, "'s" or the first word of another phrase.
 const PHRASE_END_PATTERN = new RegExp(
   raw`^${NOT_BEFORE_ORDER_STATUS}(?: ?(?:$|[\n.,;()"”])|['’]s\b| ${PHRASE_START}\b)`,
   'i',

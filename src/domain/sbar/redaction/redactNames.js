@@ -15,6 +15,7 @@ const NAME_OWNER = joinAlternatives(`(?:${PATIENT}|${RELATIVE})(?:['’]?s)? his
 // Surgeons in the UK and Australia are titled Mr, Mrs, Ms or Miss.
 const SURGEON_CUE = joinAlternatives(raw`surgeon consultant registrar under (?:seen|reviewed)\sby`);
 const NOT_AFTER_SURGEON_CUE = raw`(?<!\b${SURGEON_CUE}\s)`;
+// "miss" is no title in "did not miss" and "near miss".
 const NOT_AFTER_AUXILIARY = raw`(?<!(?:not|n['’]?t|\b(?:to|never|near|may|might|will|did|could|would|they|you))[\s-])`;
 
 /** The next word is a name unless it is a known word. */
@@ -30,10 +31,12 @@ const PERSON_CUE = joinAlternatives(raw`${RELATIVE}(?:\sis)?(?:\snamed)? goes\sb
 // A family history puts a diagnosis after these: "mother Lupus".
 const PARENT_PATTERN = /mother|father|mum|mom|dad|parent/i;
 
+// A cue, then the `gap` before a name: punctuation, spaces, or nothing after a period ("Mr.Lee").
 const CUE_PATTERN = new RegExp(
   raw`\b(?:(?<explicit>${EXPLICIT_CUE})|(?<title>${TITLE_CUE})|(?<person>${PERSON_CUE})|${PATIENT}(?:\sis)?)(?<gap>[^\S\n]{0,3}[:,(="“-][^\S\n]{0,3}|[^\S\n]{1,4}|(?<=\.))`,
   'gi',
 );
+// "Claire, his daughter", "Claire (daughter)"
 const WORD_BEFORE_RELATIVE_PATTERN = new RegExp(
   raw`\b[a-z]{2,20}(?=(?:, (?:his|her) | \()${RELATIVE}\b)`,
   'gi',

@@ -1,4 +1,4 @@
-import { CANNOT, OWNER } from '../wordClasses.js';
+import { CANNOT, DETERMINER } from '../wordClasses.js';
 
 const MEDICINES = 'pills|tablets|meds|medication|paracetamol|tylenol|opioids';
 
@@ -69,7 +69,7 @@ export const GENERAL_RULES = [
   },
   {
     reason: 'Missing patient',
-    subjects: `pt|patient|him|security|police, not in ${OWNER}? bed|room`,
+    subjects: `pt|patient|him|security|police, not in ${DETERMINER}? bed|room`,
     predicates: `searching|awol, is|went|gone|reported missing, ${CANNOT} be found|located,
       ${CANNOT} to? locate`,
   },

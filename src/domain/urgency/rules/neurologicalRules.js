@@ -1,4 +1,4 @@
-import { CANNOT, OWNER, SIDE } from '../wordClasses.js';
+import { CANNOT, DETERMINER, SIDE } from '../wordClasses.js';
 
 /** Consciousness, seizure, stroke and fall rules for `findDescribedEvents`. */
 export const NEUROLOGICAL_RULES = [
@@ -26,7 +26,7 @@ export const NEUROLOGICAL_RULES = [
     reason: 'Seizure',
     subjects: 'jerking|jerks|twitching|shaking|thrashing',
     predicates: `stiff|stiffened|rigid|rhythmic|rhythmically|frothing|foaming, whole|entire body,
-      all #? limbs|extremities, arms and legs, not responding, bit|bitten ${OWNER}? tongue`,
+      all #? limbs|extremities, arms and legs, not responding, bit|bitten ${DETERMINER}? tongue`,
   },
   {
     reason: 'Stroke signs',

@@ -1,26 +1,20 @@
-import { findClockTimes } from '../../text/clockTimes.js';
-import { tokenize } from '../../text/tokenize.js';
+import { parseText } from '../../text/parseText.js';
+import { indexSpans } from '../../text/spans.js';
 import { normalizeChangeSymbols } from './changes.js';
 import { findLabels } from './labels.js';
 import { findOxygenSupports } from './oxygenSupport.js';
 import { findQuantities } from './quantities.js';
 
-function indexSpans(tokens, spans) {
-  const spansByIndex = Array(tokens.length).fill(null);
-  for (const span of spans) spansByIndex.fill(span, span.start, span.end);
-  return spansByIndex;
-}
-
 /**
- * Returns the tokens of `text` with its labels, quantities and clock times. `labelAt`, `timeAt`
- * and `supportAt` map a token index to the label, clock time or oxygen support that covers it.
- * `isQualifier[index]` is true for the last two.
+ * Returns the annotation of `text`: its tokens, contexts, labels, quantities and clock times.
+ * `labelAt`, `timeAt` and `supportAt` map a token index to the label, clock time or oxygen support
+ * that covers it. `isQualifier[index]` is true for the last two.
  */
 export function annotateNote(text) {
-  const tokens = tokenize(text);
+  const { tokens, getClockTimes, getContexts } = parseText(text);
   const allLabels = findLabels(tokens);
   const labelAt = indexSpans(tokens, allLabels);
-  const clockTimes = findClockTimes(tokens);
+  const clockTimes = getClockTimes();
   const timeAt = indexSpans(tokens, clockTimes);
   const supportAt = indexSpans(tokens, findOxygenSupports(tokens));
   const isQualifier = tokens.map((_, index) => Boolean(timeAt[index] ?? supportAt[index]));
@@ -29,6 +23,7 @@ export function annotateNote(text) {
   return {
     text,
     tokens: normalizeChangeSymbols(tokens, quantities),
+    getContexts,
     clockTimes,
     labelAt,
     timeAt,

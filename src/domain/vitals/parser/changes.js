@@ -1,6 +1,5 @@
 import { getTokensBefore } from '../../text/clauses.js';
-import { createWordSet } from '../../text/vocabulary.js';
-import { hasWord } from './connectors.js';
+import { createWordSet, hasWord } from '../../text/vocabulary.js';
 
 const RANGE_WORDS = createWordSet(
   'ranging ranges ranged range between anywhere varies varying scale',

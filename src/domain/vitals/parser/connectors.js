@@ -54,10 +54,6 @@ export function isConnector({ text }) {
   );
 }
 
-export function hasWord(tokens, words) {
-  return tokens.some(({ text }) => words.has(text));
-}
-
 /** Returns the unbroken run of connectors that ends `tokens`. */
 export function getTrailingConnectors(tokens) {
   return getTokensBefore(tokens, tokens.length, tokens.length, (token) => !isConnector(token));

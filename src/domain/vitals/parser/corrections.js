@@ -1,14 +1,8 @@
 import isEqual from 'lodash/isEqual.js';
 
 import { isClauseSeparator } from '../../text/clauses.js';
-import { createWordSet } from '../../text/vocabulary.js';
-import {
-  CORRECTION_WORDS,
-  hasWord,
-  isConnector,
-  REPEAT_WORDS,
-  SEQUENCE_WORDS,
-} from './connectors.js';
+import { createWordSet, hasWord } from '../../text/vocabulary.js';
+import { CORRECTION_WORDS, isConnector, REPEAT_WORDS, SEQUENCE_WORDS } from './connectors.js';
 import { buildBoundReadings } from './values.js';
 
 const TIME_SHIFT_WORDS = createWordSet('now then later was from after');

@@ -4,10 +4,11 @@ import {
   createVocabulary,
   createWordSet,
   findPhrases,
+  hasWord,
   matchPhrase,
 } from '../../text/vocabulary.js';
 import { isCriticalReading } from '../measures.js';
-import { hasWord, isConnector } from './connectors.js';
+import { isConnector } from './connectors.js';
 import { findComparator } from './rejections.js';
 import { buildBoundReadings } from './values.js';
 
@@ -82,25 +83,25 @@ function hasGoalAdjective(prefix, infix) {
 
 // "oxycodone prn for pain 9/10" gives the reason for one dose. An order has a frequency, a range
 // or a comparator.
-function isDoseReason(note, { prefix, suffix, quantity }) {
+function isDoseReason(annotation, { prefix, suffix, quantity }) {
   const orderCues = findPhrases(LEADING_CUES, prefix).filter(({ tag }) => tag === 'order');
   return (
     orderCues.length > 0 &&
     orderCues.every(({ start }) => AS_NEEDED_WORDS.has(prefix[start].text)) &&
     !hasWord([...prefix, ...suffix], STANDING_ORDER_WORDS) &&
     !quantity.isRange &&
-    !findComparator(note, quantity)
+    !findComparator(annotation, quantity)
   );
 }
 
-function isParameter(note, link) {
+function isParameter(annotation, link) {
   const { measure, prefix, infix, suffix } = link;
   const prefixTags = listCueTags(prefix.slice(-MAX_CUE_DISTANCE));
   // "PRN given for pain 8" and "wants water, temp is 39" report a reading.
   const isReport =
     hasWord([...prefix, ...suffix], COMPLETED_ACTIONS) ||
     hasWord(infix, PRESENT_WORDS) ||
-    (measure === 'pain' && isDoseReason(note, link));
+    (measure === 'pain' && isDoseReason(annotation, link));
   return (
     hasGoalAdjective(prefix, infix) ||
     [...prefixTags, ...listCueTags(infix)].includes('goal') ||
@@ -143,9 +144,9 @@ function continuesList({ separation, infix }) {
 
 // Without punctuation a cue may belong to another word: "surgery yesterday temp 39.2", "will notify
 // MD BP 82/40". A comparator, a condition or a goal noun leaves no such doubt.
-function isPossibleCriticalReading(note, contexts, link) {
+function isPossibleCriticalReading(annotation, contexts, link) {
   const { measure, quantity, prefix, infix, start, hasLabel } = link;
-  if (!hasLabel || quantity.isRange || findComparator(note, quantity)) return false;
+  if (!hasLabel || quantity.isRange || findComparator(annotation, quantity)) return false;
   if (isConditional(contexts, link) || hasWord([...prefix, ...infix], UNAMBIGUOUS_CUE_WORDS))
     return false;
   const cues = findPhrases(LEADING_CUES, prefix);
@@ -167,9 +168,9 @@ function markAmbiguous(link) {
  * Removes goals, call and hold parameters, settings, maximums and values from earlier days. A
  * critical value or a dose's reason that may be a current reading stays, marked `isAmbiguous`.
  */
-export function removeNonReadings(note, links) {
+export function removeNonReadings(annotation, links) {
   if (links.length === 0) return links;
-  const contexts = resolveContexts(note.tokens, note.clockTimes);
+  const contexts = resolveContexts(annotation.tokens, annotation.clockTimes);
   // A cue that heads a list covers each further measure: "goals: SBP 140, HR 80".
   let listedMeasures = [];
   let isAmbiguous = false;
@@ -182,15 +183,15 @@ export function removeNonReadings(note, links) {
       listedMeasures.push(link.measure);
       return isAmbiguous ? markAmbiguous(link) : [];
     }
-    const isListHead = isConditional(contexts, link) || isParameter(note, link);
+    const isListHead = isConditional(contexts, link) || isParameter(annotation, link);
     listedMeasures = isListHead && link.hasLabel && link.prefix.length > 0 ? [link.measure] : [];
     const isReference =
-      isReferenceValue(link, links[index + 1]) || isFromEarlierDay(note, contexts, link);
+      isReferenceValue(link, links[index + 1]) || isFromEarlierDay(annotation, contexts, link);
     if (!isListHead && !isReference) return link;
     // "prn for temp 38.5" is written for both a given dose and an order's threshold.
     const mayBeDoseReason =
-      !isReference && !isConditional(contexts, link) && isDoseReason(note, link);
-    isAmbiguous = mayBeDoseReason || isPossibleCriticalReading(note, contexts, link);
+      !isReference && !isConditional(contexts, link) && isDoseReason(annotation, link);
+    isAmbiguous = mayBeDoseReason || isPossibleCriticalReading(annotation, contexts, link);
     return isAmbiguous ? markAmbiguous(link) : [];
   });
 }

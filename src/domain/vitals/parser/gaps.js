@@ -1,6 +1,6 @@
 import { isClauseSeparator } from '../../text/clauses.js';
-import { createVocabulary, createWordSet, matchPhrase } from '../../text/vocabulary.js';
-import { getTrailingConnectors, hasWord, INTRODUCERS, isConnector } from './connectors.js';
+import { createVocabulary, createWordSet, hasWord, matchPhrase } from '../../text/vocabulary.js';
+import { getTrailingConnectors, INTRODUCERS, isConnector } from './connectors.js';
 
 /** The maximum number of tokens between a value and the label or value that it depends on. */
 export const MAX_GAP_LENGTH = 24;

@@ -8,6 +8,7 @@ const TEMPERATURE = 'temp|temps|temperature|temperatures';
 /** The tag of anything else that has a numeric value. Its values are never readings. */
 export const OTHER_QUANTITY = 'otherQuantity';
 
+// The tag is the measure.
 const LABELS = createVocabulary({
   bloodPressure: `bp|bps|b/p|nibp|nbp|abp|sbp|systolic|systolics|sys|pressure|pressures, b .? p,
     art|arterial line, blood pressure|pressures, systolic blood? bp|pressure,

@@ -12,15 +12,15 @@ import { linkOxygenSupport, linkUnit } from './linkUnit.js';
 // The rules run from the strongest evidence to the weakest, and return `{ measure, label }` or null.
 // `position.openLabel` is the nearest earlier label that has no value yet. `position.gap` holds
 // the tokens since that label, or else since the previous link.
-function linkQuantity(note, position) {
-  if (position.quantity.unit === 'other') return linkMergedValue(note, position);
+function linkQuantity(annotation, position) {
+  if (position.quantity.unit === 'other') return linkMergedValue(annotation, position);
   return (
-    linkOxygenSupport(note, position) ??
-    linkAdjacentLabel(note, position) ??
-    linkFollowingLabel(note, position) ??
-    linkDistantLabel(note, position) ??
-    linkPreviousMeasure(note, position) ??
-    linkUnit(note, position)
+    linkOxygenSupport(annotation, position) ??
+    linkAdjacentLabel(annotation, position) ??
+    linkFollowingLabel(annotation, position) ??
+    linkDistantLabel(annotation, position) ??
+    linkPreviousMeasure(annotation, position) ??
+    linkUnit(annotation, position)
   );
 }
 
@@ -28,8 +28,8 @@ function linkQuantity(note, position) {
  * Assigns quantities to measures. Returns `{ measure, quantity, hasLabel, start, end }` in text
  * order, where the token span covers the label and the value.
  */
-export function linkQuantities(note) {
-  const { labels, quantities } = note;
+export function linkQuantities(annotation) {
+  const { labels, quantities } = annotation;
   const links = [];
   let labelIndex = 0;
   quantities.forEach((quantity, index) => {
@@ -41,11 +41,11 @@ export function linkQuantities(note) {
       lastLabel?.start >= (previousLink?.end ?? 0) &&
       quantity.start - lastLabel.end <= MAX_GAP_LENGTH;
     const openLabel = isOpen ? lastLabel : null;
-    const match = linkQuantity(note, {
+    const match = linkQuantity(annotation, {
       quantity,
       previousLink,
       openLabel,
-      gap: getGap(note, openLabel?.end ?? previousLink?.end ?? 0, quantity.start),
+      gap: getGap(annotation, openLabel?.end ?? previousLink?.end ?? 0, quantity.start),
       nextLabel: labels[labelIndex]?.start >= quantity.end ? labels[labelIndex] : null,
       nextQuantity: quantities[index + 1],
     });

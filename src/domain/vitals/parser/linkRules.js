@@ -4,11 +4,10 @@ import {
   isClauseSeparator,
   isSentenceSeparator,
 } from '../../text/clauses.js';
-import { createWordSet } from '../../text/vocabulary.js';
+import { createWordSet, hasWord } from '../../text/vocabulary.js';
 import {
   CORRECTION_WORDS,
   getTrailingConnectors,
-  hasWord,
   INTRODUCERS,
   isConnector,
   RATING_WORDS,
@@ -16,8 +15,8 @@ import {
   SEQUENCE_WORDS,
 } from './connectors.js';
 import {
-  hasNonValuePrefix,
   hasNewSubject,
+  hasNonValuePrefix,
   hasNoObject,
   hasNoSubject,
   MAX_GAP_LENGTH,
@@ -30,6 +29,7 @@ const INDICATION_WORDS = createWordSet('for');
 const RESULT_WORDS = createWordSet('now recheck repeat rechecked rpt was →');
 const MAX_SIMPLE_NUMBER = 20;
 const MAX_MODIFIER_LENGTH = 4;
+const MAX_INDICATION_DISTANCE = 2;
 const MAX_UNITLESS_GAP_LENGTH = 12;
 const MIN_UNITLESS_SPO2 = 70;
 // Numbers up to this are often counts or doses.
@@ -63,30 +63,31 @@ function isOxygenSupply({ tokens }, label, quantity) {
   return previousText === 'on' || tokens[quantity.end]?.text === 'via';
 }
 
-function isLabelFor(note, label, quantity) {
+function isLabelFor(annotation, label, quantity) {
   return (
     isCompatible(label.measure, quantity) &&
     hasRequiredUnit(label, quantity) &&
-    !isOxygenSupply(note, label, quantity)
+    !isOxygenSupply(annotation, label, quantity)
   );
 }
 
 // "BP 120/80", "temp has crept up to 38.1", "heart rate. 88"
-export function linkAdjacentLabel(note, position) {
+export function linkAdjacentLabel(annotation, position) {
   const { quantity, openLabel: label, gap } = position;
   if (!label || !gap.every((token) => isConnector(token) || isClauseSeparator(token))) return null;
   const { measure } = label;
   const isSeparated = gap.some(isClauseSeparator);
   if (measure === OTHER_QUANTITY) return isSeparated ? null : { measure, label };
-  if (!isLabelFor(note, label, quantity) || hasNonValuePrefix(note, quantity)) return null;
-  const isLetter = label.isWeak && note.tokens[label.start].text.length === 1;
-  if (isLetter && !isLetterLabelValid(note, position)) return null;
+  if (!isLabelFor(annotation, label, quantity) || hasNonValuePrefix(annotation, quantity))
+    return null;
+  const isLetter = label.isWeak && annotation.tokens[label.start].text.length === 1;
+  if (isLetter && !isLetterLabelValid(annotation, position)) return null;
 
-  const labelPrefix = note.tokens[label.start - 1]?.text;
+  const labelPrefix = annotation.tokens[label.start - 1]?.text;
   if (isSeparated && !quantity.unit && ['no', 'denies'].includes(labelPrefix)) return null;
   if (gap.at(-1)?.text === 'and' && !quantity.unit) return null;
   const isIntroduced = gap.length > 0 ? INTRODUCERS.has(gap.at(-1).text) : labelPrefix !== 'for';
-  const isCount = !quantity.unit && !hasNoObject(note, position);
+  const isCount = !quantity.unit && !hasNoObject(annotation, position);
   if (isCount && (isSeparated || (!isIntroduced && quantity.numbers[0] <= MAX_COUNT))) return null;
   if ((label.isWeak || isSeparated) && !isPlausibleQuantity(measure, quantity)) return null;
   return { measure, label };
@@ -103,8 +104,8 @@ export function linkMergedValue({ tokens, text }, { quantity, openLabel: label }
 }
 
 // "38.4 temp", "7/10 left hip pain"
-export function linkFollowingLabel(note, position) {
-  const { tokens, labelAt } = note;
+export function linkFollowingLabel(annotation, position) {
+  const { tokens, labelAt } = annotation;
   const { quantity, gap, previousLink, nextLabel: label, nextQuantity } = position;
   if (!label || nextQuantity?.start < label.start) return null;
   const { measure } = label;
@@ -121,7 +122,8 @@ export function linkFollowingLabel(note, position) {
   const hasOwnValue =
     nextQuantity?.start === label.end + connectors.length && nextQuantity.unit !== 'other';
   if (measure === OTHER_QUANTITY) return hasOwnValue ? null : { measure, label };
-  if (!isLabelFor(note, label, quantity) || !isPlausibleQuantity(measure, quantity)) return null;
+  if (!isLabelFor(annotation, label, quantity) || !isPlausibleQuantity(measure, quantity))
+    return null;
 
   // In "120/80 BP 72 HR" every label follows its value.
   const isValueFirstList =
@@ -138,17 +140,23 @@ export function linkFollowingLabel(note, position) {
 }
 
 // "the pain in his stump is a 7"
-export function linkDistantLabel(note, position) {
+export function linkDistantLabel(annotation, position) {
   const { quantity, openLabel: label, gap } = position;
-  if (!label || !isValidFor(label.measure, quantity) || !isLabelFor(note, label, quantity))
+  if (!label || !isValidFor(label.measure, quantity) || !isLabelFor(annotation, label, quantity))
     return null;
   if (label.isWeak && label.measure !== 'pain' && label.measure !== 'tempC') return null;
   // "for your blood pressure, increase losartan to 100" names an indication.
-  if (!quantity.unit && hasWord(getTokensBefore(note.tokens, label.start, 2), INDICATION_WORDS))
+  if (
+    !quantity.unit &&
+    hasWord(
+      getTokensBefore(annotation.tokens, label.start, MAX_INDICATION_DISTANCE),
+      INDICATION_WORDS,
+    )
+  )
     return null;
   const sentenceCount = gap.filter(isSentenceSeparator).length;
   if (sentenceCount > (quantity.unit && hasNoSubject(gap) ? 1 : 0)) return null;
-  if (hasNonValuePrefix(note, quantity)) return null;
+  if (hasNonValuePrefix(annotation, quantity)) return null;
 
   const isIntroduced = INTRODUCERS.has(gap.at(-1)?.text);
   const isRated = label.measure === 'pain' && hasWord(getTrailingConnectors(gap), RATING_WORDS);
@@ -159,7 +167,7 @@ export function linkDistantLabel(note, position) {
     : gap.length <= MAX_UNITLESS_GAP_LENGTH &&
       isSameSubject &&
       (isIntroduced || quantity.numbers[0] > MAX_COUNT) &&
-      hasNoObject(note, position);
+      hasNoObject(annotation, position);
   return isLinked ? { measure: label.measure, label } : null;
 }
 
@@ -170,16 +178,22 @@ function isParallelValue({ tokens, isQualifier }, { quantity, previousLink, gap 
   return isJoined && isQualified(previousLink.end) && isQualified(quantity.end);
 }
 
+// True when the form of the value is typical of `measure`: "96%", "37.8", "110/70".
+function isDistinctive(measure, { unit, numbers }) {
+  if (unit === 'percent') return numbers[0] > MAX_PARTIAL_MEAL_PERCENT;
+  return measure === 'tempC' ? !Number.isInteger(numbers[0]) : unit !== null;
+}
+
 // "HR 130, metoprolol given, now 98"
-export function linkPreviousMeasure(note, position) {
+export function linkPreviousMeasure(annotation, position) {
   const { quantity, gap, openLabel, previousLink } = position;
   if (!previousLink || quantity.start - previousLink.end > MAX_GAP_LENGTH) return null;
   const { measure } = previousLink;
   if (openLabel && !openLabel.isWeak && !(quantity.unit && hasNoSubject(gap))) return null;
   if (measure === OTHER_QUANTITY || !isCompatible(measure, quantity)) return null;
   const isMeasurement =
-    quantity.unit || isDistinctive(measure, quantity) || hasNoObject(note, position);
-  if (hasNonValuePrefix(note, quantity)) return null;
+    quantity.unit || isDistinctive(measure, quantity) || hasNoObject(annotation, position);
+  if (hasNonValuePrefix(annotation, quantity)) return null;
 
   const connectors = getTrailingConnectors(gap.filter(({ text }) => text !== ','));
   const isCorrection = hasWord(connectors, CORRECTION_WORDS) && hasNoSubject(gap);
@@ -191,13 +205,8 @@ export function linkPreviousMeasure(note, position) {
   const isAnnounced =
     hasWord(connectors, REPEAT_WORDS) ||
     (hasWord(connectors, SEQUENCE_WORDS) && hasNoSubject(gap)) ||
-    isParallelValue(note, position) ||
+    isParallelValue(annotation, position) ||
     (isDistinctive(measure, quantity) &&
       (hasWord(gap, SEQUENCE_WORDS) || hasWord(gap, REPEAT_WORDS)));
   return isAnnounced ? { measure } : null;
-}
-
-function isDistinctive(measure, { unit, numbers }) {
-  if (unit === 'percent') return numbers[0] > MAX_PARTIAL_MEAL_PERCENT;
-  return measure === 'tempC' ? !Number.isInteger(numbers[0]) : unit !== null;
 }

@@ -1,18 +1,19 @@
 import { isClauseSeparator } from '../../text/clauses.js';
-import { createWordSet } from '../../text/vocabulary.js';
-import { hasWord, RATING_WORDS } from './connectors.js';
+import { createWordSet, hasWord } from '../../text/vocabulary.js';
+import { RATING_WORDS } from './connectors.js';
 import { hasNonValuePrefix, hasNoObject, hasNoSubject } from './gaps.js';
 import { OTHER_QUANTITY } from './labels.js';
 import { isPlausibleQuantity, MEASURES_BY_UNIT } from './values.js';
 
-const SELF_EVIDENT_UNITS = createWordSet('beats breaths celsius');
+const UNAMBIGUOUS_UNITS = createWordSet('beats breaths celsius');
 const MIN_RATE_IN_BEATS = 41;
 const MIN_UNLABELLED_DIASTOLIC = 30;
 const TASK_VERBS = createWordSet('did completed managed finished answered recalled took walked');
+const MAX_RATING_WORD_DISTANCE = 4;
 const MIN_FEVER_F = 100;
 const MAX_COMMON_FIO2 = 60;
 
-function isImpliedByUnit(note, position) {
+function isImpliedByUnit(annotation, position) {
   const { quantity, gap, previousLink } = position;
   const { unit, numbers, denominators, start, end } = quantity;
   const isInSet = start - previousLink?.end <= 1 && previousLink.measure !== OTHER_QUANTITY;
@@ -23,7 +24,7 @@ function isImpliedByUnit(note, position) {
       return (
         (hasNoSubject(gap) || position.nextLabel?.start === end) &&
         denominators[0] >= MIN_UNLABELLED_DIASTOLIC &&
-        hasNoObject(note, position)
+        hasNoObject(annotation, position)
       );
     case 'fahrenheit':
       // "98F" may be an age and a sex.
@@ -31,7 +32,7 @@ function isImpliedByUnit(note, position) {
         !Number.isInteger(numbers[0]) ||
         end - start > 2 ||
         numbers[0] >= MIN_FEVER_F ||
-        note.tokens[end - 1].text !== 'f' ||
+        annotation.tokens[end - 1].text !== 'f' ||
         isInSet
       );
     case 'degrees':
@@ -39,21 +40,23 @@ function isImpliedByUnit(note, position) {
       return numbers[0] % 5 !== 0;
     case 'percent': {
       const isBesideSupport = [start - 1, start - 2, end, end + 1, end + 2].some(
-        (index) => note.supportAt[index] && note.tokens[index - 1]?.text !== 'via',
+        (index) => annotation.supportAt[index] && annotation.tokens[index - 1]?.text !== 'via',
       );
       return (
         numbers[0] > MAX_COMMON_FIO2 &&
-        (isInSet || (isBesideSupport && note.tokens[start - 1]?.text !== 'on'))
+        (isInSet || (isBesideSupport && annotation.tokens[start - 1]?.text !== 'on'))
       );
     }
     case 'score': {
-      if (hasNonValuePrefix(note, quantity)) return false;
-      const isSpoken = note.tokens.slice(start, end).some(({ text }) => text === 'out');
+      if (hasNonValuePrefix(annotation, quantity)) return false;
+      const isSpoken = annotation.tokens.slice(start, end).some(({ text }) => text === 'out');
       if (TASK_VERBS.has(gap.at(-1)?.text)) return false;
-      return isSpoken || hasNoSubject(gap) || hasWord(gap.slice(-4), RATING_WORDS);
+      return (
+        isSpoken || hasNoSubject(gap) || hasWord(gap.slice(-MAX_RATING_WORD_DISTANCE), RATING_WORDS)
+      );
     }
     default:
-      return SELF_EVIDENT_UNITS.has(unit);
+      return UNAMBIGUOUS_UNITS.has(unit);
   }
 }
 
@@ -66,9 +69,9 @@ export function linkOxygenSupport({ tokens, supportAt }, { quantity, openLabel, 
 }
 
 // "98.4F", "96% on RA", "52 beats per minute"
-export function linkUnit(note, position) {
+export function linkUnit(annotation, position) {
   const { quantity } = position;
-  if (!isImpliedByUnit(note, position)) return null;
+  if (!isImpliedByUnit(annotation, position)) return null;
   const [measure] = MEASURES_BY_UNIT[quantity.unit];
   // "bpm" also abbreviates breaths per minute.
   const isBreathRate =

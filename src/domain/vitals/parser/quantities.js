@@ -9,7 +9,8 @@ const UNITS = createVocabulary({
     being|means|meaning|equals the? no|none|worst|most|least|severe|highest|lowest|unbearable|mild,
     is|as the? no|none|worst, %|percent o2|oxygen via|by|through|delivered, out of #,
     degree|degrees of|angle|flexion|head|outside|out`,
-  inert: 'c diff|difficile|section|spine|collar, min assist|assistance, g tube, of note, d dimer',
+  inert:
+    'c diff|difficile|section|spine|collar, min assist|assistance, g tube, of annotation, d dimer',
   percent: '%|percent|pct, per cent',
   mmHg: 'mmhg, mm hg, millimeters|millimetres of mercury',
   beats: 'bpm, beats per|a|/? minute|min?',

@@ -1,6 +1,5 @@
 import { getTokensBefore, getTokensFrom } from '../../text/clauses.js';
-import { createWordSet } from '../../text/vocabulary.js';
-import { hasWord } from './connectors.js';
+import { createWordSet, hasWord } from '../../text/vocabulary.js';
 
 const MAX_PREFIX_LENGTH = 10;
 const MAX_SUFFIX_LENGTH = 8;

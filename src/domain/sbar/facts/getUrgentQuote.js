@@ -1,3 +1,6 @@
+import { detectUrgentFindings } from '../../urgency/detectUrgentFindings.js';
+import { isCriticalReading } from '../../vitals/measures.js';
+
 const MAX_QUOTE_LENGTH = 400;
 const OMISSION_MARK = '[...] ';
 
@@ -26,11 +29,11 @@ function isOverlapping(first, second) {
 }
 
 /**
- * Returns the sentences that overlap `ranges`, each with one sentence on either side. A short
- * `text`, or one with no `ranges`, is returned whole.
+ * Returns the sentences that overlap `ranges`, each with one sentence on either side.
+ * Returns all of `text` when `ranges` is empty.
  */
-export function excerptText(text, ranges) {
-  if (text.length <= MAX_QUOTE_LENGTH || ranges.length === 0) return text;
+function excerptText(text, ranges) {
+  if (ranges.length === 0) return text;
   const segments = splitSegments(text);
   const matches = segments.map((segment) => ranges.some((range) => isOverlapping(segment, range)));
   const parts = segments.map((segment, index) =>
@@ -39,4 +42,16 @@ export function excerptText(text, ranges) {
   return parts
     .filter((part, index) => part !== OMISSION_MARK || parts[index - 1] !== OMISSION_MARK)
     .join('');
+}
+
+/** Returns the part of the entry's text that its urgent line quotes. */
+export function getUrgentQuote({ text, parsedReadings, rejectedReadings, isUrgentNote }) {
+  if (text.length <= MAX_QUOTE_LENGTH) return text;
+  const findings = [
+    ...detectUrgentFindings(text),
+    ...rejectedReadings.filter(({ isCritical }) => isCritical),
+  ];
+  // Any sentence may be the reason that the nurse marked a note urgent.
+  if (isUrgentNote && findings.length === 0) return text;
+  return excerptText(text, [...findings, ...parsedReadings.filter(isCriticalReading)]);
 }
