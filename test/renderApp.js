@@ -42,6 +42,7 @@ export async function renderApp({ now = DEFAULT_NOW, activeShift, services: over
     syncNotifications: createNotificationSync(notifier),
     hideFromAppSwitcher: jest.fn(),
     keepScreenAwake: () => jest.fn(),
+    setNativeColorScheme: jest.fn(),
     shareText: jest.fn(),
     DateTimePicker: DateTimeWheel,
     ...overrides,

@@ -26,6 +26,7 @@ export function createBrowserServices() {
     authenticator: createFakeAuthenticator(),
     notifier,
     syncNotifications: createNotificationSync(notifier),
+    setNativeColorScheme: noop,
     hideFromAppSwitcher: noop,
     microphone: createFakeMicrophone(),
     transcriber: createFakeTranscriber(),

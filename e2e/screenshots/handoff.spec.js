@@ -64,4 +64,10 @@ test('carrying patients over', async ({ page, saveScreenshot }) => {
   await saveScreenshot('carried-patient');
   await pressButton(page, /^Check against the chart/);
   await saveScreenshot('chart-check');
+  await pressButton(page, 'They match the chart');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await saveScreenshot('carried-home');
+  await pressButton(page, /have no due time/);
+  await saveScreenshot('untimed-meds');
 });

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -7,9 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants/tokens.js';
 import { useCapacityCheck } from '../hooks/useCapacityCheck.js';
+import { useToast } from '../hooks/useToast.js';
 import { t } from '../i18n/index.js';
 import { BottomBar } from './BottomBar.js';
 import { Button, IconButton } from './Button.js';
+import { ButtonRow } from './ButtonRow.js';
 import { playHaptic } from './playHaptic.js';
 import { useDiscardConfirmation } from './overlays/ConfirmationDialog.js';
 import { Screen } from './Screen.js';
@@ -23,12 +25,16 @@ const FOCUSED_FIELD_OFFSET = 112;
  * before it is left with changes. `deletion` is `{ label, onDelete }`, where `onDelete` resolves
  * to whether the record was deleted.
  */
-export function FormScreen({ form, title, subtitle, onSave, deletion, children }) {
+export function FormScreen({ form, title, subtitle, onSave, canAddAnother, deletion, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const checkCapacity = useCapacityCheck();
   const confirmDiscard = useDiscardConfirmation();
-  const [isFinished, setIsFinished] = useState(false);
+  const route = useRoute();
+  const showToast = useToast();
+  // `close` or `addAnother` once the form is finished. Leaving waits for the guard below to lift.
+  const [nextStep, setNextStep] = useState(null);
+  const isFinished = nextStep !== null;
   const { isDirty, isSubmitting } = form.formState;
 
   usePreventRemove(isDirty && !isFinished, async ({ data }) => {
@@ -36,18 +42,23 @@ export function FormScreen({ form, title, subtitle, onSave, deletion, children }
   });
 
   useEffect(() => {
-    if (isFinished && navigation.isFocused()) navigation.goBack();
-  }, [isFinished, navigation]);
+    if (!nextStep || !navigation.isFocused()) return;
+    if (nextStep === 'close') navigation.goBack();
+    else navigation.replace(route.name, route.params);
+  }, [nextStep, navigation, route]);
 
-  function saveValues(values) {
-    if (!checkCapacity()) return;
-    onSave(values);
-    playHaptic();
-    setIsFinished(true);
+  function createSaveHandler(step) {
+    return form.handleSubmit((values) => {
+      if (!checkCapacity()) return;
+      onSave(values);
+      playHaptic();
+      if (step === 'addAnother') showToast(t('common.saved'));
+      setNextStep(step);
+    });
   }
 
   async function deleteRecord() {
-    setIsFinished(await deletion.onDelete());
+    if (await deletion.onDelete()) setNextStep('close');
   }
 
   return (
@@ -71,11 +82,21 @@ export function FormScreen({ form, title, subtitle, onSave, deletion, children }
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <BottomBar>
-          <Button
-            label={t('common.save')}
-            disabled={isSubmitting || isFinished}
-            onPress={form.handleSubmit(saveValues)}
-          />
+          <ButtonRow>
+            {canAddAnother && (
+              <Button
+                variant="tonal"
+                label={t('common.saveAndAddAnother')}
+                disabled={isSubmitting || isFinished}
+                onPress={createSaveHandler('addAnother')}
+              />
+            )}
+            <Button
+              label={t('common.save')}
+              disabled={isSubmitting || isFinished}
+              onPress={createSaveHandler('close')}
+            />
+          </ButtonRow>
         </BottomBar>
       </KeyboardStickyView>
     </Screen>

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 
+import { formatDose } from '../domain/medications/formatDose.js';
 import { formatClockTime } from '../domain/time/formatTime.js';
 import { formatReading } from '../domain/vitals/formatReading.js';
 import { t } from '../i18n/index.js';
@@ -53,4 +54,9 @@ export function formatDisplayReading(reading, tempUnit) {
 export function formatCompactTime(time, now) {
   const clockTime = formatClockTime(time);
   return isSameDay(time, now) ? clockTime : `${clockTime}\n${format(time, 'MMM d')}`;
+}
+
+/** Returns "2 g · IV · every 8 hours". */
+export function formatDosage({ dose, route, frequency }) {
+  return joinParts(typesetDoses(formatDose(dose)), route, frequency);
 }

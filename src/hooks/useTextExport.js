@@ -9,9 +9,9 @@ export function useTextExport() {
   const services = useServices();
   const showToast = useToast();
 
-  async function copyText(text) {
+  async function copyText(text, successMessage = t('common.copied')) {
     const isCopied = await Clipboard.setStringAsync(text).catch(() => false);
-    showToast(t(isCopied ? 'common.copied' : 'common.copyFailed'));
+    showToast(isCopied ? successMessage : t('common.copyFailed'));
   }
 
   async function shareText(text) {

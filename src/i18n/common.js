@@ -3,6 +3,8 @@ export const common = {
   close: 'Close',
   cancel: 'Cancel',
   save: 'Save',
+  saveAndAddAnother: 'Save, add another',
+  saved: 'Saved',
   done: 'Done',
   delete: 'Delete',
   undo: 'Undo',

@@ -1,8 +1,14 @@
 export const due = {
   title: 'Due next',
   seeAll: 'See all',
-  sections: { overdue: 'Overdue · {{count}}', upcoming: 'Coming up · {{count}}' },
+  sections: {
+    overdue: 'Overdue · {{count}}',
+    upcoming: 'Coming up · {{count}}',
+    untimed: 'No due time · {{count}}',
+  },
   moreOverdue: '{{count}} more overdue',
+  untimedCount_one: '1 med has no due time',
+  untimedCount_other: '{{count}} meds have no due time',
   kinds: { medication: 'Medication', task: 'Task' },
   urgentTask: 'Urgent task',
   dueAt: 'Due {{time}}',

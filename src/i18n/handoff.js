@@ -23,4 +23,7 @@ export const handoff = {
   },
   shareAll: 'Share all',
   copyAll: 'Copy all',
+  copied_zero: 'Copied',
+  copied_one: 'Copied · 1 patient has no report',
+  copied_other: 'Copied · {{count}} patients have no report',
 };

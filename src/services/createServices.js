@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 import uuid from 'react-native-uuid';
 
 import { audioFileSystem } from './audio/audioFileSystem.js';
@@ -42,6 +42,7 @@ export function createServices({ apiUrl }) {
     hideFromAppSwitcher,
     keepScreenAwake,
     screenReader,
+    setNativeColorScheme: Appearance.setColorScheme,
     shareText: (message) => Share.share({ message }),
     DateTimePicker: DateTimeWheel,
   };

@@ -9,8 +9,6 @@ import { buildNote, buildVitalEntry } from '../factories.js';
 import { renderPatientDetail } from '../renderApp.js';
 import { pressButton } from '../userActions.js';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 const activeShift = { notes: [buildNote()], vitals: [buildVitalEntry({ heartRate: 130 })] };
 
 test('acceptance 9: Generate shows four filled sections with urgent items highlighted', async () => {

@@ -43,13 +43,13 @@ export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
       backdropTransitionOutTiming={durationMs}
       useNativeDriver
       onAccessibilityEscape={onDismiss}
-      onBackButtonPressIn={onDismiss}
+      onBackButtonPress={onDismiss}
       customBackdrop={
         <Pressable
           aria-hidden
           accessible={false}
           disabled={!isShown || !isOpen}
-          onPress={onDismiss}
+          onPressIn={onDismiss}
           style={[styles.backdrop, { backgroundColor: colors.scrim }]}
         />
       }

@@ -7,6 +7,7 @@ const DUE_SOON_HOURS = 4;
 // "q6h and PRN" also has scheduled doses.
 const AS_NEEDED_PATTERN =
   /(?<!(?:and|plus|[+&]) ?)\b(?:prn|p\.r\.n|(?:as|when|if) (?:needed|required))\b/i;
+const SINGLE_DOSE_PATTERN = /^(once( only)?|stat|now|x ?1)$/i;
 
 export function isAsNeeded({ frequency }) {
   return AS_NEEDED_PATTERN.test(frequency);
@@ -28,4 +29,13 @@ export function getDoseStatus(medication, now) {
   if (isAfter(nextDueAt, addHours(now, DUE_SOON_HOURS))) return null;
   if (isAsNeeded(medication)) return 'asNeeded';
   return isBefore(nextDueAt, now) ? 'overdue' : 'dueSoon';
+}
+
+/** True for an active medication that has another scheduled dose but no time for it. */
+export function lacksDueTime(medication) {
+  const { status, frequency, lastGivenAt } = medication;
+  const isFinished = Boolean(lastGivenAt) && SINGLE_DOSE_PATTERN.test(frequency.trim());
+  return (
+    status === 'active' && !isAsNeeded(medication) && !isFinished && !hasOutstandingDose(medication)
+  );
 }

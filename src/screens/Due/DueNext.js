@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
 
 import { Banner } from '../../components/Banner.js';
 import { ListCard } from '../../components/Card.js';
@@ -10,6 +11,7 @@ import { useDueItems } from '../../hooks/useDueItems.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useReminderSetting } from '../../hooks/useReminderSetting.js';
 import { t } from '../../i18n/index.js';
+import { selectUntimedMedications } from '../../store/selectors/dueSelectors.js';
 import { DueRow } from './DueRow.js';
 import { RemindersBlockedCard } from './RemindersBlockedCard.js';
 
@@ -20,6 +22,7 @@ export function DueNext() {
   const navigation = useNavigation();
   const now = useNow();
   const items = useDueItems();
+  const untimedCount = useSelector(selectUntimedMedications).length;
   const { isBlocked, setRemindersEnabled } = useReminderSetting();
   const isEmpty = items.length === 0;
   const hiddenOverdueItems = items
@@ -56,6 +59,16 @@ export function DueNext() {
           onPress={openDueList}
         >
           {t('due.moreOverdue', { count: hiddenOverdueItems.length })}
+        </Banner>
+      )}
+      {untimedCount > 0 && (
+        <Banner
+          tone="action"
+          icon="clock-edit-outline"
+          trailingIcon="chevron-right"
+          onPress={openDueList}
+        >
+          {t('due.untimedCount', { count: untimedCount })}
         </Banner>
       )}
       {isBlocked && <RemindersBlockedCard onDisable={() => setRemindersEnabled(false)} />}

@@ -12,14 +12,17 @@ import { isItemOverdue } from '../../domain/due/listDueItems.js';
 import { useDueItems } from '../../hooks/useDueItems.js';
 import { useNow } from '../../hooks/useNow.js';
 import { t } from '../../i18n/index.js';
+import { selectUntimedMedications } from '../../store/selectors/dueSelectors.js';
 import { selectActiveShift } from '../../store/selectors/shiftSelectors.js';
 import { DueRow } from './DueRow.js';
+import { UntimedMedicationRow } from './UntimedMedicationRow.js';
 
-function buildSections(items, now) {
+function buildSections(items, untimedMedications, now) {
   const [overdueItems, upcomingItems] = partition(items, (item) => isItemOverdue(item, now));
   return [
     { key: 'overdue', tone: 'warning', data: overdueItems },
     { key: 'upcoming', tone: 'neutral', data: upcomingItems },
+    { key: 'untimed', tone: 'neutral', data: untimedMedications },
   ].filter(({ data }) => data.length > 0);
 }
 
@@ -34,13 +37,17 @@ function renderSectionHeader({ section: { key, tone, data } }) {
 export function DueScreen() {
   const now = useNow();
   const shift = useSelector(selectActiveShift);
-  const sections = buildSections(useDueItems(), now);
+  const sections = buildSections(useDueItems(), useSelector(selectUntimedMedications), now);
   const contentStyle = useContentStyle();
 
   function renderItem({ item, index, section }) {
     return (
       <ListCardItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-        <DueRow item={item} now={now} />
+        {section.key === 'untimed' ? (
+          <UntimedMedicationRow medication={item} />
+        ) : (
+          <DueRow item={item} now={now} />
+        )}
       </ListCardItem>
     );
   }

@@ -199,3 +199,10 @@ describe('a tap', () => {
     });
   });
 });
+
+test('a scheduled medication with no due time leads from home to its form', async () => {
+  await renderApp({ activeShift: { medications: [buildMedication()] } });
+  await pressButton('1 med has no due time');
+  await pressButton('Lisinopril');
+  expect(screen.getByRole('button', { name: 'Next due: Not set' })).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ import { usePatientSummaries } from '../../hooks/usePatientSummaries.js';
 import { useTextExport } from '../../hooks/useTextExport.js';
 import { t } from '../../i18n/index.js';
 import { selectHandoffText } from '../../store/selectors/handoffSelectors.js';
+import { selectReport } from '../../store/selectors/reportSelectors.js';
 import { selectActiveShift } from '../../store/selectors/shiftSelectors.js';
 import { HandoffProgress } from './HandoffProgress.js';
 import { HandoffRow } from './HandoffRow.js';
@@ -38,6 +39,13 @@ export function HandoffScreen() {
       store.getState(),
       summaries.map(({ patient }) => patient.id),
     );
+  }
+
+  function copyAllReports() {
+    const missingCount = summaries.filter(
+      ({ patient }) => !selectReport(store.getState(), patient.id),
+    ).length;
+    copyText(getHandoffText(), t('handoff.copied', { count: missingCount }));
   }
 
   function renderRow({ item, index }) {
@@ -72,7 +80,7 @@ export function HandoffScreen() {
             variant="tonal"
             icon="content-copy"
             label={t('handoff.copyAll')}
-            onPress={() => copyText(getHandoffText())}
+            onPress={copyAllReports}
           />
         </ButtonRow>
       </BottomBar>

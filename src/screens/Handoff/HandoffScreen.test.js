@@ -107,3 +107,9 @@ test('End shift returns to home', async () => {
   await pressButton('End shift');
   expect(screen.getByText('You’re off shift')).toBeOnTheScreen();
 });
+
+test('Copy all says how many patients have no report', async () => {
+  await generateAll();
+  await pressButton('Copy all');
+  expect(screen.getByText('Copied · 1 patient has no report')).toBeOnTheScreen();
+});

@@ -105,6 +105,7 @@ export function MedicationEditScreen({ route }) {
       subtitle={patient && formatPatientTitle(patient)}
       deletion={medication && { label: t('medications.delete'), onDelete: deleteMedication }}
       onSave={saveMedication}
+      canAddAnother={!medication}
     >
       <MedicationTextField name="name" wrapsText isRequired nextFieldName="dose" />
       <FieldRow>

@@ -2,11 +2,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button.js';
 import { Chip } from '../../components/Chip.js';
-import { joinParts, preventLineBreaks, typesetDoses } from '../../components/displayText.js';
+import { joinParts, preventLineBreaks, formatDosage } from '../../components/displayText.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/tokens.js';
-import { formatDose } from '../../domain/medications/formatDose.js';
 import { getDoseStatus, hasOutstandingDose } from '../../domain/medications/getDoseStatus.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -48,10 +47,10 @@ function DoseTimes({ medication }) {
 }
 
 export function MedicationRow({ medication, isEditable, onEdit, onMarkGiven }) {
-  const { name, dose, route, frequency, status } = medication;
+  const { name, status } = medication;
   const { fontScale } = useWindowDimensions();
   const isActive = status === 'active';
-  const dosageText = joinParts(typesetDoses(formatDose(dose)), route, frequency);
+  const dosageText = formatDosage(medication);
   const Details = isEditable ? Touchable : View;
   const editProps = isEditable && { accessibilityHint: t('medications.edit'), onPress: onEdit };
   return (

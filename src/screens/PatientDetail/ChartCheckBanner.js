@@ -5,31 +5,33 @@ import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { ListCard } from '../../components/Card.js';
 import { Chip } from '../../components/Chip.js';
-import { formatPatientTitle, joinParts } from '../../components/displayText.js';
+import { formatDosage, formatPatientTitle } from '../../components/displayText.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
 import { playHaptic } from '../../components/playHaptic.js';
 import { Text, TextSpan } from '../../components/Text.js';
+import { listOpenTasks } from '../../domain/tasks/listOpenTasks.js';
 import { useCurrentOverlay, useOpenOverlay } from '../../hooks/useOverlay.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
 import { patientSaved } from '../../store/slices/patientsSlice.js';
 
-function ChartCheckSheet({ record: { patient, medications } }) {
+function ChartCheckSheet({ record: { patient, medications, tasks } }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { closeOverlay } = useCurrentOverlay();
   const notRecorded = t('patients.chartCheck.notRecorded');
   const currentMedications = medications.filter(({ status }) => status !== 'stopped');
+  const openTasks = listOpenTasks(tasks);
 
   function editPatient() {
     closeOverlay();
     navigation.navigate('PatientEdit', { patientId: patient.id });
   }
 
-  function openMedications() {
+  function openTab(tabName) {
     closeOverlay();
-    navigation.navigate('Meds');
+    navigation.navigate(tabName);
   }
 
   function confirmCheck() {
@@ -48,18 +50,15 @@ function ChartCheckSheet({ record: { patient, medications } }) {
     >
       <Text tone="neutral">{t('patients.chartCheck.message')}</Text>
       <ListCard>
-        <ListRow
-          hasChevron
-          title={t('patients.form.allergies')}
-          subtitle={patient.allergies || notRecorded}
-          onPress={editPatient}
-        />
-        <ListRow
-          hasChevron
-          title={t('patients.form.codeStatus')}
-          subtitle={patient.codeStatus || notRecorded}
-          onPress={editPatient}
-        />
+        {['allergies', 'codeStatus', 'diagnosis'].map((fieldName) => (
+          <ListRow
+            key={fieldName}
+            hasChevron
+            title={t(`patients.form.${fieldName}`)}
+            subtitle={patient[fieldName] || notRecorded}
+            onPress={editPatient}
+          />
+        ))}
       </ListCard>
       <ListCard>
         {currentMedications.map((medication) => (
@@ -67,13 +66,13 @@ function ChartCheckSheet({ record: { patient, medications } }) {
             key={medication.id}
             hasChevron
             title={medication.name}
-            subtitle={joinParts(medication.dose, medication.route, medication.frequency)}
+            subtitle={formatDosage(medication)}
             status={
               medication.status === 'held' && (
                 <Chip tone="warning" icon="pause" label={t('medications.statuses.held')} />
               )
             }
-            onPress={openMedications}
+            onPress={() => openTab('Meds')}
           />
         ))}
         {currentMedications.length === 0 && (
@@ -81,10 +80,23 @@ function ChartCheckSheet({ record: { patient, medications } }) {
             hasChevron
             title={t('patients.chartCheck.medications')}
             subtitle={notRecorded}
-            onPress={openMedications}
+            onPress={() => openTab('Meds')}
           />
         )}
       </ListCard>
+      {openTasks.length > 0 && (
+        <ListCard>
+          {openTasks.map(({ id, title }) => (
+            <ListRow
+              key={id}
+              hasChevron
+              title={title}
+              subtitle={t('notes.flagKinds.task')}
+              onPress={() => openTab('Tasks')}
+            />
+          ))}
+        </ListCard>
+      )}
     </Sheet>
   );
 }

@@ -64,6 +64,7 @@ export function PatientEditScreen({ route }) {
       title={t(patient ? 'patients.edit' : 'patients.add')}
       subtitle={patient && formatPatientTitle(patient)}
       onSave={savePatient}
+      canAddAnother={!route.params?.patientId}
       deletion={patient && { label: t('patients.delete'), onDelete: confirmDeletion }}
     >
       <FieldRow>

@@ -62,3 +62,14 @@ test('a bed that is in use gets a warning', async () => {
   await fillField('Bed', 'bed 2 ');
   expect(screen.getByText('R.M. is in this bed')).toBeOnTheScreen();
 });
+
+test('"Save, add another" saves the patient and opens an empty form', async () => {
+  await renderPatientList();
+  await pressButton('Add patient');
+  await fillField('Bed', '9');
+  await fillField('Initials or alias', 'H.B.');
+  await pressButton('Save, add another');
+  expect(screen.getByLabelText('Bed')).toHaveDisplayValue('');
+  await pressButton('Close');
+  expect(screen.getByRole('button', { name: /^Bed 9 · H\.B\./ })).toBeOnTheScreen();
+});

@@ -66,6 +66,7 @@ export function PatientList({ shift, summaries }) {
       <FlatList
         data={buildListItems(summaries)}
         renderItem={renderItem}
+        windowSize={7}
         contentContainerStyle={contentStyle}
       />
       {isActive && (

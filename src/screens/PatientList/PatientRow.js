@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual.js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -40,7 +42,7 @@ function UrgentFlagLines({ flags, now }) {
   );
 }
 
-export function PatientRow({ summary }) {
+function PatientCard({ summary }) {
   const navigation = useNavigation();
   const now = useNow();
   const isLargeText = useIsLargeText();
@@ -106,6 +108,9 @@ export function PatientRow({ summary }) {
     </Touchable>
   );
 }
+
+// Every summary is rebuilt on each save, while this list stays mounted under the patient's screen.
+export const PatientRow = memo(PatientCard, isEqual);
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },

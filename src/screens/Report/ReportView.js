@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar.js';
@@ -28,19 +28,22 @@ export function ReportView({ report, record }) {
   const isEditable = useIsPatientEditable(report.patientId);
   const { copyReport, shareReport } = useReportExport(report);
   const matchClaims = useClaimMatcher(report, record);
-  // Deferred, so that matching claims never delays typing in a section.
-  const deferredReport = useDeferredValue(report);
+  // The screen under the edit sheet keeps the old text, so that a keystroke matches no claims.
+  const [reportBeforeEdit, setReportBeforeEdit] = useState(null);
+  const shownReport = reportBeforeEdit ?? report;
   useAnnouncement(t('reports.ready'));
 
-  function editSection(sectionKey) {
-    openOverlay(
+  async function editSection(sectionKey) {
+    setReportBeforeEdit(report);
+    await openOverlay(
       <SectionEditSheet patient={record.patient} reportId={report.id} sectionKey={sectionKey} />,
     );
+    setReportBeforeEdit(null);
   }
 
   // With large text the banner scrolls, because pinning it would leave no room for the report.
   const claimsBanner = (
-    <ClaimsBanner report={deferredReport} patient={record.patient} matchClaims={matchClaims} />
+    <ClaimsBanner report={shownReport} patient={record.patient} matchClaims={matchClaims} />
   );
 
   return (
@@ -55,7 +58,7 @@ export function ReportView({ report, record }) {
             sectionKey={sectionKey}
             onEdit={isEditable && (() => editSection(sectionKey))}
           >
-            <SectionText text={deferredReport[sectionKey]} matchClaims={matchClaims} />
+            <SectionText text={shownReport[sectionKey]} matchClaims={matchClaims} />
           </SectionCard>
         ))}
       </ScreenContent>

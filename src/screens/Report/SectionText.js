@@ -15,10 +15,23 @@ function TextRun({ text, kind }) {
   return text;
 }
 
-function SectionLine({ line, matchClaims }) {
+/** Returns the claims inside the range, with indices relative to `startIndex`. */
+function sliceClaims(claims, startIndex, endIndex) {
+  return claims
+    .filter((claim) => claim.startIndex >= startIndex && claim.endIndex <= endIndex)
+    .map((claim) => ({
+      ...claim,
+      startIndex: claim.startIndex - startIndex,
+      endIndex: claim.endIndex - startIndex,
+    }));
+}
+
+function SectionLine({ line, startIndex, sectionClaims }) {
   const isUrgent = line.startsWith(URGENT_PREFIX);
-  const text = isUrgent ? line.slice(URGENT_PREFIX.length).trim() : line;
-  const runs = splitHighlights(text, matchClaims(text)).map((run, runIndex) => (
+  const text = isUrgent ? line.slice(URGENT_PREFIX.length).trimStart() : line;
+  const endIndex = startIndex + line.length;
+  const claims = sliceClaims(sectionClaims, endIndex - text.length, endIndex);
+  const runs = splitHighlights(text, claims).map((run, runIndex) => (
     <TextRun key={runIndex} {...run} />
   ));
   if (!isUrgent) return <Text>{runs}</Text>;
@@ -30,12 +43,18 @@ function SectionLine({ line, matchClaims }) {
 }
 
 export const SectionText = memo(function SectionText({ text, matchClaims }) {
-  const lines = text.split('\n').filter((line) => line.trim() !== '');
+  const lines = [...text.matchAll(/[^\n]+/g)].filter(([line]) => line.trim() !== '');
   if (lines.length === 0) return <Text tone="neutral">{t('reports.emptySection')}</Text>;
+  const claims = matchClaims(text);
   return (
     <View style={styles.lines}>
-      {lines.map((line, lineIndex) => (
-        <SectionLine key={lineIndex} line={line} matchClaims={matchClaims} />
+      {lines.map((match, lineIndex) => (
+        <SectionLine
+          key={lineIndex}
+          line={match[0]}
+          startIndex={match.index}
+          sectionClaims={claims}
+        />
       ))}
     </View>
   );

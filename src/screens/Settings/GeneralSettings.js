@@ -81,6 +81,7 @@ export function GeneralSettings() {
 }
 
 const styles = StyleSheet.create({
+  // Without a width, native Yoga stretches a row of growing children to fill its parent.
   unitControl: { minWidth: 124 },
   temperatureRow: { paddingVertical: SPACING.sm },
 });
