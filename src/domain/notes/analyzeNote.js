@@ -11,12 +11,12 @@ export const MANUAL_URGENT_REASON = 'Marked urgent';
 
 // A key holds no text position, so it stays valid while the surrounding text is edited.
 function addReadingKeys(readings, excludedReadingKeys) {
-  const occurrenceCounts = {};
+  const occurrenceCounts = new Map();
   return readings.map((reading) => {
     const label = formatReading({ measure: reading.measure, value: reading.value }, 'C');
-    occurrenceCounts[label] = (occurrenceCounts[label] ?? 0) + 1;
-    const key = `${label} #${occurrenceCounts[label]}`;
-    return { ...reading, key, isExcluded: excludedReadingKeys.includes(key) };
+    occurrenceCounts.set(label, (occurrenceCounts.get(label) ?? 0) + 1);
+    const key = `${label} #${occurrenceCounts.get(label)}`;
+    return { key, isExcluded: excludedReadingKeys.includes(key), ...reading };
   });
 }
 

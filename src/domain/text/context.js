@@ -1,5 +1,3 @@
-import takeWhile from 'lodash/takeWhile.js';
-
 import { splitClauses } from './clauses.js';
 import {
   CONTEXT_CUES,
@@ -44,7 +42,7 @@ function hasYearPrefix(tokens, index) {
 }
 
 function findCues(tokens, clockTimes) {
-  const cues = Array(tokens.length).fill(null);
+  const cues = tokens.map(() => null);
   for (const { start, end } of clockTimes) cues[start] = { tag: 'present', start, end };
   for (const cue of findPhrases(CONTEXT_CUES, tokens)) cues[cue.start] = cue;
   tokens.forEach(({ value }, start) => {
@@ -74,13 +72,14 @@ function markListItems(tokens, clauses) {
     isListClosed =
       clause.isListItem && (isListClosed || conjunctionIndex >= 0 || items[0]?.text === 'and');
     clause.isInSeries = isListClosed;
-    const firstItem = takeWhile(items, ({ text }) => text !== 'and');
-    clause.isBareItem = clause.isListItem && firstItem.length <= MAX_BARE_ITEM_LENGTH;
+    const andIndex = items.findIndex(({ text }) => text === 'and');
+    const firstItemLength = andIndex < 0 ? items.length : andIndex;
+    clause.isBareItem = clause.isListItem && firstItemLength <= MAX_BARE_ITEM_LENGTH;
   }
   clauses.forEach((clause, index) => {
+    if (!clause.isListItem) return;
     const hasBareNeighbor = clauses[index - 1]?.isBareItem || clauses[index + 1]?.isBareItem;
-    const isInterior =
-      clause.isListItem && clauses[index + 1]?.isBareItem && clauses[index + 2]?.isListItem;
+    const isInterior = clauses[index + 1]?.isBareItem && clauses[index + 2]?.isListItem;
     clause.isInSeries ||=
       (clause.isBareItem && (hasBareNeighbor || clauses[index - 1]?.isInSeries)) || isInterior;
   });
@@ -172,6 +171,6 @@ const TIME_TAGS = createWordSet('remoteTime earlierDay present');
 export function listTimeCues(contexts, start, end) {
   return contexts
     .slice(start, end)
-    .map(({ cue }) => cue)
-    .filter((cue) => TIME_TAGS.has(cue?.tag));
+    .filter(({ cue }) => cue !== null && TIME_TAGS.has(cue.tag))
+    .map(({ cue }) => cue);
 }

@@ -1,4 +1,4 @@
-import { createWordSet, scanTokens } from './vocabulary.js';
+import { createWordSet, hasWord, scanTokens } from './vocabulary.js';
 
 const SMALL_NUMBER_WORDS = createWordSet(`zero one two three four five six seven eight nine ten
   eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen`);
@@ -12,6 +12,7 @@ const WORD_VALUES = new Map([
     [word.replace(/y$/, 'ies'), 20 + index * 10],
   ]),
 ]);
+const NUMBER_WORDS = new Set([...WORD_VALUES.keys(), 'hundred', 'point']);
 
 function getDigit(token) {
   if (ZERO_WORDS.has(token?.text)) return 0;
@@ -62,6 +63,7 @@ function matchNumber(tokens, index) {
 
 /** Replaces each spoken number ("one oh six", "37 point 6", "eighties") with one number token. */
 export function mergeNumberWords(tokens) {
+  if (!hasWord(tokens, NUMBER_WORDS)) return tokens;
   return scanTokens(tokens, (index) => {
     const token = tokens[index];
     const number = matchNumber(tokens, index);

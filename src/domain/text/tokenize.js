@@ -12,6 +12,8 @@ const CHARACTER_VARIANTS = [
   [/(?<=\d)·(?=\d)/g, '.'],
   [/\r(?!\n)|[\u2028\u2029]/g, '\n'],
 ];
+// Matches every character that `replaceCharacterVariants` can change.
+const POSSIBLE_VARIANT_PATTERN = /[^ -~\n°]|[`\\]/;
 
 const WORD_PATTERNS = [
   /s[pa][o0]2|(?:fi|pa?c?|etc|c)?o2(?!\d)/, // gas formulas keep their digit
@@ -41,13 +43,19 @@ const NON_TERMINAL_PERIODS = createVocabulary({
     chest . pain, rapid . response, code . blue, o2|oxygen . sat|sats|saturation, point|over . #`,
 });
 
-// Every replacement keeps the length, so that token indices address the original text.
-function normalizeText(text) {
-  return CHARACTER_VARIANTS.reduce((result, variant) => result.replace(...variant), text)
-    .replace(/[^ -~]/g, (character) => {
+function replaceCharacterVariants(text) {
+  return CHARACTER_VARIANTS.reduce((result, variant) => result.replace(...variant), text).replace(
+    /[^ -~]/g,
+    (character) => {
       const normalized = character.normalize('NFKC');
       return normalized.length === 1 ? normalized : character;
-    })
+    },
+  );
+}
+
+// Every replacement keeps the length, so that token indices address the original text.
+function normalizeText(text) {
+  return (POSSIBLE_VARIANT_PATTERN.test(text) ? replaceCharacterVariants(text) : text)
     .toLowerCase()
     .replace(/(?<=[a-z])-(?=[a-z])/g, ' ');
 }

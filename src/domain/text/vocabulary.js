@@ -48,13 +48,11 @@ function isSlotMatch({ words }, token) {
 
 // Returns the exclusive end of the longest match, or -1.
 function matchSlots(slots, slotIndex, tokens, index) {
+  if (slotIndex === slots.length) return index;
   const slot = slots[slotIndex];
-  if (!slot) return index;
   const isMatch = index < tokens.length && isSlotMatch(slot, tokens[index]);
-  return Math.max(
-    isMatch ? matchSlots(slots, slotIndex + 1, tokens, index + 1) : -1,
-    slot.isOptional ? matchSlots(slots, slotIndex + 1, tokens, index) : -1,
-  );
+  const end = isMatch ? matchSlots(slots, slotIndex + 1, tokens, index + 1) : -1;
+  return slot.isOptional ? Math.max(end, matchSlots(slots, slotIndex + 1, tokens, index)) : end;
 }
 
 /**
@@ -62,7 +60,8 @@ function matchSlots(slots, slotIndex, tokens, index) {
  * exclusive. On equal lengths the tag declared first wins.
  */
 export function matchPhrase(vocabulary, tokens, start) {
-  const patterns = vocabulary.get(tokens[start]?.text);
+  if (start < 0 || start >= tokens.length) return null;
+  const patterns = vocabulary.get(tokens[start].text);
   if (!patterns) return null;
   let longestMatch = null;
   for (const { tag, slots } of patterns) {

@@ -1,13 +1,15 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { parseISO } from 'date-fns/parseISO';
 
 const DAY_LABELS_BY_OFFSET = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-// parseISO reads a date-only string as local midnight; `new Date` would read it as UTC.
+// parseISO reads a date-only string as local midnight; the faster `new Date` would read it as UTC.
 function parseTime(time) {
-  return typeof time === 'string' ? parseISO(time) : time;
+  if (typeof time !== 'string') return time;
+  return time.endsWith('Z') ? new Date(time) : parseISO(time);
 }
 
 function getDayOffset(time, now) {
@@ -16,7 +18,7 @@ function getDayOffset(time, now) {
 
 /** Returns the local 24-hour time: "06:40". */
 export function formatClockTime(time) {
-  return format(parseTime(time), 'HH:mm');
+  return lightFormat(parseTime(time), 'HH:mm');
 }
 
 /** Returns the local date: "Jan 5". */

@@ -29,7 +29,8 @@ export function listEventMentions({ tokens, getContexts }) {
     ...findCriticalResults(tokens),
     ...findRapidBloodLoss(tokens),
   ];
-  const mentions = sortBy(events, 'start').map((event) => ({
+  if (events.length === 0) return [];
+  const mentions = sortBy(events, ({ start }) => start).map((event) => ({
     reason: event.tag,
     isAffirmed: isAffirmedEvent(tokens, getContexts(), event),
     start: event.start,

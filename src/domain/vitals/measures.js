@@ -91,8 +91,9 @@ export function getFieldValues({ measure, value }) {
   return measure === 'bloodPressure' ? value : { [measure]: value };
 }
 
-function listRecordedFields(reading) {
-  return Object.entries(getFieldValues(reading)).filter(([, value]) => value !== null);
+function listRecordedFields({ measure, value }) {
+  const fields = measure === 'bloodPressure' ? Object.entries(value) : [[measure, value]];
+  return fields.filter(([, fieldValue]) => fieldValue !== null);
 }
 
 /** Returns 'low', 'high', or null when `value` is null or not critical. */

@@ -2,7 +2,9 @@ import round from 'lodash/round.js';
 
 /** Rounds to 0.1, the precision at which temperatures are stored and shown. */
 export function roundTemperature(temperature) {
-  return round(temperature, 1);
+  // lodash rounds through strings, which is exact but slow.
+  const isRounded = Math.round(temperature * 10) / 10 === temperature;
+  return isRounded ? temperature : round(temperature, 1);
 }
 
 export function convertFahrenheitToCelsius(tempF) {

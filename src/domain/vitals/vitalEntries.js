@@ -46,7 +46,7 @@ export function getEntryReadings(entry) {
 /** Returns every reading of `entries` with its entry's `recordedAt`, oldest first. */
 export function listTimedReadings(entries) {
   return sortOldestFirst(entries, 'recordedAt').flatMap((entry) =>
-    getEntryReadings(entry).map((reading) => ({ ...reading, recordedAt: entry.recordedAt })),
+    getEntryReadings(entry).map((reading) => ({ recordedAt: entry.recordedAt, ...reading })),
   );
 }
 

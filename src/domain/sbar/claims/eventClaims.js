@@ -1,5 +1,3 @@
-import reject from 'lodash/reject.js';
-
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
 import { listEventMentions } from '../../urgency/listEventMentions.js';
 import { hasNearbyWord, hasOrderWord } from './tokenQueries.js';
@@ -86,7 +84,11 @@ export function findEventClaims(annotation) {
     isSymptom: true,
   }));
   const isHeadStrike = ({ start }) => headStrikeClaims.some((claim) => claim.start === start);
-  return [...reject(eventClaims, isHeadStrike), ...headStrikeClaims, ...symptomClaims];
+  return [
+    ...eventClaims.filter((claim) => !isHeadStrike(claim)),
+    ...headStrikeClaims,
+    ...symptomClaims,
+  ];
 }
 
 /** Returns whether the record can confirm or contradict the claim. */

@@ -33,12 +33,14 @@ function markHyphenatedUnit(tokens, quantity) {
 
 // The "P" of "J.P." is not a pulse, and the "K" of "Dr K" is not potassium.
 function isInitial(tokens, { start }) {
-  const [previous, token] = [tokens[start - 1], tokens[start]];
+  const token = tokens[start];
+  if (token.text.length !== 1) return false;
+  const previous = tokens[start - 1];
   const followsInitial =
     previous?.text === '.' &&
     previous.endIndex === token.startIndex &&
     /^[a-z]$/.test(tokens[start - 2]?.text);
-  return token.text.length === 1 && (followsInitial || TITLES.has(previous?.text));
+  return followsInitial || TITLES.has(previous?.text);
 }
 
 /**
@@ -51,12 +53,12 @@ export function extendAnnotation(noteAnnotation, extraDrugNames) {
     (subject) => !isInitial(tokens, subject),
   );
   return {
-    ...noteAnnotation,
-    labels: labels.filter((label) => !isInitial(tokens, label)),
-    quantities: quantities.map((quantity) => markHyphenatedUnit(tokens, quantity)),
     subjectAt: indexSpans(tokens, subjects),
     segmentAt: indexSeparatedSpans(tokens, isSegmentSeparator),
     sentenceAt: indexSeparatedSpans(tokens, isSentenceSeparator),
     lineAt: indexSeparatedSpans(tokens, (token) => token.text === '\n'),
+    ...noteAnnotation,
+    labels: labels.filter((label) => !isInitial(tokens, label)),
+    quantities: quantities.map((quantity) => markHyphenatedUnit(tokens, quantity)),
   };
 }

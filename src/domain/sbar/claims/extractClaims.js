@@ -15,6 +15,7 @@ const LIST_NUMBER_SUFFIXES = ['.', ')'];
 
 // The "2" of "2. Repeat lactate" or "(2) repeat lactate".
 function isListNumber(tokens, index) {
+  if (tokens[index].kind !== 'number') return false;
   const previousText = tokens[index - 1]?.text ?? '\n';
   const nextText = tokens[index + 1]?.text;
   return (
@@ -27,9 +28,11 @@ function isListNumber(tokens, index) {
 
 function findClaims(annotation) {
   const { tokens } = annotation;
-  const valueClaims = [findVitalClaims, findTimeClaims, findDateClaims].flatMap((find) =>
-    find(annotation),
-  );
+  const valueClaims = [
+    ...findVitalClaims(annotation),
+    ...findTimeClaims(annotation),
+    ...findDateClaims(annotation),
+  ];
   const isClaimed = tokens.map((_, index) => isListNumber(tokens, index));
   for (const { start, end, isAmbiguous } of valueClaims) {
     if (!isAmbiguous) isClaimed.fill(true, start, end);
@@ -71,13 +74,13 @@ function indexMinutesByLine({ lineAt }, claims) {
 }
 
 /**
- * Returns `{ claims, topics }` for an annotated report section or record entry. Every claim has a
+ * Returns `{ claims, hasTopic }` for an annotated report section or record entry. Every claim has a
  * `type` ('vital', 'time', 'number', 'term' or 'event'), a text range, and these functions:
  * - `getTopics()` lists the topics near it.
  * - `hasSubject()` says whether a drug, test, vital or event is among them.
  * - `citesEntry(entry)` says whether its line gives the time of `entry`.
  * - `quotesEntry(entry)` says whether its line holds the whole text of a note.
- * Claims may overlap.
+ * Claims may overlap. `hasTopic(topic)` says whether any token has `topic`.
  */
 export function extractClaims(
   noteAnnotation,
@@ -89,28 +92,37 @@ export function extractClaims(
     ...findClaims(annotation),
     ...(isAllergyField ? listAllergyFieldClaims(annotation) : []),
   ];
-  const { topicsAt, isSubject } = indexTopics(annotation, claims);
-  const minutesByLine = indexMinutesByLine(annotation, claims);
+  // Few record entries are candidates for a claim, so these are computed on first use.
+  const getTopicIndex = once(() => indexTopics(annotation, claims));
+  const getAllTopics = once(() => new Set(getTopicIndex().topicsAt.flat()));
+  const getMinutesByLine = once(() => indexMinutesByLine(annotation, claims));
 
   function getLineText(index) {
     const { startIndex, endIndex } = getTextRange(tokens, lineAt[index]);
     return text.slice(startIndex, endIndex);
   }
 
+  // A segment with no topic, such as ", due 09:00", is about the rest of its sentence.
+  function listTopicIndices(start) {
+    const { topicsAt } = getTopicIndex();
+    const indices = listNearbyIndices(segmentAt[start], start);
+    const hasOwnTopic = indices.some((index) => topicsAt[index].length > 0);
+    return hasOwnTopic ? indices : listNearbyIndices(sentenceAt[start], start);
+  }
+
   function addContext(claim) {
     const { start } = claim;
-    // A segment with no topic, such as ", due 09:00", is about the rest of its sentence.
-    const getIndices = once(() => {
-      const indices = listNearbyIndices(segmentAt[start], start);
-      const hasTopic = indices.some((index) => topicsAt[index].length > 0);
-      return hasTopic ? indices : listNearbyIndices(sentenceAt[start], start);
-    });
-    return Object.assign(claim, getTextRange(tokens, claim), {
-      getTopics: () => getIndices().flatMap((index) => topicsAt[index]),
-      hasSubject: () => getIndices().some((index) => isSubject[index]),
-      quotesEntry: (entry) => entry.kind === 'note' && getLineText(start).includes(entry.text),
-      citesEntry: ({ minute }) => Boolean(minutesByLine.get(lineAt[start])?.has(minute)),
-    });
+    const { startIndex, endIndex } = getTextRange(tokens, claim);
+    claim.startIndex = startIndex;
+    claim.endIndex = endIndex;
+    claim.getTopics = once(() =>
+      listTopicIndices(start).flatMap((index) => getTopicIndex().topicsAt[index]),
+    );
+    claim.hasSubject = () =>
+      listTopicIndices(start).some((index) => getTopicIndex().isSubject[index]);
+    claim.quotesEntry = (entry) => entry.kind === 'note' && getLineText(start).includes(entry.text);
+    claim.citesEntry = ({ minute }) => Boolean(getMinutesByLine().get(lineAt[start])?.has(minute));
+    return claim;
   }
-  return { claims: claims.map(addContext), topics: new Set(topicsAt.flat()) };
+  return { claims: claims.map(addContext), hasTopic: (topic) => getAllTopics().has(topic) };
 }

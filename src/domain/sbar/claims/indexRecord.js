@@ -14,6 +14,7 @@ import { annotateNote } from '../../vitals/parser/annotateNote.js';
 import { getEntryReadings, getLatestReadings } from '../../vitals/vitalEntries.js';
 import { extractClaims } from './extractClaims.js';
 import { listUnknownDrugNames } from './subjects.js';
+import { getDateKey } from './timeClaims.js';
 
 function listPatientEntries(patient, now) {
   const { alias, bed, age, diagnosis, allergies, codeStatus, admitDate, history } = patient;
@@ -67,10 +68,9 @@ function listEntries({ patient, notes, vitals, medications, tasks }, { now, temp
 
 function listTimestampClaims({ time, minute }) {
   if (!time) return [];
-  const range = { startIndex: 0, endIndex: 0 };
   return [
-    { type: 'time', minutes: [minute], ...range },
-    { type: 'term', key: `date ${formatCalendarDate(new Date(time)).toLowerCase()}`, ...range },
+    { type: 'time', minutes: [minute], startIndex: 0, endIndex: 0 },
+    { type: 'term', key: getDateKey(new Date(time)), startIndex: 0, endIndex: 0 },
   ];
 }
 
@@ -93,10 +93,11 @@ export function indexRecord(patientRecord, options, getNoteAnnotation) {
   const facts = { vital: [], time: [], number: [], term: [], event: [] };
   for (const { kind, time, text, note, isAllergyField } of listEntries(patientRecord, options)) {
     const annotation = note ? getNoteAnnotation(note) : annotateNote(text);
-    const { claims, topics } = extractClaims(annotation, { extraDrugNames, isAllergyField });
-    const entry = { kind, time, text, topics, minute: time && getLocalMinuteOfDay(time) };
+    const { claims, hasTopic } = extractClaims(annotation, { extraDrugNames, isAllergyField });
+    const entry = { kind, time, text, hasTopic, minute: time && getLocalMinuteOfDay(time) };
     for (const claim of [...claims, ...listTimestampClaims(entry)]) {
-      facts[claim.type].push(Object.assign(claim, { entry }));
+      claim.entry = entry;
+      facts[claim.type].push(claim);
     }
   }
   return {

@@ -145,18 +145,16 @@ function hasSameAmount(claim, fact) {
   if (!claim.unit) return claim.value === fact.value;
   if (!fact.unit)
     return claim.baseValue === fact.value || (claim.unit !== 'mg' && claim.value === fact.value);
+  const difference = claim.baseValue - fact.baseValue;
+  if (claim.unit !== fact.unit || Math.abs(difference) >= 1) return false;
   // A weight converted between pounds and kilograms is rounded.
   const precision = claim.unit === 'kg' && Math.abs(claim.value - fact.value) > 1 ? 0 : 6;
-  return (
-    claim.unit === fact.unit &&
-    round(claim.baseValue - fact.baseValue, precision) === 0 &&
-    (!claim.per || claim.per === fact.per)
-  );
+  return round(difference, precision) === 0 && (!claim.per || claim.per === fact.per);
 }
 
 function hasSameSubject(claim, fact) {
   const hasSameUnit = claim.unit !== null && claim.unit === fact.unit;
-  const sharesTopic = () => claim.getTopics().some((topic) => fact.entry.topics.has(topic));
+  const sharesTopic = () => claim.getTopics().some((topic) => fact.entry.hasTopic(topic));
   if (claim.subjects.length === 0) {
     const isDistinctive = claim.value > MAX_COUNT || !Number.isInteger(claim.value);
     return hasSameUnit || isDistinctive || sharesTopic();
@@ -165,7 +163,7 @@ function hasSameSubject(claim, fact) {
     return claim.subjects.some((name) => includesSubject(fact.subjects, name));
   // The 3 of "3 wet diapers, PEWS 2" is not the score.
   if (claim.isResult && fact.isCount && fact.value <= MAX_COUNT) return false;
-  return claim.isVolume || claim.subjects.some((name) => fact.entry.topics.has(name));
+  return claim.isVolume || claim.subjects.some((name) => fact.entry.hasTopic(name));
 }
 
 // "18 units not 28" retracts the 28 of that note and of the notes before it.

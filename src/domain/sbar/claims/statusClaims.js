@@ -1,5 +1,5 @@
 import { indexSpans } from '../../text/spans.js';
-import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
+import { createVocabulary, createWordSet, findPhrases, hasWord } from '../../text/vocabulary.js';
 import { hasNearbyWord, isContentWord, listNearbyIndices } from './tokenQueries.js';
 
 const UNRECORDED = 'recorded|documented|provided|entered|listed|known|specified';
@@ -76,6 +76,7 @@ export function findStatusClaims(annotation) {
       const isNegated = ['no', 'not'].includes(tokens[start - 1]?.text);
       return { type: 'term', key: isNegated ? `not ${tag}` : tag, start, end };
     });
+  if (!hasWord(tokens, ALLERGY_WORDS)) return statusClaims;
   const allergyClaims = tokens
     .flatMap(({ text }, index) =>
       ALLERGY_WORDS.has(text) && !phraseAt[index] ? listAllergyIndices(annotation, index) : [],

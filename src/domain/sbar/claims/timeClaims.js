@@ -13,6 +13,7 @@ const DATES = createVocabulary({
   date: `jan|january|feb|february|mar|march|apr|april|may|jun|june|jul|july|aug|august #,
     sep|sept|september|oct|october|nov|november|dec|december #`,
 });
+const MONTH_ABBREVIATIONS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MAX_DAY_OF_MONTH = 31;
 // 1000 to 2359. `findClockTimes` reads every time with a leading zero.
 const BARE_TIME_PATTERN = /^(?:1\d|2[0-3])[0-5]\d$/;
@@ -54,12 +55,21 @@ export function findTimeClaims(annotation) {
   );
 }
 
+function formatDateKey(monthName, dayOfMonth) {
+  return `date ${monthName.slice(0, 3)} ${dayOfMonth}`;
+}
+
+/** Returns the `key` of a claim that names the local day of `date`. */
+export function getDateKey(date) {
+  return formatDateKey(MONTH_ABBREVIATIONS[date.getMonth()], date.getDate());
+}
+
 /** Returns a claim for each date written as "Jan 5". */
 export function findDateClaims({ tokens }) {
   return findPhrases(DATES, tokens)
     .filter(({ start }) => tokens[start + 1].value <= MAX_DAY_OF_MONTH)
     .map(({ start, end }) => {
-      const key = `date ${tokens[start].text.slice(0, 3)} ${tokens[start + 1].value}`;
+      const key = formatDateKey(tokens[start].text, tokens[start + 1].value);
       return { type: 'term', key, start, end };
     });
 }
@@ -80,9 +90,7 @@ function resolveMinute({ minutes, entry }) {
 export function findTimeFact(claim, { facts }) {
   const candidates = facts.time.filter((fact) => claim.minutes.includes(resolveMinute(fact)));
   const topics = claim.getTopics();
-  const relatedFact = candidates.find(({ entry }) =>
-    topics.some((topic) => entry.topics.has(topic)),
-  );
+  const relatedFact = candidates.find(({ entry }) => topics.some((topic) => entry.hasTopic(topic)));
   const needsTopic = claim.isAmbiguous || (claim.hasSubject() && !claim.isPeriodBound);
   return relatedFact ?? (needsTopic && topics.length > 0 ? undefined : candidates[0]);
 }

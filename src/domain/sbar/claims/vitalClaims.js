@@ -1,7 +1,6 @@
 import findIndex from 'lodash/findIndex.js';
-import range from 'lodash/range.js';
-import sortBy from 'lodash/sortBy.js';
 
+import { indexSpans } from '../../text/spans.js';
 import { createWordSet } from '../../text/vocabulary.js';
 import { getCriticalDirection, getFieldValues, MEASURES } from '../../vitals/measures.js';
 import { removeNonReadings } from '../../vitals/parser/exclusions.js';
@@ -40,23 +39,28 @@ function inferMeasure(annotation, quantity) {
 
 function listLinks(annotation) {
   const links = joinSplitValues(annotation, linkQuantities(annotation));
-  const linkedIndices = new Set(
-    links.flatMap(({ quantity }) => range(quantity.start, quantity.end)),
+  const linkedQuantityAt = indexSpans(
+    annotation.tokens,
+    links.map(({ quantity }) => quantity),
   );
-  const inferredLinks = annotation.quantities.flatMap((quantity) => {
-    const { start, end } = quantity;
-    const measure = linkedIndices.has(start) ? null : inferMeasure(annotation, quantity);
-    return measure && isPlausibleQuantity(measure, quantity)
-      ? { measure, quantity, start, end }
-      : [];
-  });
+  const inferredLinks = annotation.quantities
+    .filter(({ start }) => !linkedQuantityAt[start])
+    .map((quantity) => ({
+      measure: inferMeasure(annotation, quantity),
+      quantity,
+      isReading: false,
+    }))
+    .filter(({ measure, quantity }) => measure && isPlausibleQuantity(measure, quantity));
   const readings = removeNonReadings(annotation, addSurroundings(annotation, links));
   const readingStarts = new Set(readings.map(({ quantity }) => quantity.start));
-  const parsedLinks = links.map((link) => ({
-    isReading: readingStarts.has(link.quantity.start),
-    ...link,
+  const parsedLinks = links.map(({ measure, quantity }) => ({
+    measure,
+    quantity,
+    isReading: readingStarts.has(quantity.start),
   }));
-  return sortBy([...parsedLinks, ...inferredLinks], 'quantity.start');
+  return [...parsedLinks, ...inferredLinks].sort(
+    (first, second) => first.quantity.start - second.quantity.start,
+  );
 }
 
 function getValues({ measure, quantity: { unit } }, numbers, denominators) {
@@ -75,7 +79,7 @@ function splitQuantity({ tokens }, link) {
   const { numbers, denominators, pairs, start, end } = link.quantity;
   if (pairs) return pairs.flatMap((quantity) => splitQuantity({ tokens }, { ...link, quantity }));
   if (numbers.length === 1 && (denominators?.length ?? 1) === 1) {
-    return [{ ...getValues(link, numbers, denominators), start, end }];
+    return [{ start, end, ...getValues(link, numbers, denominators) }];
   }
   const bounds = [
     ...numbers.map((number) => getValues(link, [number])),
@@ -87,14 +91,15 @@ function splitQuantity({ tokens }, link) {
   }
   // One separator token precedes each later bound.
   const ends = [...starts.slice(1).map((index) => index - 1), end];
-  return bounds.map((bound, index) => ({ ...bound, start: starts[index], end: ends[index] }));
+  return bounds.map((bound, index) => ({ start: starts[index], end: ends[index], ...bound }));
 }
 
 /** Returns a claim for each vital sign. `values` is keyed by VitalEntry field name. */
 export function findVitalClaims(annotation) {
-  const { tokens, sentenceAt } = annotation;
+  const { tokens, quantities, sentenceAt } = annotation;
+  if (quantities.length === 0) return [];
   const links = listLinks(annotation);
-  const measureAt = Array(tokens.length).fill(null);
+  const measureAt = tokens.map(() => null);
   for (const { measure, quantity } of links) measureAt.fill(measure, quantity.start, quantity.end);
 
   return links.flatMap((link) => {
@@ -104,13 +109,16 @@ export function findVitalClaims(annotation) {
     return splitQuantity(annotation, link).map((part) => ({
       type: 'vital',
       measure: link.measure,
+      values: part.values,
+      enteredTempF: part.enteredTempF,
+      start: part.start,
+      end: part.end,
       isDecade: tokens[part.start].isDecade,
       isReading: link.isReading,
       isThreshold: followsOrder && !link.isReading,
       isInOrder: hasOrderWord(annotation, sentence, start),
       hasComparator: Boolean(findComparator(annotation, link.quantity)),
       isLatest: isStatedAsLatest(annotation, start, measureAt),
-      ...part,
     }));
   });
 }

@@ -129,7 +129,8 @@ function isName(words, cue) {
 function redactNamesAfterCues(text) {
   let redactedText = '';
   let copiedIndex = 0;
-  for (const match of text.matchAll(CUE_PATTERN)) {
+  // `matchAll` would copy the pattern on each call.
+  for (let match; (match = CUE_PATTERN.exec(text));) {
     const startIndex = match.index + match[0].length;
     const words = readNameWords(
       text.slice(startIndex, startIndex + MAX_LOOKAHEAD_LENGTH),

@@ -24,13 +24,14 @@ export function isChange(tokens, { start, numbers: [firstValue], unit }, secondV
 
 /** Returns `tokens` with "→" for each symbol that directly joins two values: "HR 130 > 88". */
 export function normalizeChangeSymbols(tokens, quantities) {
-  const changeTokens = new Set(
-    quantities.slice(1).flatMap(({ start }, index) => {
-      const previous = quantities[index];
-      const gap = tokens.slice(previous.end, start);
-      const isJoined = gap.every(({ text }) => CHANGE_SYMBOLS.has(text));
-      return isJoined && previous.unit !== 'other' ? gap : [];
-    }),
-  );
-  return tokens.map((token) => (changeTokens.has(token) ? { ...token, text: '→' } : token));
+  const normalizedTokens = [...tokens];
+  quantities.slice(1).forEach(({ start }, index) => {
+    const previous = quantities[index];
+    const gap = tokens.slice(previous.end, start);
+    if (previous.unit === 'other' || !gap.every(({ text }) => CHANGE_SYMBOLS.has(text))) return;
+    gap.forEach((token, offset) => {
+      normalizedTokens[previous.end + offset] = { ...token, text: '→' };
+    });
+  });
+  return normalizedTokens;
 }

@@ -37,16 +37,19 @@ function isReplacedBy(link, nextLink) {
 
 /** Removes each value that is corrected ("76, sorry, 96"), restated or denied ("not 76"). */
 export function applyCorrections({ tokens }, links) {
-  return links.flatMap((link, index) => {
-    const { quantity } = link;
-    if (isReplacedBy(link, links[index + 1]) || tokens[quantity.start - 1]?.text === 'not')
-      return [];
-    const replacedLink = links[index - 1];
-    if (!isReplacedBy(replacedLink, link)) return link;
-    // "150 over 80, sorry, 90" does not say which half it corrects.
-    const isAmbiguous =
-      quantity.isAmbiguous || Boolean(replacedLink.quantity.denominators && !quantity.denominators);
-    const { start, prefix, infix, separation } = link.hasLabel ? link : replacedLink;
-    return { ...link, start, prefix, infix, separation, quantity: { ...quantity, isAmbiguous } };
-  });
+  return links
+    .map((link, index) => {
+      const { quantity } = link;
+      if (isReplacedBy(link, links[index + 1]) || tokens[quantity.start - 1]?.text === 'not')
+        return null;
+      const replacedLink = links[index - 1];
+      if (!isReplacedBy(replacedLink, link)) return link;
+      // "150 over 80, sorry, 90" does not say which half it corrects.
+      const isAmbiguous =
+        quantity.isAmbiguous ||
+        Boolean(replacedLink.quantity.denominators && !quantity.denominators);
+      const { start, prefix, infix, separation } = link.hasLabel ? link : replacedLink;
+      return { ...link, start, prefix, infix, separation, quantity: { ...quantity, isAmbiguous } };
+    })
+    .filter(Boolean);
 }

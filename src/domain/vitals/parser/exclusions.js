@@ -1,5 +1,5 @@
 import { getTokensFrom } from '../../text/clauses.js';
-import { listTimeCues, resolveContexts } from '../../text/context.js';
+import { listTimeCues } from '../../text/context.js';
 import {
   createVocabulary,
   createWordSet,
@@ -170,18 +170,18 @@ function markAmbiguous(link) {
  */
 export function removeNonReadings(annotation, links) {
   if (links.length === 0) return links;
-  const contexts = resolveContexts(annotation.tokens, annotation.clockTimes);
+  const contexts = annotation.getContexts();
   // A cue that heads a list covers each further measure: "goals: SBP 140, HR 80".
   let listedMeasures = [];
   let isAmbiguous = false;
-  return links.flatMap((link, index) => {
+  const checkedLinks = links.map((link, index) => {
     if (
       listedMeasures.length > 0 &&
       continuesList(link) &&
       !listedMeasures.includes(link.measure)
     ) {
       listedMeasures.push(link.measure);
-      return isAmbiguous ? markAmbiguous(link) : [];
+      return isAmbiguous ? markAmbiguous(link) : null;
     }
     const isListHead = isConditional(contexts, link) || isParameter(annotation, link);
     listedMeasures = isListHead && link.hasLabel && link.prefix.length > 0 ? [link.measure] : [];
@@ -192,6 +192,7 @@ export function removeNonReadings(annotation, links) {
     const mayBeDoseReason =
       !isReference && !isConditional(contexts, link) && isDoseReason(annotation, link);
     isAmbiguous = mayBeDoseReason || isPossibleCriticalReading(annotation, contexts, link);
-    return isAmbiguous ? markAmbiguous(link) : [];
+    return isAmbiguous ? markAmbiguous(link) : null;
   });
+  return checkedLinks.filter(Boolean);
 }

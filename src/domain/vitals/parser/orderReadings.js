@@ -88,6 +88,8 @@ function orderByClockTime(links) {
 
 /** Reorders the links of each measure into the order taken. Measures keep their text order. */
 export function orderReadings(links) {
+  const measures = new Set(links.map(({ measure }) => measure));
+  if (measures.size === links.length) return links;
   const iteratorsByMeasure = mapValues(groupBy(links, 'measure'), (measureLinks) =>
     orderByClockTime(orderByWording(measureLinks)).values(),
   );

@@ -175,7 +175,8 @@ function matchQuantity(tokens, start, isReserved) {
   const first = matchNumbers(tokens, start, isReserved);
   const suffix = matchUnit(tokens, first.end);
   const pair = suffix.unit ? null : matchPair(tokens, first, isReserved);
-  const quantity = { start, denominators: null, ...first, ...(pair ?? suffix) };
+  const { denominators = null, isRange = first.isRange, unit, end } = pair ?? suffix;
+  const quantity = { numbers: first.numbers, denominators, unit, isRange, start, end };
 
   const hasYear = tokens[quantity.end]?.text === '/' && tokens[quantity.end + 1]?.kind === 'number';
   if (hasYear && first.numbers[0] <= MAX_DAY_OF_MONTH)
