@@ -74,7 +74,7 @@ function createToken({ 0: source, 1: word, 2: number, index: startIndex }) {
       endIndex,
     };
   }
-  const text = number.replace(/,(?=\d{3})/, '').replace(',', '.');
+  const text = number.includes(',') ? number.replace(/,(?=\d{3})/, '').replace(',', '.') : number;
   const value = parseFloat(text);
   return { kind: 'number', text, startIndex, endIndex, value, isDecade: text.endsWith('s') };
 }

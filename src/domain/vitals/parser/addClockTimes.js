@@ -76,14 +76,14 @@ function splitIntoSets(annotation, links) {
   return sets;
 }
 
-/** Adds `clockTime` to each link that has its own time or whose set of readings has one. */
+/** Sets `clockTime`, in place, on each link that has its own time or whose set of readings has one. */
 export function addClockTimes(annotation, links) {
   if (annotation.clockTimes.length === 0) return links;
   let previousEnd = 0;
-  return splitIntoSets(annotation, links).flatMap((set) => {
+  for (const set of splitIntoSets(annotation, links)) {
     const closingTime = findTrailingTime(annotation, set.at(-1));
     let headingTime = null;
-    return set.map((link, index) => {
+    for (const [index, link] of set.entries()) {
       const isPresent = hasWord([...link.prefix.slice(-1), ...link.infix], PRESENT_WORDS);
       const innerTime = findSpan(annotation.timeAt, listIndices(link.start, link.infix.length));
       const trailingTime = findTrailingTime(annotation, link);
@@ -101,7 +101,8 @@ export function addClockTimes(annotation, links) {
         ? null
         : (innerTime ?? headingTime ?? (isClosed ? closingTime : null));
       const time = trailingTime ?? (hasWord(link.infix, ONSET_WORDS) ? null : setTime);
-      return time ? { clockTime: time.clockTime, ...link } : link;
-    });
-  });
+      if (time) link.clockTime = time.clockTime;
+    }
+  }
+  return links;
 }

@@ -5,7 +5,7 @@ import { isConnector } from './connectors.js';
  * and "HR 1 20" are marked `isAmbiguous`, since storing the first number alone would be wrong.
  */
 export function joinSplitValues({ tokens, quantities, labels }, links) {
-  if (links.length === 0) return links;
+  if (links.length === 0 || quantities.length < 2) return links;
   const quantitiesByStart = new Map(quantities.map((quantity) => [quantity.start, quantity]));
   const labelStarts = new Set(labels.map(({ start }) => start));
   return links.map((link, index) => {

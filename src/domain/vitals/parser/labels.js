@@ -81,7 +81,7 @@ function isHourUnit(tokens, { start }) {
 
 // "spiked" implies a temperature, except in "HR spiked to 104" and "SBP 140 spiked to 190".
 function isSpikeOfOtherMeasure(tokens, { start, end }, previousPhrase) {
-  if (!previousPhrase || !SPIKE_WORDS.has(tokens[start].text)) return false;
+  if (!SPIKE_WORDS.has(tokens[start].text)) return false;
   const gap = tokens.slice(previousPhrase.end, start);
   if (gap.every(({ text }) => AUXILIARY_WORDS.has(text))) return true;
   const number = getTokensFrom(tokens, end, MAX_SPIKE_VALUE_DISTANCE).find(
@@ -97,7 +97,10 @@ function isSpikeOfOtherMeasure(tokens, { start, end }, previousPhrase) {
 export function findLabels(tokens) {
   return findPhrases(LABELS, tokens)
     .filter((phrase) => !isHourUnit(tokens, phrase))
-    .filter((phrase, index, phrases) => !isSpikeOfOtherMeasure(tokens, phrase, phrases[index - 1]))
+    .filter(
+      (phrase, index, phrases) =>
+        index === 0 || !isSpikeOfOtherMeasure(tokens, phrase, phrases[index - 1]),
+    )
     .map(({ tag, start, end }) => {
       const word = end - start === 1 ? tokens[start].text : null;
       const needsUnit = UNIT_DEPENDENT_LABELS.has(word);
