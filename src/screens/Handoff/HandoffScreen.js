@@ -32,7 +32,7 @@ export function HandoffScreen() {
   const summaries = usePatientSummaries();
   const contentStyle = useContentStyle();
   const { copyText, shareText } = useTextExport();
-  if (!shift) return <DeletedRecordScreen />;
+  if (!shift || summaries.length === 0) return <DeletedRecordScreen />;
 
   function getHandoffText() {
     return selectHandoffText(

@@ -28,7 +28,7 @@ async function openHandoff(respond = async () => FIXED_SECTIONS) {
   return { ...app, generate };
 }
 
-async function generateAll(respond) {
+async function generateAllReports(respond) {
   const app = await openHandoff(respond);
   await pressButton('Generate all');
   return app;
@@ -50,30 +50,30 @@ test('lists urgent patients first, with their status', async () => {
 });
 
 test('Generate all has every request in flight at once', async () => {
-  const { generate } = await generateAll(() => new Promise(() => {}));
+  const { generate } = await generateAllReports(() => new Promise(() => {}));
   expect(generate).toHaveBeenCalledTimes(2);
   expect(listRowStatuses()).toEqual(['H.B. Writing…', 'R.M. Writing…', 'K.L. Nothing logged']);
 });
 
 test('a report with a check mark needs review', async () => {
-  await generateAll(async () => ({ ...FIXED_SECTIONS, assessment: 'Lactate 4.3.' }));
+  await generateAllReports(async () => ({ ...FIXED_SECTIONS, assessment: 'Lactate 4.3.' }));
   expect(listRowStatuses()).toContain('R.M. Needs review');
 });
 
 test('one failure does not affect the others', async () => {
-  await generateAll(async ({ bed }) => (bed === '9' ? rejectRequest() : FIXED_SECTIONS));
+  await generateAllReports(async ({ bed }) => (bed === '9' ? rejectRequest() : FIXED_SECTIONS));
   expect(listRowStatuses()).toEqual(['H.B. Failed', 'R.M. Ready', 'K.L. Nothing logged']);
 });
 
 test.each(['Retry all', 'Offline drafts'])('"%s" completes every failed report', async (label) => {
-  const { generate } = await generateAll(rejectRequest);
+  const { generate } = await generateAllReports(rejectRequest);
   generate.mockResolvedValue(FIXED_SECTIONS);
   await pressButton(label);
   expect(screen.getByText('2 of 3 reports ready')).toBeOnTheScreen();
 });
 
 test('Generate the rest requests only the report that is out of date', async () => {
-  const { store, generate } = await generateAll();
+  const { store, generate } = await generateAllReports();
   await act(async () => store.dispatch(addNote({ patientId: 'urgent', text: 'Awake' })));
   expect(listRowStatuses()).toContain('H.B. Out of date');
   generate.mockClear();
@@ -82,7 +82,7 @@ test('Generate the rest requests only the report that is out of date', async () 
 });
 
 test('Share all joins the reports in order and names a patient who has none', async () => {
-  const { services } = await generateAll();
+  const { services } = await generateAllReports();
   await pressButton('Share all');
   expect(services.shareText.mock.lastCall[0].match(/^Bed .*/gm)).toEqual([
     'Bed 9 - H.B. - Jan 9 06:40',
@@ -95,7 +95,7 @@ test.each([
   ['Previous patient', 'Bed 9 · H.B.'],
   ['Next patient', 'Bed 10 · K.L.'],
 ])('"%s" in a report steps to %s', async (label, expectedTitle) => {
-  await generateAll();
+  await generateAllReports();
   await pressButton(/^Bed 2/);
   await pressButton(label);
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
@@ -109,7 +109,17 @@ test('End shift returns to home', async () => {
 });
 
 test('Copy all says how many patients have no report', async () => {
-  await generateAll();
+  await generateAllReports();
   await pressButton('Copy all');
   expect(screen.getByText('Copied · 1 patient has no report')).toBeOnTheScreen();
+});
+
+test('deleting the only patient returns to the patient list', async () => {
+  await renderPatientList();
+  await pressButton('Hand off');
+  await pressButton(/^Bed 2/);
+  await pressButton('Edit patient');
+  await pressButton('Delete patient');
+  await pressButton('Delete');
+  expect(screen.getByText('No patients yet')).toBeOnTheScreen();
 });
