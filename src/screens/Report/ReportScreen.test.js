@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   createFakeReportService,
@@ -16,15 +16,15 @@ import {
 } from '../../../test/userActions.js';
 import { ServiceError } from '../../services/ServiceError.js';
 
-async function generateWith(reportService = createFakeReportService()) {
+async function generateReport(reportService = createFakeReportService()) {
   const activeShift = { notes: [buildNote({ text: 'Lab called, lactate 3.4' })] };
   const app = await renderPatientDetail({ activeShift, services: { reportService } });
   await pressButton('Generate SBAR');
   return app;
 }
 
-function generateWithAssessment(assessment) {
-  return generateWith({ generate: async () => ({ ...FIXED_SECTIONS, assessment }) });
+function generateReportWithAssessment(assessment) {
+  return generateReport({ generate: async () => ({ ...FIXED_SECTIONS, assessment }) });
 }
 
 async function editSituation(text) {
@@ -46,19 +46,19 @@ test('Generate with nothing logged says what to add', async () => {
 });
 
 test('a pending request shows what it is written from', async () => {
-  await generateWith(createFakeReportService({ mode: 'slow' }));
+  await generateReport(createFakeReportService({ mode: 'slow' }));
   expect(screen.getByText(/^From 1 note/)).toBeOnTheScreen();
 });
 
 test('Cancel saves no report', async () => {
-  const { getRecord } = await generateWith(createFakeReportService({ mode: 'slow' }));
+  const { getRecord } = await generateReport(createFakeReportService({ mode: 'slow' }));
   await pressButton('Cancel');
   await advanceTime(SLOW_DELAY_MS);
   expect(getRecord().reports).toEqual([]);
 });
 
 test('a report that arrives after leaving the screen is on the Reports tab', async () => {
-  await generateWith(createFakeReportService({ mode: 'slow' }));
+  await generateReport(createFakeReportService({ mode: 'slow' }));
   await pressButton('Back');
   await openTab('Reports');
   expect(screen.getByText('Writing your report…')).toBeOnTheScreen();
@@ -80,30 +80,30 @@ test('Retry after a failure shows the report', async () => {
     .fn()
     .mockRejectedValueOnce(new ServiceError('UNREACHABLE'))
     .mockResolvedValue(FIXED_SECTIONS);
-  await generateWith({ generate });
+  await generateReport({ generate });
   await pressButton('Retry');
   expect(screen.getByText(FIXED_SECTIONS.situation)).toBeOnTheScreen();
 });
 
 test('malformed output names its cause', async () => {
-  await generateWith(createFakeReportService({ mode: 'malformed' }));
+  await generateReport(createFakeReportService({ mode: 'malformed' }));
   expect(screen.getByText('The report came back incomplete')).toBeOnTheScreen();
 });
 
 test('a record too long for the model offers only the offline draft', async () => {
-  await generateWith({ generate: () => Promise.reject(new ServiceError('RECORD_TOO_LONG')) });
+  await generateReport({ generate: () => Promise.reject(new ServiceError('RECORD_TOO_LONG')) });
   expect(screen.getByRole('button', { name: 'Build offline draft' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 test('a section is saved as it is typed', async () => {
-  const { getRecord } = await generateWith();
+  const { getRecord } = await generateReport();
   await editSituation('Settled.');
   expect(getRecord().reports).toMatchObject([{ situation: 'Settled.', edited: true }]);
 });
 
 test('Regenerate keeps the edited report', async () => {
-  const { getRecord } = await generateWith();
+  const { getRecord } = await generateReport();
   await editSituation('Settled.');
   await pressButton('Done');
   await pressButton('Regenerate');
@@ -111,26 +111,26 @@ test('Regenerate keeps the edited report', async () => {
 });
 
 test('a report says on screen that its record has changed', async () => {
-  await generateWith();
+  await generateReport();
   await reopenAfterNewNote();
   expect(screen.getByText('1 new note since this report')).toBeOnTheScreen();
 });
 
 test('the shared text says that the record has changed', async () => {
-  const { services } = await generateWith();
+  const { services } = await generateReport();
   await reopenAfterNewNote();
   await pressButton('Share');
   expect(services.shareText).toHaveBeenCalledWith(expect.stringMatching(/^Bed 2.*\n.*changed/));
 });
 
 test('an unsupported number is still marked in the shared text', async () => {
-  const { services } = await generateWithAssessment('Lactate 4.3.');
+  const { services } = await generateReportWithAssessment('Lactate 4.3.');
   await pressButton('Share');
   expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining('Lactate 4.3 [check].'));
 });
 
 test('Review corrects an unsupported number', async () => {
-  const { getRecord } = await generateWithAssessment('Lactate 4.3.');
+  const { getRecord } = await generateReportWithAssessment('Lactate 4.3.');
   await pressButton('Review');
   await fillField('Correct it to', '3.4');
   await pressButton('Save correction');
@@ -138,15 +138,24 @@ test('Review corrects an unsupported number', async () => {
 });
 
 test('an accepted number loses its mark but is not claimed to be in the entries', async () => {
-  await generateWithAssessment('Lactate 4.3.');
+  await generateReportWithAssessment('Lactate 4.3.');
   await pressButton('Review');
   await pressButton('It’s right');
   expect(screen.getByText('Lactate 4.3.')).toBeOnTheScreen();
   expect(screen.getByText('Read it through before you share.')).toBeOnTheScreen();
 });
 
+test('a double tap accepts only one unsupported number', async () => {
+  const { getRecord } = await generateReportWithAssessment('Lactate 4.3. Potassium 5.9.');
+  await pressButton('Review');
+  fireEvent.press(screen.getByRole('button', { name: 'It’s right' }));
+  await advanceTime(200);
+  await pressButton('It’s right');
+  expect(getRecord().reports[0].assessment).toContain('Lactate 4.3. Potassium 5.9 [check].');
+});
+
 test('Sources shows a number beside its entry', async () => {
-  await generateWithAssessment('Lactate 3.4.');
+  await generateReportWithAssessment('Lactate 3.4.');
   await pressButton('Sources');
   const sheet = within(screen.getByLabelText('Sources'));
   expect(sheet.getByText('3.4')).toBeOnTheScreen();

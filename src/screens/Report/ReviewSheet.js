@@ -8,6 +8,7 @@ import { formatPatientTitle, joinParts } from '../../components/displayText.js';
 import { TextField } from '../../components/fields/TextField.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
 import { Highlight, Text } from '../../components/Text.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { useCurrentOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
 import { selectReport } from '../../store/selectors/reportSelectors.js';
@@ -35,6 +36,7 @@ function MarkedSentence({ text, mark }) {
 export function ReviewSheet({ patient, reportId, onOpenSources }) {
   const dispatch = useDispatch();
   const { closeOverlay } = useCurrentOverlay();
+  const runGuarded = useDoubleTapGuard();
   const report = useSelector((state) => selectReport(state, patient.id, reportId));
   const [correction, setCorrection] = useState('');
   const marks = listReportMarks(report);
@@ -56,7 +58,7 @@ export function ReviewSheet({ patient, reportId, onOpenSources }) {
       <Button
         variant="outlined"
         label={t('reports.acceptClaim')}
-        onPress={() => resolveMark(mark.claimText)}
+        onPress={() => runGuarded(() => resolveMark(mark.claimText))}
       />
       <Button
         label={t('reports.fixClaim')}
