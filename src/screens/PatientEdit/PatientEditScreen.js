@@ -45,11 +45,12 @@ function AllergyChoices() {
 }
 
 export function PatientEditScreen({ route }) {
+  const patientId = route.params?.patientId;
   const dispatch = useDispatch();
-  const patient = usePatient(route.params?.patientId);
+  const patient = usePatient(patientId);
   const form = useForm({ defaultValues: buildFormValues(patient) });
 
-  const bedWarning = useBedWarning(form.control, patient?.id);
+  const bedWarning = useBedWarning(form.control, patientId);
   const confirmDeletion = usePatientDeletion(patient);
 
   function savePatient(values) {
@@ -61,10 +62,10 @@ export function PatientEditScreen({ route }) {
   return (
     <FormScreen
       form={form}
-      title={t(patient ? 'patients.edit' : 'patients.add')}
+      title={t(patientId ? 'patients.edit' : 'patients.add')}
       subtitle={patient && formatPatientTitle(patient)}
       onSave={savePatient}
-      canAddAnother={!route.params?.patientId}
+      canAddAnother={!patientId}
       deletion={patient && { label: t('patients.delete'), onDelete: confirmDeletion }}
     >
       <FieldRow>
