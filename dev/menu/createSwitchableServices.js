@@ -4,7 +4,7 @@ import { DEFAULT_MODE, SWITCHABLE_SERVICES } from './switchableServices.js';
 
 /**
  * Returns `services` in which each switchable service delegates to the implementation that
- * `setServiceMode` last selected. The store keeps its services for life, hence the proxies.
+ * `setServiceMode` last selected. Proxies are needed because the store captures its services once.
  */
 export function createSwitchableServices(realServices) {
   const selectedServices = { ...realServices };

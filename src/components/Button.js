@@ -6,7 +6,7 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** `variant` is `filled`, `tonal`, `outlined` or `text`. */
+/** `variant` is `filled`, `tonal`, `outlined` or `text`. Returns undefined without one. */
 function useButtonColors(variant, isDestructive) {
   const { colors, tones } = useTheme();
   const tone = isDestructive ? tones.urgent : tones.action;

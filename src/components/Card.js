@@ -4,13 +4,19 @@ import { Divider, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/tokens.js';
 
-/** `tone` colours the border. */
-export function Card({ tone, style, ...viewProps }) {
+/** `tone` colours the border. An open edge has no border, so adjacent cards look like one. */
+export function Card({ tone, hasOpenTop, hasOpenBottom, style, ...viewProps }) {
   const { colors, tones } = useTheme();
   const borderColor = tones[tone]?.accent ?? colors.outlineVariant;
   return (
     <View
-      style={[styles.card, { backgroundColor: colors.surface, borderColor }, style]}
+      style={[
+        styles.card,
+        { backgroundColor: colors.surface, borderColor },
+        hasOpenTop && styles.openTop,
+        hasOpenBottom && styles.openBottom,
+        style,
+      ]}
       {...viewProps}
     />
   );
@@ -33,7 +39,7 @@ export function ListCard({ children }) {
 /** One row of a card whose rows are the items of a virtualised list. */
 export function ListCardItem({ isFirst, isLast, children }) {
   return (
-    <Card style={[styles.listCard, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+    <Card hasOpenTop={!isFirst} hasOpenBottom={!isLast} style={styles.listCard}>
       {!isFirst && <Divider bold style={styles.divider} />}
       {children}
     </Card>

@@ -46,8 +46,8 @@ export function ChipButton({ label, icon, tone, isStruckThrough, ...touchablePro
   );
 }
 
-export function ChipRow({ style, ...viewProps }) {
-  return <View style={[styles.row, style]} {...viewProps} />;
+export function ChipRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

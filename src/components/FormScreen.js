@@ -32,7 +32,8 @@ export function FormScreen({ form, title, subtitle, onSave, canAddAnother, delet
   const confirmDiscard = useDiscardConfirmation();
   const route = useRoute();
   const showToast = useToast();
-  // `close` or `addAnother` once the form is finished. Leaving waits for the guard below to lift.
+  // `close` or `addAnother` once the form is finished. Navigation runs in an effect, after
+  // usePreventRemove is disabled.
   const [nextStep, setNextStep] = useState(null);
   const isFinished = nextStep !== null;
   const { isDirty, isSubmitting } = form.formState;

@@ -2,8 +2,9 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { formatDose } from '../domain/medications/formatDose.js';
-import { formatClockTime } from '../domain/time/formatTime.js';
+import { formatClockTime, formatEventTime } from '../domain/time/formatTime.js';
 import { formatReading } from '../domain/vitals/formatReading.js';
+import { MEASURES } from '../domain/vitals/measures.js';
 import { t } from '../i18n/index.js';
 
 const VITAL_SPACING_PATTERN = /(?:BP|HR|Temp|SpO2|RR|Pain) \d| °/g;
@@ -21,6 +22,11 @@ export function preventLineBreaks(text) {
 
 export function formatPatientTitle({ bed, alias }) {
   return t('patients.title', { bed, alias });
+}
+
+/** Returns "Bed 2 · R.M. · 06:15" for a note or vital entry at `time`. */
+export function formatEntrySubtitle(patient, time, now) {
+  return joinParts(formatPatientTitle(patient), formatEventTime(time, now));
 }
 
 /** Returns "67 M", leaving out what is unknown. */
@@ -44,6 +50,22 @@ export function typesetVitals(text) {
 /** Keeps each amount beside its unit. Not for copied text. */
 export function typesetDoses(text) {
   return text.replace(DOSE_SPACING_PATTERN, preventLineBreaks);
+}
+
+export function getMeasureLabel(measure) {
+  return typesetVitals(MEASURES[measure].label);
+}
+
+export function getMeasureUnit(measure, tempUnit) {
+  return measure === 'tempC' ? `°${tempUnit}` : MEASURES[measure].unit;
+}
+
+/** Returns a reading with its time, for screen readers. */
+export function formatTimedReading(reading, { now, tempUnit }) {
+  return t('notes.readingAt', {
+    reading: formatReading(reading, tempUnit),
+    time: formatEventTime(reading.recordedAt, now),
+  });
 }
 
 export function formatDisplayReading(reading, tempUnit) {

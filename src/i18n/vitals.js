@@ -6,7 +6,7 @@ export const vitals = {
   saved: 'Saved {{readings}}',
   emptyTitle: 'No vitals yet',
   emptyMessage: 'Add a set here, or type them in a quick note.',
-  endedEmptyTitle: 'No vitals were recorded',
+  noneRecorded: 'No vitals were recorded',
   thisShift: 'This shift',
   time: 'Time',
   notRecorded: 'Not recorded',

@@ -14,7 +14,7 @@ function getTone({ error, warning, isActive }) {
 }
 
 /** The outline, label and message that every field shares. It sits on the `surface` colour. */
-export function FieldFrame({ label, error, warning, hint, isActive, style, children }) {
+export function FieldFrame({ label, error, warning, hint, isActive, children }) {
   const { colors, tones } = useTheme();
   const tone = getTone({ error, warning, isActive });
   const message = error || warning || hint;
@@ -24,7 +24,7 @@ export function FieldFrame({ label, error, warning, hint, isActive, style, child
       ? { borderColor: colors.outline, borderWidth: 1, padding: 1 }
       : { borderColor: tones[tone].accent, borderWidth: 2 };
   return (
-    <View style={style}>
+    <View>
       <Text
         aria-hidden
         variant="labelMedium"

@@ -25,7 +25,6 @@ export function TextField({
   hint,
   suffix,
   wrapsText,
-  style,
   inputStyle,
   onBlur,
   ...inputProps
@@ -44,7 +43,6 @@ export function TextField({
       warning={warning}
       hint={hint}
       isActive={isFocused}
-      style={style}
     >
       <TextInput
         aria-label={label}

@@ -11,10 +11,11 @@ import { SPACING } from '../../constants/tokens.js';
 import { isItemOverdue } from '../../domain/due/listDueItems.js';
 import { useDueItems } from '../../hooks/useDueItems.js';
 import { useNow } from '../../hooks/useNow.js';
+import { useUndoScope } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
 import { selectUntimedMedications } from '../../store/selectors/dueSelectors.js';
 import { selectActiveShift } from '../../store/selectors/shiftSelectors.js';
-import { DueRow } from './DueRow.js';
+import { DueRow } from '../../components/due/DueRow.js';
 import { UntimedMedicationRow } from './UntimedMedicationRow.js';
 
 function buildSections(items, untimedMedications, now) {
@@ -39,6 +40,7 @@ export function DueScreen() {
   const shift = useSelector(selectActiveShift);
   const sections = buildSections(useDueItems(), useSelector(selectUntimedMedications), now);
   const contentStyle = useContentStyle();
+  useUndoScope();
 
   function renderItem({ item, index, section }) {
     return (

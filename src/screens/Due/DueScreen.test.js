@@ -21,7 +21,7 @@ const DOSE_TIME = new Date('2027-01-09T07:00').toISOString();
 const OVERDUE_TIME = new Date('2027-01-09T06:00').toISOString();
 const MARK_GIVEN = 'Mark given: Lisinopril';
 
-function renderWard({ taskCount = 1, taskDueAt = OVERDUE_TIME, services } = {}) {
+function renderDueItems({ taskCount = 1, taskDueAt = OVERDUE_TIME, services } = {}) {
   const activeShift = {
     patients: [buildPatient(), buildPatient({ id: 'patient-2', bed: '9', alias: 'H.B.' })],
     medications: [buildMedication({ nextDueAt: DOSE_TIME })],
@@ -31,7 +31,7 @@ function renderWard({ taskCount = 1, taskDueAt = OVERDUE_TIME, services } = {}) 
 }
 
 async function renderWithReminders(options) {
-  const app = await renderWard(options);
+  const app = await renderDueItems(options);
   await pressButton('Settings');
   await pressControl('switch', 'Reminders');
   await pressButton('Back');
@@ -50,25 +50,25 @@ async function expectMedsTab() {
 
 describe('Due next', () => {
   test('home counts the overdue items that it omits', async () => {
-    await renderWard({ taskCount: 5 });
+    await renderDueItems({ taskCount: 5 });
     expect(screen.getByText('2 more overdue')).toBeOnTheScreen();
   });
 
   test('See all lists every item', async () => {
-    await renderWard({ taskCount: 4 });
+    await renderDueItems({ taskCount: 4 });
     await pressButton('See all');
     expect(screen.getAllByRole('button', { name: /since 06:00$|due 07:00$/ })).toHaveLength(5);
   });
 
   test('the list is empty after its patient is deleted', async () => {
-    const { store } = await renderWard({ taskCount: 0 });
+    const { store } = await renderDueItems({ taskCount: 0 });
     await pressButton('See all');
     await act(async () => store.dispatch(patientDeleted('patient-1')));
     expect(screen.getByRole('heading', { name: 'Nothing due' })).toBeOnTheScreen();
   });
 
   test("a row opens its patient's tab", async () => {
-    await renderWard();
+    await renderDueItems();
     await pressButton(/^Lisinopril/);
     await expectMedsTab();
   });
@@ -151,12 +151,12 @@ describe('a tap', () => {
   test('opens the tab from a cold start', async () => {
     const notifier = createFakeNotifier();
     notifier.tapNotification(DOSE_TIME);
-    await renderWard({ services: { notifier } });
+    await renderDueItems({ services: { notifier } });
     await expectMedsTab();
   });
 
   test('changes the tab of the patient on screen', async () => {
-    const app = await renderWard();
+    const app = await renderDueItems();
     await pressButton(/^Lisinopril/);
     await openTab('Vitals');
     await tapReminder(app);
@@ -164,7 +164,7 @@ describe('a tap', () => {
   });
 
   test('for two patients opens the list', async () => {
-    await tapReminder(await renderWard({ taskDueAt: DOSE_TIME }));
+    await tapReminder(await renderDueItems({ taskDueAt: DOSE_TIME }));
     expect(screen.getByText('Coming up · 2')).toBeOnTheScreen();
   });
 
@@ -178,7 +178,7 @@ describe('a tap', () => {
     ['form', /^Edit patient/, 'Diagnosis'],
   ])("over another patient's %s", (description, buttonName, fieldLabel) => {
     beforeEach(async () => {
-      const app = await renderWard();
+      const app = await renderDueItems();
       await pressButton(/^Repeat lactate/);
       await pressButton(buttonName);
       await fillField(fieldLabel, 'Draft');
@@ -205,4 +205,19 @@ test('a scheduled medication with no due time leads from home to its form', asyn
   await pressButton('1 med has no due time');
   await pressButton('Lisinopril');
   expect(screen.getByRole('button', { name: 'Next due: Not set' })).toBeOnTheScreen();
+});
+
+test('Undo for a deleted medication is not shown under another patient', async () => {
+  await renderApp({
+    activeShift: {
+      patients: [buildPatient(), buildPatient({ id: 'patient-2', bed: '9', alias: 'H.B.' })],
+      medications: [buildMedication()],
+      tasks: [buildTask({ patientId: 'patient-2', dueAt: OVERDUE_TIME })],
+    },
+  });
+  await pressButton('See all');
+  await pressButton('Lisinopril');
+  await pressButton('Delete medication');
+  await pressButton(/Repeat lactate/);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

@@ -8,7 +8,7 @@ import { useAppLock } from '../../hooks/useAppLock.js';
 import { useAppStateChange } from '../../hooks/useAppStateChange.js';
 import { t } from '../../i18n/index.js';
 
-function leaveApp() {
+function exitApp() {
   BackHandler.exitApp();
   return true;
 }
@@ -31,7 +31,7 @@ function UnlockPrompt({ onUnlock }) {
     Keyboard.dismiss();
     promptOnMount();
     // Android back must not reach the screens and forms under the lock.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', leaveApp);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
     return () => subscription.remove();
   }, []);
 

@@ -9,7 +9,7 @@ import { fillField, pressButton } from '../../../test/userActions.js';
 
 const activeShift = { settings: { isAppLockEnabled: true } };
 
-async function leaveAndReturn({ services }, durationMs) {
+async function simulateBackgroundPeriod({ services }, durationMs) {
   jest.spyOn(services.authenticator, 'authenticateUser').mockResolvedValueOnce(false);
   await changeAppState('background');
   jest.setSystemTime(Date.now() + durationMs);
@@ -47,7 +47,7 @@ test.each([
   [60_000, 'Wardbrief is locked'],
   [-3_600_000, 'Wardbrief is locked'],
 ])('after %i ms away the app shows %j', async (durationMs, expectedHeading) => {
-  await leaveAndReturn(await renderPatientDetail({ activeShift }), durationMs);
+  await simulateBackgroundPeriod(await renderPatientDetail({ activeShift }), durationMs);
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });
 
@@ -91,7 +91,7 @@ test('locking keeps a half-filled form', async () => {
   const app = await renderPatientDetail({ activeShift });
   await pressButton('Edit patient');
   await fillField('Allergies', 'Latex');
-  await leaveAndReturn(app, 60_000);
+  await simulateBackgroundPeriod(app, 60_000);
   await pressButton('Unlock');
   expect(screen.getByLabelText('Allergies')).toHaveDisplayValue('Latex');
 });
@@ -99,7 +99,7 @@ test('locking keeps a half-filled form', async () => {
 test('locking keeps a recording', async () => {
   const app = await renderPatientDetail({ activeShift });
   await pressButton('Dictate a note');
-  await leaveAndReturn(app, 60_000);
+  await simulateBackgroundPeriod(app, 60_000);
   await pressButton('Unlock');
   expect(screen.getByLabelText('Transcript')).toHaveDisplayValue(FAKE_TRANSCRIPT);
 });

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button.js';
-import { Chip } from '../../components/Chip.js';
 import { joinParts, preventLineBreaks, formatDosage } from '../../components/displayText.js';
+import { MedicationStatusChip } from '../../components/MedicationStatusChip.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/tokens.js';
@@ -14,11 +14,6 @@ import { t } from '../../i18n/index.js';
 
 // Scales with the text, so that the button wraps below large text.
 const MIN_DETAILS_WIDTH = 140;
-
-const STATUS_CHIP_PROPS = {
-  held: { icon: 'pause', tone: 'warning', label: t('medications.statuses.held') },
-  stopped: { icon: 'stop', tone: 'neutral', label: t('medications.statuses.stopped') },
-};
 
 function DoseTimes({ medication }) {
   const { patientId, lastGivenAt, nextDueAt } = medication;
@@ -66,7 +61,7 @@ export function MedicationRow({ medication, isEditable, onEdit, onMarkGiven }) {
           {Boolean(dosageText) && <Text variant="bodySmall">{dosageText}</Text>}
           <DoseTimes medication={medication} />
         </View>
-        {!isActive && <Chip {...STATUS_CHIP_PROPS[status]} />}
+        <MedicationStatusChip status={status} />
       </Details>
       {isActive && isEditable && (
         <Button

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useContext } from 'react';
+import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Button } from '../../components/Button.js';
 import { ListCard } from '../../components/Card.js';
-import { EmptyState } from '../../components/EmptyState.js';
+import { EmptyTab } from '../../components/EmptyTab.js';
 import { ScreenContent } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { groupMedications } from '../../domain/medications/groupMedications.js';
 import { useHeaderCollapse } from '../../hooks/useHeaderCollapse.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
-import { ToastContext } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
 import { selectMedications } from '../../store/selectors/patientSelectors.js';
 import { MedicationRow } from './MedicationRow.js';
@@ -18,7 +16,6 @@ import { useMarkGiven } from './useMarkGiven.js';
 
 export function MedsTab({ patientId }) {
   const navigation = useNavigation();
-  const { hideToast } = useContext(ToastContext);
   const scrollProps = useHeaderCollapse();
   const markGiven = useMarkGiven();
   const isEditable = useIsPatientEditable(patientId);
@@ -30,21 +27,18 @@ export function MedsTab({ patientId }) {
   };
 
   function openForm(medicationId) {
-    // The toast's Undo would change the medication after the form has read it.
-    hideToast();
     navigation.navigate('MedicationEdit', { patientId, medicationId });
   }
 
   if (groups.length === 0) {
     return (
-      <EmptyState
-        isCompact
+      <EmptyTab
         icon="pill"
         title={t(isEditable ? 'medications.emptyTitle' : 'medications.noneRecorded')}
-        message={isEditable && t('medications.emptyMessage')}
-      >
-        {addAction && <Button variant="tonal" {...addAction} />}
-      </EmptyState>
+        message={t('medications.emptyMessage')}
+        action={addAction}
+        isEditable={isEditable}
+      />
     );
   }
   return (

@@ -86,3 +86,11 @@ test("a due time just after the last dose is tomorrow's, not overdue", async () 
   await pickClockTime('Next due', '06:00');
   expect(screen.getByText('Tomorrow 06:00')).toBeOnTheScreen();
 });
+
+test("opening a medication's form removes Undo for its dose", async () => {
+  await openMedsTab();
+  await pressButton('Mark given: Cefepime');
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  await pressButton(/^Cefepime/);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});

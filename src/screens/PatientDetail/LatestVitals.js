@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { typesetVitals, formatCompactTime } from '../../components/displayText.js';
+import {
+  formatCompactTime,
+  formatTimedReading,
+  getMeasureLabel,
+} from '../../components/displayText.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../constants/tokens.js';
-import { formatEventTime } from '../../domain/time/formatTime.js';
-import { formatReading, formatReadingValue } from '../../domain/vitals/formatReading.js';
+import { formatReadingValue } from '../../domain/vitals/formatReading.js';
 import { isCriticalReading, MEASURE_KEYS, MEASURES } from '../../domain/vitals/measures.js';
 import { getLatestReadings } from '../../domain/vitals/vitalEntries.js';
 import { useDisplayOptions } from '../../hooks/useDisplayOptions.js';
@@ -14,11 +17,8 @@ import { t } from '../../i18n/index.js';
 
 const VALUE_SUFFIXES = { tempC: '°', spo2: '%' };
 
-function describeReading(reading, { now, tempUnit }) {
-  const description = t('notes.readingAt', {
-    reading: formatReading(reading, tempUnit),
-    time: formatEventTime(reading.recordedAt, now),
-  });
+function describeReading(reading, options) {
+  const description = formatTimedReading(reading, options);
   return isCriticalReading(reading)
     ? t('notes.criticalReading', { reading: description })
     : description;
@@ -47,7 +47,7 @@ function VitalTile({ measure, reading, options }) {
       <View style={styles.label}>
         {isCritical && <Icon name="alert" size={11} color={captionColor} />}
         <TileText variant="labelSmall" color={captionColor}>
-          {typesetVitals(label)}
+          {getMeasureLabel(measure)}
         </TileText>
       </View>
       <TileText variant="titleMedium" weight="bold" color={reading ? onContainer : accent}>

@@ -56,7 +56,7 @@ function TabButton({ name, isSelected, onPress }) {
   );
 }
 
-/** The quick-note row, and under it the tabs, which give way to the keyboard. */
+/** The quick-note row, and under it the tabs, which are hidden while the keyboard is visible. */
 export function PatientBottomBar({ patientId, tabState, onSelectTab }) {
   const isEditable = useIsPatientEditable(patientId);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);

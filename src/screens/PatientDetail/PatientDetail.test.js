@@ -63,7 +63,7 @@ describe('quick note', () => {
     expect(screen.getByLabelText('Quick note')).toHaveDisplayValue('HR 72');
   });
 
-  test('Undo does not follow the nurse to another patient', async () => {
+  test('Undo is hidden when the screen loses focus', async () => {
     await renderPatientDetail({ activeShift: { patients: TWO_PATIENTS } });
     await sendQuickNote('HR 72');
     await pressButton('Back');

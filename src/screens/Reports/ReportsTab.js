@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 import { Banner } from '../../components/Banner.js';
-import { Button } from '../../components/Button.js';
 import { ListCard } from '../../components/Card.js';
 import { joinParts } from '../../components/displayText.js';
-import { EmptyState } from '../../components/EmptyState.js';
+import { EmptyTab } from '../../components/EmptyTab.js';
 import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
 import { ScreenContent } from '../../components/Screen.js';
@@ -45,14 +44,13 @@ export function ReportsTab({ patientId }) {
 
   if (!latestReport && !request) {
     return (
-      <EmptyState
-        isCompact
+      <EmptyTab
         icon="file-document-outline"
         title={t('reports.emptyTitle')}
-        message={isEditable && t('reports.emptyMessage')}
-      >
-        {offlineAction && <Button variant="tonal" {...offlineAction} />}
-      </EmptyState>
+        message={t('reports.emptyMessage')}
+        action={offlineAction}
+        isEditable={isEditable}
+      />
     );
   }
   return (

@@ -14,7 +14,7 @@ import { useReminderSetting } from '../../hooks/useReminderSetting.js';
 import { t } from '../../i18n/index.js';
 import { selectSettings } from '../../store/selectors/settingsSelectors.js';
 import { settingsChanged } from '../../store/slices/settingsSlice.js';
-import { RemindersBlockedCard } from '../Due/RemindersBlockedCard.js';
+import { RemindersBlockedCard } from '../../components/due/RemindersBlockedCard.js';
 import { ChoiceRow } from './ChoiceRow.js';
 import { SwitchRow } from './SwitchRow.js';
 

@@ -67,7 +67,7 @@ test.each([
 });
 
 describe('Keep past shifts', () => {
-  async function chooseOneDayAt(time) {
+  async function selectOneDayRetention(time) {
     const { store } = await openSettings();
     await act(() => store.dispatch(endShift()));
     jest.setSystemTime(new Date(time));
@@ -76,8 +76,8 @@ describe('Keep past shifts', () => {
     return () => selectPastShifts(store.getState()).length;
   }
 
-  test('shortening it says how many shifts will go, before deleting them', async () => {
-    const countPastShifts = await chooseOneDayAt('2027-01-12T12:00');
+  test('shortening it says how many shifts will be deleted, before deleting them', async () => {
+    const countPastShifts = await selectOneDayRetention('2027-01-12T12:00');
     expect(screen.getByText('Delete 1 past shift now?')).toBeOnTheScreen();
     expect(countPastShifts()).toBe(1);
     await pressButton('Delete');
@@ -85,7 +85,7 @@ describe('Keep past shifts', () => {
   });
 
   test('a shift is deleted when it passes the limit', async () => {
-    const countPastShifts = await chooseOneDayAt('2027-01-10T06:39');
+    const countPastShifts = await selectOneDayRetention('2027-01-10T06:39');
     expect(countPastShifts()).toBe(1);
     await advanceTime(180_000);
     expect(countPastShifts()).toBe(0);

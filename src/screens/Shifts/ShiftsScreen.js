@@ -12,7 +12,7 @@ import { SPACING } from '../../constants/tokens.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
 import { selectActiveShift, selectPastShifts } from '../../store/selectors/shiftSelectors.js';
-import { DueNext } from '../Due/DueNext.js';
+import { DueNext } from './DueNext.js';
 import { ActiveShiftCard } from './ActiveShiftCard.js';
 import { PastShiftRow } from './PastShiftRow.js';
 import { ShiftsHeader } from './ShiftsHeader.js';

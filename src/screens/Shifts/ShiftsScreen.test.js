@@ -130,6 +130,13 @@ describe('an ended shift', () => {
     },
   );
 
+  test('does not ask for a note on an empty Timeline', async () => {
+    await reopenEndedShift({});
+    await pressButton(/^Bed 2/);
+    expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Type a note/)).toBeNull();
+  });
+
   test('still shares its reports', async () => {
     const { services } = await reopenEndedShift({ reports: [buildReport()] });
     await pressButton(/^Bed 2/);
@@ -170,7 +177,7 @@ describe('carrying patients over', () => {
     await pressButton(/^Bed 2.*Check against the chart$/);
   }
 
-  test('notes stay behind', async () => {
+  test('notes are not copied', async () => {
     await carryPatientOver();
     expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
   });

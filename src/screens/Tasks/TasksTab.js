@@ -2,10 +2,9 @@ import { Fragment } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Button } from '../../components/Button.js';
 import { ListCard } from '../../components/Card.js';
 import { joinParts } from '../../components/displayText.js';
-import { EmptyState } from '../../components/EmptyState.js';
+import { EmptyTab } from '../../components/EmptyTab.js';
 import { useContentStyle } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { groupTasks } from '../../domain/tasks/groupTasks.js';
@@ -58,14 +57,13 @@ export function TasksTab({ patientId }) {
 
   if (groups.length === 0) {
     return (
-      <EmptyState
-        isCompact
+      <EmptyTab
         icon="checkbox-marked-circle-outline"
         title={t(isEditable ? 'tasks.emptyTitle' : 'tasks.noneRecorded')}
-        message={isEditable && t('tasks.emptyMessage')}
-      >
-        {addAction && <Button variant="tonal" {...addAction} />}
-      </EmptyState>
+        message={t('tasks.emptyMessage')}
+        action={addAction}
+        isEditable={isEditable}
+      />
     );
   }
   return (

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { Banner } from '../../components/Banner.js';
 import { Card, ListCard } from '../../components/Card.js';
+import { getMeasureUnit } from '../../components/displayText.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen, ScreenContent } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -38,7 +39,7 @@ export function ThresholdsScreen() {
         </Banner>
         <SectionHeader title={t('settings.urgentVitals')} />
         <ListCard>
-          {Object.values(MEASURES).flatMap(({ unit, fields }) =>
+          {Object.entries(MEASURES).flatMap(([measure, { fields }]) =>
             Object.entries(fields).map(([fieldName, { critical }]) => (
               <ListRow
                 key={fieldName}
@@ -47,7 +48,7 @@ export function ThresholdsScreen() {
                 subtitle={formatThresholds(fieldName, critical, tempUnit)}
                 status={
                   <Text variant="bodySmall" tone="neutral">
-                    {fieldName === 'tempC' ? `°${tempUnit}` : unit}
+                    {getMeasureUnit(measure, tempUnit)}
                   </Text>
                 }
               />

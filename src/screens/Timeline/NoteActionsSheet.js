@@ -1,11 +1,10 @@
 import { useDispatch } from 'react-redux';
 
 import { BedAvatar } from '../../components/BedAvatar.js';
-import { formatPatientTitle, joinParts } from '../../components/displayText.js';
+import { formatEntrySubtitle, formatPatientTitle } from '../../components/displayText.js';
 import { NoteEditSheet } from '../../components/notes/NoteEditSheet.js';
 import { ActionSheet } from '../../components/overlays/ActionSheet.js';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog.js';
-import { formatEventTime } from '../../domain/time/formatTime.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
@@ -19,8 +18,8 @@ import {
   toggleNoteUrgency,
   updateNote,
 } from '../../store/thunks/noteThunks.js';
-import { useVoiceNoteDiscard } from '../VoiceNote/useVoiceNoteDiscard.js';
-import { VoiceDraftSheet } from '../VoiceNote/VoiceDraftSheet.js';
+import { useVoiceNoteDiscard } from '../../components/voice/useVoiceNoteDiscard.js';
+import { VoiceDraftSheet } from '../../components/voice/VoiceDraftSheet.js';
 
 export function NoteActionsSheet({ note }) {
   const dispatch = useDispatch();
@@ -28,10 +27,7 @@ export function NoteActionsSheet({ note }) {
   const showToast = useToast();
   const confirmAction = useConfirmation();
   const discardVoiceNote = useVoiceNoteDiscard(note);
-  const subtitle = joinParts(
-    formatPatientTitle(usePatient(note.patientId)),
-    formatEventTime(note.createdAt, useNow()),
-  );
+  const subtitle = formatEntrySubtitle(usePatient(note.patientId), note.createdAt, useNow());
   const otherPatients = usePatientSummaries()
     .map(({ patient }) => patient)
     .filter(({ id }) => id !== note.patientId);

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/tokens.js';
 import { isUnfinishedVoiceNote } from '../../domain/notes/voiceNotes.js';
 import { t } from '../../i18n/index.js';
-import { formatVoiceStatus } from '../VoiceNote/voiceDisplay.js';
+import { formatVoiceStatus } from '../../components/voice/voiceDisplay.js';
 
 function getUrgencyCaption({ note, vitals }) {
   if (!note?.isUrgent && !vitals.some((entry) => entry.isUrgent)) return null;

@@ -14,12 +14,12 @@ import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
-import { RecordingRow } from '../VoiceNote/RecordingRow.js';
-import { VoiceDraftSheet } from '../VoiceNote/VoiceDraftSheet.js';
+import { RecordingRow } from '../../components/voice/RecordingRow.js';
+import { VoiceDraftSheet } from '../../components/voice/VoiceDraftSheet.js';
 import { NoteActionsSheet } from './NoteActionsSheet.js';
 import { TimelineCaptions } from './TimelineCaptions.js';
 import { TimelineReadings } from './TimelineReadings.js';
-import { VitalEntryActionsSheet } from './VitalEntryActionsSheet.js';
+import { VitalEntryActionsSheet } from '../../components/VitalEntryActionsSheet.js';
 
 function TimelineItemCard({ item }) {
   const openOverlay = useOpenOverlay();

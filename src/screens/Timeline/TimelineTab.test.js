@@ -58,7 +58,7 @@ test.each([
   expect(getRecord().notes).toMatchObject([{ isUrgent: expectedIsUrgent }]);
 });
 
-test('moving a note takes its vitals along', async () => {
+test('moving a note moves its vitals', async () => {
   const { getRecord } = await openNoteActions('pulse 72');
   await pressButton('Move to another patient');
   await pressButton('Bed 9 · H.B.');

@@ -1,13 +1,14 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card.js';
+import { getMeasureLabel, getMeasureUnit } from '../../components/displayText.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/tokens.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
 import { t } from '../../i18n/index.js';
 import { ReadingValue } from './ReadingValue.js';
 import { TrendLine } from './TrendLine.js';
-import { describeTrend, getMeasureLabel, getMeasureUnit } from './vitalsDisplay.js';
+import { describeTrend } from './vitalsDisplay.js';
 
 const CHART_HEIGHT = 56;
 const MIN_CARD_WIDTH = 136;

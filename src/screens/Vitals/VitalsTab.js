@@ -3,8 +3,7 @@ import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
+import { EmptyTab } from '../../components/EmptyTab.js';
 import { useContentStyle } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { SPACING } from '../../constants/tokens.js';
@@ -33,14 +32,13 @@ export function VitalsTab({ patientId }) {
 
   if (entries.length === 0) {
     return (
-      <EmptyState
-        isCompact
+      <EmptyTab
         icon="heart-pulse"
-        title={t(isEditable ? 'vitals.emptyTitle' : 'vitals.endedEmptyTitle')}
-        message={isEditable && t('vitals.emptyMessage')}
-      >
-        {addAction && <Button variant="tonal" {...addAction} />}
-      </EmptyState>
+        title={t(isEditable ? 'vitals.emptyTitle' : 'vitals.noneRecorded')}
+        message={t('vitals.emptyMessage')}
+        action={addAction}
+        isEditable={isEditable}
+      />
     );
   }
   return (

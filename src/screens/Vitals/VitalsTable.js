@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Card } from '../../components/Card.js';
-import { formatCompactTime } from '../../components/displayText.js';
+import { formatCompactTime, getMeasureLabel } from '../../components/displayText.js';
 import { Text, TextSpan } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/tokens.js';
@@ -13,9 +13,9 @@ import { MEASURE_KEYS } from '../../domain/vitals/measures.js';
 import { getEntryReadings } from '../../domain/vitals/vitalEntries.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
-import { VitalEntryActionsSheet } from '../Timeline/VitalEntryActionsSheet.js';
+import { VitalEntryActionsSheet } from '../../components/VitalEntryActionsSheet.js';
 import { ReadingValue } from './ReadingValue.js';
-import { describeEntry, getMeasureLabel } from './vitalsDisplay.js';
+import { describeEntry } from './vitalsDisplay.js';
 
 // Proportional to each column's widest value, such as "↑200/120" and "↑104.0".
 const COLUMN_WEIGHTS = {
@@ -81,7 +81,7 @@ function ReadingList({ entry, options }) {
 export function VitalsTableHeader() {
   const hasColumns = useHasColumns();
   return (
-    <Card aria-hidden style={[styles.segment, styles.openBottom]}>
+    <Card aria-hidden hasOpenBottom style={styles.segment}>
       <View style={[styles.columns, styles.header]}>
         <Cell column="time" tone="neutral">
           {t(hasColumns ? 'vitals.time' : 'notes.vitals')}
@@ -107,7 +107,7 @@ function EntryRow({ entry, options, isEditable, isLast }) {
     onPress: () => openOverlay(<VitalEntryActionsSheet entry={entry} />),
   };
   return (
-    <Card style={[styles.segment, styles.openTop, !isLast && styles.openBottom]}>
+    <Card hasOpenTop hasOpenBottom={!isLast} style={styles.segment}>
       <Divider bold />
       <Container
         accessible
@@ -130,8 +130,6 @@ export const VitalsTableRow = memo(EntryRow);
 
 const styles = StyleSheet.create({
   segment: { gap: 0, paddingHorizontal: SPACING.md, paddingVertical: 0 },
-  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: { paddingVertical: 10 },
   row: { justifyContent: 'center', gap: 2, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.sm },
   columns: { flexDirection: 'row', alignItems: 'center' },

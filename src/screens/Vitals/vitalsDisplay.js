@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
 
-import { typesetVitals } from '../../components/displayText.js';
+import { formatTimedReading } from '../../components/displayText.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
 import { formatReading } from '../../domain/vitals/formatReading.js';
 import {
@@ -11,14 +11,6 @@ import {
 } from '../../domain/vitals/measures.js';
 import { getEntryReadings } from '../../domain/vitals/vitalEntries.js';
 import { t } from '../../i18n/index.js';
-
-export function getMeasureLabel(measure) {
-  return typesetVitals(MEASURES[measure].label);
-}
-
-export function getMeasureUnit(measure, tempUnit) {
-  return measure === 'tempC' ? `°${tempUnit}` : MEASURES[measure].unit;
-}
 
 /** Returns the distinct critical directions of a reading's fields; empty when it is not critical. */
 export function listCriticalDirections(reading) {
@@ -35,12 +27,8 @@ function appendCriticalLabels(text, reading) {
   return [text, ...labels].join(', ');
 }
 
-function describeTimedReading(reading, { now, tempUnit }) {
-  const text = t('notes.readingAt', {
-    reading: formatReading(reading, tempUnit),
-    time: formatEventTime(reading.recordedAt, now),
-  });
-  return appendCriticalLabels(text, reading);
+function describeTimedReading(reading, options) {
+  return appendCriticalLabels(formatTimedReading(reading, options), reading);
 }
 
 /** Returns the screen-reader label of a table row. */

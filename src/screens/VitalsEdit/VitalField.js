@@ -6,6 +6,7 @@ import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
 import { Chip } from '../../components/Chip.js';
+import { getMeasureLabel, getMeasureUnit } from '../../components/displayText.js';
 import { FormTextField } from '../../components/fields/TextField.js';
 import { FONT_FAMILIES, SPACING } from '../../constants/tokens.js';
 import { getCriticalDirection, MEASURES } from '../../domain/vitals/measures.js';
@@ -13,7 +14,6 @@ import { isPartialInput, parseVitalInput } from '../../domain/vitals/parseVitalI
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { t } from '../../i18n/index.js';
 import { selectTempUnit } from '../../store/selectors/settingsSelectors.js';
-import { getMeasureLabel, getMeasureUnit } from '../Vitals/vitalsDisplay.js';
 import { getRequiredError, getValueError } from './vitalsForm.js';
 
 /** The number field for the VitalEntry field `name`, checked on each keystroke. */

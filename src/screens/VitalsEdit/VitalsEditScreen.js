@@ -18,7 +18,7 @@ import { selectVitals } from '../../store/selectors/patientSelectors.js';
 import { selectTempUnit } from '../../store/selectors/settingsSelectors.js';
 import { vitalEntryDeleted, vitalEntrySaved } from '../../store/slices/vitalsSlice.js';
 import { saveVitalEntry } from '../../store/thunks/vitalsThunks.js';
-import { useVitalEntryDeletion } from '../Vitals/useVitalEntryDeletion.js';
+import { useVitalEntryDeletion } from '../../hooks/useVitalEntryDeletion.js';
 import { VitalField } from './VitalField.js';
 import { buildFormValues, parseFormValues } from './vitalsForm.js';
 

@@ -1,11 +1,11 @@
 import isNil from 'lodash/isNil.js';
 import mapValues from 'lodash/mapValues.js';
 
+import { getMeasureUnit } from '../../components/displayText.js';
 import { formatReadingValue } from '../../domain/vitals/formatReading.js';
 import { VITAL_FIELDS } from '../../domain/vitals/measures.js';
 import { getInputRange, parseVitalInput } from '../../domain/vitals/parseVitalInput.js';
 import { t } from '../../i18n/index.js';
-import { getMeasureUnit } from '../Vitals/vitalsDisplay.js';
 
 function formatFieldValue(entry, fieldName, tempUnit) {
   const value = entry?.[fieldName];

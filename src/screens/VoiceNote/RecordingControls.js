@@ -15,7 +15,7 @@ import { t } from '../../i18n/index.js';
 import { stopDictation } from '../../store/thunks/dictationThunks.js';
 import { LevelMeter } from './LevelMeter.js';
 import { useHasJustChanged } from '../../hooks/useHasJustChanged.js';
-import { formatRecordingTime } from './voiceDisplay.js';
+import { formatRecordingTime } from '../../components/voice/voiceDisplay.js';
 
 const WARNING_PERIOD_MS = 30_000;
 

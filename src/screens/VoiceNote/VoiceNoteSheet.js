@@ -9,7 +9,7 @@ import { t } from '../../i18n/index.js';
 import { LiveTranscript } from './LiveTranscript.js';
 import { MicrophoneProblem, MicrophoneProblemActions } from './MicrophoneProblem.js';
 import { RecordingControls } from './RecordingControls.js';
-import { getDraftSheetProps } from './VoiceDraftSheet.js';
+import { getDraftSheetProps } from '../../components/voice/VoiceDraftSheet.js';
 
 function getSheetProps({ phase, note, isBehind, progress }, patient) {
   if (phase === 'draft') return getDraftSheetProps(note, patient);

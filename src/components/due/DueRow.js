@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { BedAvatar } from '../../components/BedAvatar.js';
-import { Chip } from '../../components/Chip.js';
-import {
-  formatCompactTime,
-  formatPatientTitle,
-  typesetDoses,
-} from '../../components/displayText.js';
-import { ListRow } from '../../components/ListRow.js';
-import { Text, TextSpan } from '../../components/Text.js';
+import { BedAvatar } from '../BedAvatar.js';
+import { Chip } from '../Chip.js';
+import { formatCompactTime, formatPatientTitle, typesetDoses } from '../displayText.js';
+import { ListRow } from '../ListRow.js';
+import { Text, TextSpan } from '../Text.js';
 import { isItemOverdue } from '../../domain/due/listDueItems.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';

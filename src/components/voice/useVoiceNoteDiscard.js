@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 
-import { useConfirmation } from '../../components/overlays/ConfirmationDialog.js';
+import { useConfirmation } from '../overlays/ConfirmationDialog.js';
 import { t } from '../../i18n/index.js';
 import { noteDeleted } from '../../store/slices/notesSlice.js';
 

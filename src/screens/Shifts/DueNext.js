@@ -12,8 +12,8 @@ import { useNow } from '../../hooks/useNow.js';
 import { useReminderSetting } from '../../hooks/useReminderSetting.js';
 import { t } from '../../i18n/index.js';
 import { selectUntimedMedications } from '../../store/selectors/dueSelectors.js';
-import { DueRow } from './DueRow.js';
-import { RemindersBlockedCard } from './RemindersBlockedCard.js';
+import { DueRow } from '../../components/due/DueRow.js';
+import { RemindersBlockedCard } from '../../components/due/RemindersBlockedCard.js';
 
 const VISIBLE_ITEM_COUNT = 3;
 

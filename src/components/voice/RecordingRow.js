@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Button, IconButton } from '../../components/Button.js';
-import { ProgressBar } from '../../components/ProgressBar.js';
-import { Text } from '../../components/Text.js';
+import { Button, IconButton } from '../Button.js';
+import { ProgressBar } from '../ProgressBar.js';
+import { Text } from '../Text.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { usePlayback } from '../../hooks/usePlayback.js';

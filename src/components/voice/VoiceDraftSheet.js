@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Banner } from '../../components/Banner.js';
-import { Button } from '../../components/Button.js';
-import { ButtonRow } from '../../components/ButtonRow.js';
-import { Card } from '../../components/Card.js';
-import { formatPatientTitle, joinParts } from '../../components/displayText.js';
-import { SheetTextArea } from '../../components/fields/SheetTextArea.js';
-import { NotePreview } from '../../components/notes/NotePreview.js';
-import { useSavedNoteToast } from '../../components/notes/useSavedNoteToast.js';
-import { Sheet } from '../../components/overlays/Sheet.js';
-import { ProgressBar } from '../../components/ProgressBar.js';
-import { Text } from '../../components/Text.js';
+import { Banner } from '../Banner.js';
+import { Button } from '../Button.js';
+import { ButtonRow } from '../ButtonRow.js';
+import { Card } from '../Card.js';
+import { formatPatientTitle, joinParts } from '../displayText.js';
+import { SheetTextArea } from '../fields/SheetTextArea.js';
+import { NotePreview } from '../notes/NotePreview.js';
+import { useSavedNoteToast } from '../notes/useSavedNoteToast.js';
+import { Sheet } from '../overlays/Sheet.js';
+import { ProgressBar } from '../ProgressBar.js';
+import { Text } from '../Text.js';
 import { canSaveNote, getNoteDraft } from '../../domain/notes/noteDraft.js';
 import { isUntranscribedVoiceNote } from '../../domain/notes/voiceNotes.js';
 import { useCurrentOverlay } from '../../hooks/useOverlay.js';

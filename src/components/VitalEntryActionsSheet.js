@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import { formatPatientTitle, joinParts } from '../../components/displayText.js';
-import { NoteEditSheet } from '../../components/notes/NoteEditSheet.js';
-import { ActionSheet } from '../../components/overlays/ActionSheet.js';
-import { formatEventTime } from '../../domain/time/formatTime.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useOpenOverlay } from '../../hooks/useOverlay.js';
-import { usePatient } from '../../hooks/usePatientRecord.js';
-import { t } from '../../i18n/index.js';
-import { selectNotes } from '../../store/selectors/patientSelectors.js';
-import { useVitalEntryDeletion } from '../Vitals/useVitalEntryDeletion.js';
-import { VoiceDraftSheet } from '../VoiceNote/VoiceDraftSheet.js';
+import { formatEntrySubtitle } from './displayText.js';
+import { NoteEditSheet } from './notes/NoteEditSheet.js';
+import { ActionSheet } from './overlays/ActionSheet.js';
+import { useNow } from '../hooks/useNow.js';
+import { useOpenOverlay } from '../hooks/useOverlay.js';
+import { usePatient } from '../hooks/usePatientRecord.js';
+import { t } from '../i18n/index.js';
+import { selectNotes } from '../store/selectors/patientSelectors.js';
+import { useVitalEntryDeletion } from '../hooks/useVitalEntryDeletion.js';
+import { VoiceDraftSheet } from './voice/VoiceDraftSheet.js';
 
 export function VitalEntryActionsSheet({ entry }) {
   const { patientId, noteId } = entry;
@@ -21,10 +20,7 @@ export function VitalEntryActionsSheet({ entry }) {
   const note = useSelector((state) =>
     selectNotes(state, patientId).find(({ id }) => id === noteId),
   );
-  const subtitle = joinParts(
-    formatPatientTitle(usePatient(patientId)),
-    formatEventTime(entry.recordedAt, useNow()),
-  );
+  const subtitle = formatEntrySubtitle(usePatient(patientId), entry.recordedAt, useNow());
 
   // A note's entries are derived from its text, so they are edited through the note.
   function editEntry() {

@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button.js';
-import { ButtonRow } from '../../components/ButtonRow.js';
-import { Card } from '../../components/Card.js';
-import { Text } from '../../components/Text.js';
+import { Button } from '../Button.js';
+import { ButtonRow } from '../ButtonRow.js';
+import { Card } from '../Card.js';
+import { Text } from '../Text.js';
 import { useServices } from '../../hooks/useServices.js';
 import { t } from '../../i18n/index.js';
 
