@@ -3,30 +3,22 @@ import { expect } from '@playwright/test';
 import { test } from '../support/fixtures.js';
 import { API_PATH } from '../support/settings.js';
 import {
-  addPatient,
   addQuickNote,
+  copyText,
   expectText,
   generateReport,
   openActiveShift,
+  openNewPatient,
   openPatient,
   openTab,
   pressButton,
-  startFirstShift,
 } from '../support/steps.js';
 
 const NOTE_TEXT = 'Shivering and flushed, temp 39.2, BP 118/74';
 const REPORT_PATTERN = /^Bed 4A.*J\.D\.[^]*\nS:[^]+\nB:[^]+\nA:[^]+\nR:[^]+/;
 
-async function copyReport(page) {
-  await pressButton(page, 'Copy');
-  await expectText(page, 'Copied');
-  return page.evaluate(() => navigator.clipboard.readText());
-}
-
 test.beforeEach(async ({ page }) => {
-  await startFirstShift(page);
-  await addPatient(page, { bed: '4A', alias: 'J.D.' });
-  await openPatient(page, '4A');
+  await openNewPatient(page);
   await addQuickNote(page, NOTE_TEXT);
 });
 
@@ -38,7 +30,7 @@ test('a typed note becomes a copied report, and both survive a reload', async ({
   });
 
   await test.step('the clipboard receives the report', async () => {
-    const reportText = await copyReport(page);
+    const reportText = await copyText(page, 'Copy');
     expect(reportText).toMatch(REPORT_PATTERN);
     expect(reportText).toContain('39.2');
   });
@@ -60,7 +52,7 @@ test('a network failure leads to an offline draft', async ({ page }) => {
   await expectText(page, "Can't reach report service");
   await pressButton(page, 'Build offline draft');
 
-  expect(await copyReport(page)).toMatch(REPORT_PATTERN);
+  expect(await copyText(page, 'Copy')).toMatch(REPORT_PATTERN);
 });
 
 test('Share passes the report to the share sheet', async ({ page }) => {

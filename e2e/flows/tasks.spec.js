@@ -2,22 +2,13 @@ import { expect } from '@playwright/test';
 import times from 'lodash/times.js';
 
 import { test } from '../support/fixtures.js';
-import {
-  addPatient,
-  fillField,
-  openPatient,
-  openTab,
-  pressButton,
-  startFirstShift,
-} from '../support/steps.js';
+import { fillField, openNewPatient, openTab, pressButton } from '../support/steps.js';
 
 // The drag activates on an animation frame after the pointer goes down.
 const DRAG_ACTIVATION_DELAY_MS = 300;
 
 async function openTaskList(page, titles) {
-  await startFirstShift(page);
-  await addPatient(page, { bed: '4A', alias: 'J.D.' });
-  await openPatient(page, '4A');
+  await openNewPatient(page);
   await openTab(page, 'Tasks');
   for (const title of titles) {
     await pressButton(page, 'Add task');

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { test } from '../support/fixtures.js';
 import {
   addQuickNote,
+  copyText,
   expectText,
   generateReport,
   openDemoWard,
@@ -12,19 +13,13 @@ import {
   reloadApp,
 } from '../support/steps.js';
 
-async function copyWithButton(page, name) {
-  await pressButton(page, name);
-  await expectText(page, 'Copied');
-  return page.evaluate(() => navigator.clipboard.readText());
-}
-
 test('a nurse works two nights running with the same patients', async ({ page }) => {
   await test.step('hand off the first night', async () => {
     await openDemoWard(page);
     await pressButton(page, 'Hand off');
     await pressButton(page, 'Generate all');
     await expectText(page, '5 of 5 reports ready');
-    const handoffText = await copyWithButton(page, 'Copy all');
+    const handoffText = await copyText(page, 'Copy all');
     expect(handoffText.match(/^Bed \w+/gm)).toEqual([
       'Bed 2',
       'Bed 9',
@@ -54,7 +49,7 @@ test('a nurse works two nights running with the same patients', async ({ page })
   await test.step('report on the second night', async () => {
     await addQuickNote(page, 'Settled, BP 118/70');
     await generateReport(page);
-    const reportText = await copyWithButton(page, 'Copy');
+    const reportText = await copyText(page, 'Copy');
     expect(reportText).toContain('Check against the chart');
     expect(reportText).toContain('Allergies: Penicillin (hives)');
     expect(reportText).toContain('BP 118/70');

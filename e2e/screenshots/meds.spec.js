@@ -1,18 +1,15 @@
 import { test } from '../support/screenshotFixtures.js';
 import {
-  addPatient,
   fillField,
   openDemoWard,
+  openNewPatient,
   openPatient,
   openTab,
   pressButton,
-  startFirstShift,
 } from '../support/steps.js';
 
 test('the first medications', async ({ page, saveScreenshot }) => {
-  await startFirstShift(page);
-  await addPatient(page, { bed: '4A', alias: 'J.D.' });
-  await openPatient(page, '4A');
+  await openNewPatient(page);
   await openTab(page, 'Meds');
   await saveScreenshot('empty');
 

@@ -1,19 +1,12 @@
 import { test } from '../support/screenshotFixtures.js';
 import {
-  addPatient,
   expectText,
   fillField,
   openDemoWard,
+  openNewPatient,
   openPatient,
   pressButton,
-  startFirstShift,
 } from '../support/steps.js';
-
-async function openNewPatient(page) {
-  await startFirstShift(page);
-  await addPatient(page, { bed: '4A', alias: 'J.D.' });
-  await openPatient(page, '4A');
-}
 
 test('no entries', async ({ page, saveScreenshot }) => {
   await openNewPatient(page);

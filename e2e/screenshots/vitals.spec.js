@@ -2,13 +2,12 @@ import { expect } from '@playwright/test';
 
 import { test } from '../support/screenshotFixtures.js';
 import {
-  addPatient,
   fillField,
   openDemoWard,
+  openNewPatient,
   openPatient,
   openTab,
   pressButton,
-  startFirstShift,
 } from '../support/steps.js';
 
 const WIDEST_VALUES = ['208', '120', '204', '40,4', '88', '40', '10'];
@@ -18,9 +17,7 @@ function getTableRows(page) {
 }
 
 test('the first entry', async ({ page, saveScreenshot }) => {
-  await startFirstShift(page);
-  await addPatient(page, { bed: '4A', alias: 'J.D.' });
-  await openPatient(page, '4A');
+  await openNewPatient(page);
   await openTab(page, 'Vitals');
   await saveScreenshot('empty');
 

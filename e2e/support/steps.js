@@ -49,6 +49,13 @@ export async function openPatient(page, bed) {
   await pressButton(page, new RegExp(`^Bed ${bed}\\b`));
 }
 
+/** Goes from a fresh install to the empty Timeline of "Bed 4A · J.D.". */
+export async function openNewPatient(page) {
+  await startFirstShift(page);
+  await addPatient(page, { bed: '4A', alias: 'J.D.' });
+  await openPatient(page, '4A');
+}
+
 export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
 }
@@ -61,6 +68,13 @@ export async function addQuickNote(page, text) {
 export async function generateReport(page) {
   await pressButton(page, 'Generate SBAR');
   await expect(page.getByRole('button', { name: 'Copy', exact: true })).toBeEnabled();
+}
+
+/** Presses the button `buttonName` and returns the text that it copied. */
+export async function copyText(page, buttonName) {
+  await pressButton(page, buttonName);
+  await expectText(page, 'Copied');
+  return page.evaluate(() => navigator.clipboard.readText());
 }
 
 /** Goes from the patient list to home. */
