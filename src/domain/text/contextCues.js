@@ -5,9 +5,10 @@ const MONTHS =
   'january|february|march|april|may|june|july|august|september|october|november|december|' +
   'jan|feb|apr|jun|jul|aug|sept|oct|nov|dec';
 const WEEKDAYS = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday';
-const FEMALE_RELATIVES =
+export const FEMALE_RELATIVES =
   'wife|mother|mom|mum|daughter|sister|aunt|niece|grandmother|grandma|granddaughter';
-const MALE_RELATIVES = 'husband|father|dad|son|brother|uncle|nephew|grandfather|grandpa|grandson';
+export const MALE_RELATIVES =
+  'husband|father|dad|son|brother|uncle|nephew|grandfather|grandpa|grandson';
 const OTHER_PEOPLE =
   `${FEMALE_RELATIVES}|${MALE_RELATIVES}|spouse|partner|parents|sibling|siblings|cousin|` +
   'friend|neighbor|neighbour|roommate|visitor|relative|coworker';
@@ -39,6 +40,8 @@ export const CONTEXT_CUES = createVocabulary({
     ${OTHER_PEOPLE} brought|brings|drove,
     ${OTHER_PEOPLE} ${WITNESS_VERBS} that? his|her|their? ${OTHER_PEOPLE},
     ${OTHER_PEOPLE} * says|said|states|reports|thinks that? his|her|their? mom|mum|dad,
+    cannot|cant|couldnt|unable|trying to? stop|hold|give|contact, could|can|would not stop|hold,
+    as a young|little|small? toddler|child|boy|girl|man|woman ran|walked|came|bumped|pushed|was,
     no let|decrease|reduction|doubt, no longer denies|denying`,
   negated: `no|nil|without|w/o|neither|nor, free|absence of|from, ruled out`,
   denied: `deny|denies|denied|denying, negative|neg for,
@@ -63,6 +66,7 @@ export const CONTEXT_CUES = createVocabulary({
     reduce|reducing|potential, reviewed|discussed * signs|symptoms|s/s, warning signs,
     leaflet|handout|booklet|video|information on|about, precautions|risk :, mock,
     return precautions|advice, safety net|netting, will report,
+    stop|hold|withhold|pause|discontinue|give|escalate|contact * for any,
     epipen|suction|kit at the? bedside for`,
   history: `history|hx|h/o|pmh|pmhx|phx|psh|background, used to, allergy|allergies :,
     allergy|allergic to`,
@@ -75,6 +79,13 @@ export const CONTEXT_CUES = createVocabulary({
   remoteTime: `days|week|weeks|wk|wks|month|months|year|years|yr|yrs ago|back|earlier|prior,
     last week|wk|month|year|yr|spring|summer|fall|autumn|winter|admission|visit|stay|${MONTHS},
     in ${MONTHS}|childhood|infancy|college, as a child|kid|teen|teenager|baby, back then,
+    decade|decades|summer|summers|winter|winters|springs|autumns|christmases ago,
+    as a|an young|little|small? toddler|infant|newborn|child|boy|girl|youngster|adolescent,
+    as a young man|woman|adult, when he|she|they|i? was|were? young|younger,
+    when he|she|they|i was|were a|an baby|infant|toddler|child|kid|boy|girl|teen|teenager,
+    in|during his|her|their? childhood|infancy|adolescence, in his|her|their teens|youth,
+    in the early|mid|late? 1950s|1960s|1970s|1980s|1990s|2000s|2010s,
+    in|over|during the spring|summer|autumn|winter of, back in the spring|summer|autumn|winter,
     in the past, previous|prior admission|visit|stay, at the? age of? #, in his|her|their #,
     with|after|during her? first|second|last|previous baby|pregnancy|delivery|child`,
   earlierDay: `yesterday|yday|yest, on|last ${WEEKDAYS}, the other day|night, nights ago,

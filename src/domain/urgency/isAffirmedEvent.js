@@ -6,6 +6,9 @@ import {
 } from '../text/clauses.js';
 import { listTimeCues } from '../text/context.js';
 import { createVocabulary, createWordSet, hasWord, matchPhrase } from '../text/vocabulary.js';
+import { hasCancellingAffixes } from './hasCancellingAffixes.js';
+import { isOtherSense } from './isOtherSense.js';
+import { isReaffirmed } from './isReaffirmed.js';
 import { isRoutineMention } from './isRoutineMention.js';
 import { EVENT_SUFFIXES } from './urgentEvents.js';
 
@@ -22,17 +25,21 @@ const NEGATIVE_ANSWERS = createVocabulary({
   negative: `no|none|nil|denies|denied|negative|neg|absent|0|ve seen|noted|reported|overnight|today?,
     none|nil this shift, he|she|pt|patient says|said|states no, he|she|pt|patient denies`,
 });
-const REAFFIRMATIONS = createVocabulary({
-  affirmed: `but|comma but? he|she|pt? has|does|is|had|having it|some|1|another? now|today|tonight,
-    but|comma but? now he|she|pt? has|having it|some|1,
-    but|comma but? it? is|came|has? back now|again, but|comma but? it? has? recurred|restarted,
-    but|comma but? he|she|pt? had another 1? at|this|just, until now|today|tonight,
-    stopping|slowing|easing|settling, 1|2|3|4|5|6|7|8|9|10 /|out of? 10`,
+const DEGREES = 'bad|badly|severe|strong|intense|heavy|heavily|hard|long|big|much|painful';
+const INTENSIFIERS = createVocabulary({
+  intensifier: `this|so ${DEGREES}, as ${DEGREES} as this|now, like this, worse than this,
+    such a? ${DEGREES}|terrible|awful, never had|felt|seen a? worse`,
 });
+const INTENSIFIABLE_TAGS = createWordSet('negated denied negatedVerb');
+const PAST_DECADES = createVocabulary({ decade: 'back|sometime in the early|mid|late? #' });
+const MEASURE_WORDS = createWordSet(`sat sats satting spo2 o2 oxygen saturation saturations desat
+  desatted desatting hr pulse rate brady tachy bp sbp map systolic diastolic pressure pressures rr
+  resps sugar sugars glucose bg bgl bsl ra air now is`);
 const HISTORY_TAGS = createWordSet('history historyModifier');
 const NEGATION_TAGS = createWordSet('negated denied');
 const ORDER_WORDS = createWordSet('call activate initiate start for');
 const CONDITION_WORDS = createWordSet('if prn needed should');
+const COMPARISON_WORDS = createWordSet('like same similar than since');
 const ONSET_WORDS = createWordSet('since started began starting onset');
 const RECENT_ONSETS = createVocabulary({
   recent: `for|x|over * #? minutes|min|mins|hour|hours|hr|hrs|day|days,
@@ -62,12 +69,22 @@ function hasPresentTime(tokens, contexts, { end }) {
   return listTimeCues(contexts, end, end + length).some(({ tag }) => tag === 'present');
 }
 
+// "never had chest pain this bad", "not seen so much bleeding"
+function isIntensified(tokens, { start, end }) {
+  const firstIndex = start - getTokensBefore(tokens, start, MAX_SUFFIX_LENGTH).length;
+  const clauseEnd = end + getTokensFrom(tokens, end, MAX_ONSET_DISTANCE).length;
+  return tokens
+    .slice(firstIndex, clauseEnd)
+    .some((_, offset) => matchPhrase(INTENSIFIERS, tokens, firstIndex + offset));
+}
+
 function isCancelledByScope(tokens, contexts, mention) {
   const { start } = mention;
   const isPastTense = PAST_TENSE_VERBS.has(tokens[start].text);
   return mention.scopes.some((scope) => {
     const { tag, end } = scope;
     if (NEGATION_TAGS.has(tag) && isOwnStatement(tokens, mention, scope)) return false;
+    if (INTENSIFIABLE_TAGS.has(tag) && isIntensified(tokens, mention)) return false;
     if (HISTORY_TAGS.has(tag) && hasPresentTime(tokens, contexts, mention)) return false;
     if (!isPastTense || tag === 'otherPerson' || tag === 'conditional') return true;
     // A past-tense verb is its own statement: "never fell", but not "no socks on fell".
@@ -122,6 +139,12 @@ function isRemoteEvent(tokens, contexts, { start, end }) {
     PAST_TENSE_VERBS.has(tokens[start].text) || clauseBefore.some(({ text }) => text === 'had');
   const clauseAfter = getTokensFrom(tokens, end, MAX_TIME_CUE_DISTANCE);
   if (!isNarrative && hasWord(clauseAfter.slice(0, MAX_ONSET_DISTANCE), ONSET_WORDS)) return false;
+  // "chest pain same as last year" dates an earlier episode.
+  if (hasWord(clauseAfter.slice(0, MAX_ONSET_DISTANCE), COMPARISON_WORDS)) {
+    const isApproximation = clauseAfter[0].text === 'like' && clauseAfter[1]?.kind === 'number';
+    if (!isApproximation) return false;
+  }
+  if (isNarrative && isInPastDecade(tokens, end)) return true;
 
   const hasSubject = hasWord(clauseBefore, VERB_PREFIXES);
   const boundaries =
@@ -136,17 +159,24 @@ function isRemoteEvent(tokens, contexts, { start, end }) {
   return false;
 }
 
-// "never had chest pain before but has it now", "no sign of the bleeding stopping"
-function isReaffirmed(tokens, { end }) {
-  const clauseEnd = end + getTokensFrom(tokens, end, MAX_SUFFIX_LENGTH).length;
-  return [end, clauseEnd].some((index) => matchPhrase(REAFFIRMATIONS, tokens, index));
+// "fell back in the eighties", but not "seizure and sats back in the eighties".
+function isInPastDecade(tokens, end) {
+  const hasDecade = getTokensFrom(tokens, end, MAX_SUFFIX_LENGTH).some((_, offset) => {
+    const phrase = matchPhrase(PAST_DECADES, tokens, end + offset);
+    return phrase !== null && tokens[phrase.end - 1].isDecade;
+  });
+  if (!hasDecade) return false;
+  const firstIndex = Math.max(0, end - MAX_TIME_CUE_DISTANCE);
+  return !hasWord(tokens.slice(firstIndex, end + MAX_TIME_CUE_DISTANCE), MEASURE_WORDS);
 }
 
 function isAffirmedMention(tokens, contexts, mention) {
-  if (isReaffirmed(tokens, mention)) return true;
+  if (isReaffirmed(tokens, contexts, mention)) return true;
   return !(
     matchPhrase(EVENT_SUFFIXES, tokens, mention.end)?.tag === 'cancelled' ||
     hasNegativeAnswer(tokens, mention) ||
+    hasCancellingAffixes(tokens, mention) ||
+    isOtherSense(tokens, mention) ||
     hasMinusSign(tokens, mention) ||
     isStandingOrder(tokens, mention) ||
     isCancelledByScope(tokens, contexts, mention) ||

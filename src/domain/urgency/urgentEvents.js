@@ -15,6 +15,7 @@ const NON_EVENT_NOUNS =
   'score|scale|screen|screening|assessment|bundle|band|bracelet|wristband|sign|signage|mat|mats|' +
   'pads|alarm|kit|chart|diary|policy|class|training|drill|leaflet|clinic|history|hx|disorder|' +
   'disorders|med|meds|medication|medications|threshold|tendency|socks|trolley|cart|contract';
+const ORDER_VERBS = 'given|administered|used|started|called|activated';
 const OLIGURIA_DURATION = '8|9|10|11|12|14|16|18|24 h|hr|hrs|hours';
 
 export const OTHER_SENSE = 'otherSense';
@@ -24,7 +25,7 @@ export const URGENT_EVENTS = createVocabulary({
   [OTHER_SENSE]: `${FALL} back|right? asleep|apart|behind|short|ill|within|under|below|pregnant,
     ${FALL} on a? monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend|holiday,
     ${FALL} back? to sleep, ${FALL} in ${DETERMINER}? blood|urine? ${FALLING_SUBJECTS},
-    ${FALL} out with,
+    ${FALL} out with, niagara|cedar|sioux|idaho|wichita|klamath|glens|cuyahoga|twin falls,
     ${FALLING_SUBJECTS} ${BE}|continues|continued|started|tends? to|still|slowly? ${FALL},
     rise|rises|rising|spring|summer and|or? ${FALL}, in|next|this|until|early|late the? fall,
     planned|scheduled|booked for the? fall, fall allergies|season|semester|weather,
@@ -45,10 +46,10 @@ export const URGENT_EVENTS = createVocabulary({
     wants|declines|declined|discussed|about cpr, concern|concerns for|about falls|falling,
     seized by|from, tumor|tumour|cancer|disease|wound|ulcer|edema|oedema ${BE}? unresponsive,
     unresponsive to * chemo|chemotherapy|radiotherapy|physio, coding query|team|department|error,
-    coded as|for, color|colour coded, vt # ml, peep|fio2 # %? vt, blood in ${DETERMINER}? urine,
+    coded|recoded as|for, color|colour coded, vt # ml, peep|fio2 # %? vt, blood in ${DETERMINER}? urine,
     sleep apnea|apnoea, collapsed the, hit the nurse call|button|bell|light,
     small|scant|tiny amount of? blood on the? gauze|dressing|bandage`,
-  Fall: `${FALL},
+  Fall: `${FALL}|refell,
     found|discovered * on ${DETERMINER}? bathroom|bedroom|shower|floor|fall? ${FLOOR}|mat|knees,
     landed on ${DETERMINER}? ${SIDE}? bottom|buttocks|back|hip|knee|knees|side|face|head|shoulder|arm|wrist,
     missed the? chair|bed|step and,
@@ -73,7 +74,7 @@ export const URGENT_EVENTS = createVocabulary({
     c/o|having|reports|new angina, angina|anginal at|episode|attack|x|tonight|now|not|unrelieved,
     sscp, chest pane|pn, elephant|weight on ${DETERMINER} chest,
     radiating|radiates|spreading to|into|down ${DETERMINER}? jaw`,
-  'Heart attack': `stemi|nstemi, heart attack, acute mi, myocardial infarction,
+  'Heart attack': `stemi|nstemi|reinfarct|reinfarcted|reinfarction, heart attack, acute mi, myocardial infarction,
     st elevation|elevations, having an? mi, suspected|query acs|mi, cath lab activated`,
   Unresponsive: `unresponsive|unresponsiveness|unresp|nonresponsive|unconscious|obtunded|comatose,
     unrousable|unarousable|unrouseable|stuporous,
@@ -88,8 +89,9 @@ export const URGENT_EVENTS = createVocabulary({
     found * slumped, not responding comma|.|!, no longer responsive|responding|rousable`,
   Collapse: `collapse|collapsed|syncope|syncopal|syncopized|fainted|fainting|blackout|vasovagal,
     pass|passed|passing|passes|blacked|blacking out, lost|lose|losing|loss of? consciousness,
-    brief|had|+|positive loc, loc x|for|lasting about? #`,
-  Bleeding: `bleed|bleeds|bleeding|bled|rebleed|rebleeding|nosebleed|nosebleeds|epistaxis,
+    recollapsed, brief|had|+|positive loc, loc x|for|lasting about? #`,
+  Bleeding: `bleed|bleeds|bleeding|bled|nosebleed|nosebleeds|epistaxis,
+    rebleed|rebleeds|rebleeding|rebled|rehemorrhage|rehemorrhaged|rehaemorrhage|rehaemorrhaged,
     hemorrhage|hemorrhages|hemorrhaging|hemorrhaged|haemorrhage|haemorrhaging|haemorrhaged,
     hematemesis|haematemesis|hemoptysis|haemoptysis|melena|melaena|malaena|hematochezia,
     brbpr|pph|gib|ugib|lgib|mtp|exsanguinating, massive transfusion,
@@ -115,7 +117,7 @@ export const URGENT_EVENTS = createVocabulary({
     started|is|was|still|found|pt|patient|began|now fitting, epileptic|witnessed fit,
     fitting now|again|since, fitted|fitting|fit for|lasting|lasted|x about? #,
     pt|patient|he|she|just fitted at|again|twice,
-    lip smacking, staring|absence spell|episode, foaming|frothing at the? mouth`,
+    reseized|reseizing, lip smacking, staring|absence spell|episode, foaming|frothing at the? mouth`,
   'Rapid response': `rapid response|responses|respond|responds, rrt|mert, met call|called|activated|team,
     called|calling|call a met|rapid, rapid called, rr called|activated, met calls|review,
     outreach|ccot team? called|bleeped urgently, medical emergency, peri arrest,
@@ -123,6 +125,7 @@ export const URGENT_EVENTS = createVocabulary({
     met at|@ # for, called a rr, 2222 call|called, put out a? 2222`,
   'Cardiac arrest': `code blue|blew|called, called a code,
     coded|coding|arrested|cpr|rosc|asystole|pulseless, cardiac|pea|vf|cardiopulmonary arrest,
+    rearrest|rearrested|rearresting|recoded,
     crash|arrest call|team, in pea, defibrillated, chest compressions,
     compressions started|ongoing, started|starting compressions, no pulse, heart stopped,
     no signs of life, ${UNABLE} to? find|feel a? carotid? pulse, pea at|on|rhythm,
@@ -232,5 +235,8 @@ export const EVENT_SUFFIXES = createVocabulary({
     activity|episodes not|absent, was|is|been ruled out, has been ruled out,
     was|is|were denied|absent|excluded, not seen|noted|observed|present|reported,
     is|are a? common|possible|known side|risk|complication, was|were discussed|explained|reviewed,
+    to|should|can|may|must only? be ${ORDER_VERBS} only? if|should|prn,
+    to|should|can|may|must only? be ${ORDER_VERBS} only? in the? case|event,
+    is|iv|im|sl|only to be ${ORDER_VERBS} only? if|should|prn,
     related injury|injuries prevention`,
 });
