@@ -85,7 +85,7 @@ export const CONTEXT_CUES = createVocabulary({
     when he|she|they|i was|were a|an baby|infant|toddler|child|kid|boy|girl|teen|teenager,
     in|during his|her|their? childhood|infancy|adolescence, in his|her|their teens|youth,
     in the early|mid|late? 1950s|1960s|1970s|1980s|1990s|2000s|2010s,
-    in|over|during the spring|summer|autumn|winter of, back in the spring|summer|autumn|winter,
+    in|over|during the spring|summer|autumn|winter of,
     in the past, previous|prior admission|visit|stay, at the? age of? #, in his|her|their #,
     with|after|during her? first|second|last|previous baby|pregnancy|delivery|child`,
   earlierDay: `yesterday|yday|yest, on|last ${WEEKDAYS}, the other day|night, nights ago,

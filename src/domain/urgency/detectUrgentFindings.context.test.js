@@ -174,6 +174,7 @@ describe('another sense', () => {
     'Hearing aid fell and she fell reaching for it',
     'Brake seized, pt fell',
     'Wheelchair fell over',
+    'Collapsed back in the winter garden',
     'Bottle fell on his head',
     'While with security seized',
     'pt seized his arms jerking',
