@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 // A layer may import only from the layers after it.
@@ -56,6 +56,13 @@ export default defineConfig([
     settings: { 'import/ignore': ['node_modules', '\\.json$'] },
     rules: {
       'import/named': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

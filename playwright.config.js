@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+
 import {
   API_PATH,
   API_PORT,

@@ -1,7 +1,9 @@
 // Renders the PNG files in assets/ from assets/logo.svg.
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+
 import { chromium } from '@playwright/test';
+
 import { findChromium } from './findChromium.js';
 
 const ASSETS_DIRECTORY = path.join(import.meta.dirname, '../assets');

@@ -1,4 +1,5 @@
 import uniqueId from 'lodash/uniqueId.js';
+
 import { buildVitalValues, getEntryReadings } from '../src/domain/vitals/vitalEntries.js';
 
 // Shifts and patients have fixed default ids, so that default records belong to each other.

@@ -12,8 +12,8 @@ import { t } from '../i18n/index.js';
 import { BottomBar } from './BottomBar.js';
 import { Button, IconButton } from './Button.js';
 import { ButtonRow } from './ButtonRow.js';
-import { playHaptic } from './playHaptic.js';
 import { useDiscardConfirmation } from './overlays/ConfirmationDialog.js';
+import { playHaptic } from './playHaptic.js';
 import { Screen } from './Screen.js';
 import { ScreenHeader } from './ScreenHeader.js';
 

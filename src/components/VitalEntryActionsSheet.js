@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import { formatEntrySubtitle } from './displayText.js';
-import { NoteEditSheet } from './notes/NoteEditSheet.js';
-import { ActionSheet } from './overlays/ActionSheet.js';
 import { useNow } from '../hooks/useNow.js';
 import { useOpenOverlay } from '../hooks/useOverlay.js';
 import { usePatient } from '../hooks/usePatientRecord.js';
+import { useVitalEntryDeletion } from '../hooks/useVitalEntryDeletion.js';
 import { t } from '../i18n/index.js';
 import { selectNotes } from '../store/selectors/patientSelectors.js';
-import { useVitalEntryDeletion } from '../hooks/useVitalEntryDeletion.js';
+import { formatEntrySubtitle } from './displayText.js';
+import { NoteEditSheet } from './notes/NoteEditSheet.js';
+import { ActionSheet } from './overlays/ActionSheet.js';
 import { VoiceDraftSheet } from './voice/VoiceDraftSheet.js';
 
 export function VitalEntryActionsSheet({ entry }) {

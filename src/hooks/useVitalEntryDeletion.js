@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
 
-import { useToast } from './useToast.js';
 import { t } from '../i18n/index.js';
 import { deleteVitalEntry } from '../store/thunks/vitalsThunks.js';
+import { useToast } from './useToast.js';
 
 /** Returns a function that deletes `entry` and offers Undo. */
 export function useVitalEntryDeletion(entry) {

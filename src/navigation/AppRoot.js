@@ -11,11 +11,11 @@ import { useRetention } from '../hooks/useRetention.js';
 import { useServices } from '../hooks/useServices.js';
 import { useStartup } from '../hooks/useStartup.js';
 import { t } from '../i18n/index.js';
-import { useReminderTaps } from './useReminderTaps.js';
 import { AppLockGate } from '../screens/Lock/AppLockGate.js';
 import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen.js';
 import { selectHasWriteFailure } from '../store/selectors/storageSelectors.js';
 import { RootStack } from './RootStack.js';
+import { useReminderTaps } from './useReminderTaps.js';
 
 function useNavigationTheme() {
   const { colors, dark } = useTheme();

@@ -5,6 +5,7 @@ import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore 
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { getItemRoute } from '../components/due/getItemRoute.js';
 import { MOTION_DURATION_MS } from '../constants/tokens.js';
 import { useDueItems } from '../hooks/useDueItems.js';
 import { useIsOverlayOpen } from '../hooks/useOverlay.js';
@@ -12,7 +13,6 @@ import { useServices } from '../hooks/useServices.js';
 import { useToast } from '../hooks/useToast.js';
 import { t } from '../i18n/index.js';
 import { selectActiveShift } from '../store/selectors/shiftSelectors.js';
-import { getItemRoute } from '../components/due/getItemRoute.js';
 
 const FORM_ROUTE_NAMES = ['PatientEdit', 'VitalsEdit', 'MedicationEdit'];
 

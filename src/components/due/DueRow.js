@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { isItemOverdue } from '../../domain/due/listDueItems.js';
+import { formatEventTime } from '../../domain/time/formatTime.js';
+import { usePatient } from '../../hooks/usePatientRecord.js';
+import { t } from '../../i18n/index.js';
 import { BedAvatar } from '../BedAvatar.js';
 import { Chip } from '../Chip.js';
 import { formatCompactTime, formatPatientTitle, typesetDoses } from '../displayText.js';
 import { ListRow } from '../ListRow.js';
 import { Text, TextSpan } from '../Text.js';
-import { isItemOverdue } from '../../domain/due/listDueItems.js';
-import { formatEventTime } from '../../domain/time/formatTime.js';
-import { usePatient } from '../../hooks/usePatientRecord.js';
-import { t } from '../../i18n/index.js';
 import { getItemRoute } from './getItemRoute.js';
 
 function DueTime({ time, isOverdue }) {

@@ -1,9 +1,9 @@
+import { useServices } from '../../hooks/useServices.js';
+import { t } from '../../i18n/index.js';
 import { Button } from '../Button.js';
 import { ButtonRow } from '../ButtonRow.js';
 import { Card } from '../Card.js';
 import { Text } from '../Text.js';
-import { useServices } from '../../hooks/useServices.js';
-import { t } from '../../i18n/index.js';
 
 export function RemindersBlockedCard({ onDisable }) {
   const { notifier } = useServices();

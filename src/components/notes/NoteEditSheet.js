@@ -13,8 +13,8 @@ import { formatPatientTitle } from '../displayText.js';
 import { SheetTextArea } from '../fields/SheetTextArea.js';
 import { TimeField } from '../fields/TimeField.js';
 import { Sheet } from '../overlays/Sheet.js';
-import { useSavedNoteToast } from './useSavedNoteToast.js';
 import { NotePreview } from './NotePreview.js';
+import { useSavedNoteToast } from './useSavedNoteToast.js';
 
 export function NoteEditSheet({ note }) {
   const dispatch = useDispatch();

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Button, IconButton } from '../Button.js';
-import { ProgressBar } from '../ProgressBar.js';
-import { Text } from '../Text.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { usePlayback } from '../../hooks/usePlayback.js';
 import { t } from '../../i18n/index.js';
 import { retryTranscription } from '../../store/thunks/dictationThunks.js';
+import { Button, IconButton } from '../Button.js';
+import { ProgressBar } from '../ProgressBar.js';
+import { Text } from '../Text.js';
 import { formatRecordingTime } from './voiceDisplay.js';
 
 /** Playback and Retry for a note whose transcription failed. */

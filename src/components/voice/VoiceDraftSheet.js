@@ -1,6 +1,15 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { canSaveNote, getNoteDraft } from '../../domain/notes/noteDraft.js';
+import { isUntranscribedVoiceNote } from '../../domain/notes/voiceNotes.js';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged.js';
+import { useCurrentOverlay } from '../../hooks/useOverlay.js';
+import { usePatient } from '../../hooks/usePatientRecord.js';
+import { t } from '../../i18n/index.js';
+import { selectActiveNote, selectDictation } from '../../store/selectors/dictationSelectors.js';
+import { confirmVoiceNote } from '../../store/thunks/dictationThunks.js';
+import { updateNote } from '../../store/thunks/noteThunks.js';
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
 import { ButtonRow } from '../ButtonRow.js';
@@ -12,16 +21,7 @@ import { useSavedNoteToast } from '../notes/useSavedNoteToast.js';
 import { Sheet } from '../overlays/Sheet.js';
 import { ProgressBar } from '../ProgressBar.js';
 import { Text } from '../Text.js';
-import { canSaveNote, getNoteDraft } from '../../domain/notes/noteDraft.js';
-import { isUntranscribedVoiceNote } from '../../domain/notes/voiceNotes.js';
-import { useCurrentOverlay } from '../../hooks/useOverlay.js';
-import { usePatient } from '../../hooks/usePatientRecord.js';
-import { t } from '../../i18n/index.js';
-import { selectActiveNote, selectDictation } from '../../store/selectors/dictationSelectors.js';
-import { confirmVoiceNote } from '../../store/thunks/dictationThunks.js';
-import { updateNote } from '../../store/thunks/noteThunks.js';
 import { RecordingRow } from './RecordingRow.js';
-import { useHasJustChanged } from '../../hooks/useHasJustChanged.js';
 import { useVoiceNoteDiscard } from './useVoiceNoteDiscard.js';
 import { formatRecordingTime, formatVoiceStatus } from './voiceDisplay.js';
 

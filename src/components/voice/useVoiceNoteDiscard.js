@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
 
-import { useConfirmation } from '../overlays/ConfirmationDialog.js';
 import { t } from '../../i18n/index.js';
 import { noteDeleted } from '../../store/slices/notesSlice.js';
+import { useConfirmation } from '../overlays/ConfirmationDialog.js';
 
 /** Returns a function that asks, deletes the note with its audio, and resolves to whether it did. */
 export function useVoiceNoteDiscard(note) {

@@ -3,6 +3,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ListCardItem } from '../../components/Card.js';
+import { DueRow } from '../../components/due/DueRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen, useContentStyle } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -15,7 +16,6 @@ import { useUndoScope } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
 import { selectUntimedMedications } from '../../store/selectors/dueSelectors.js';
 import { selectActiveShift } from '../../store/selectors/shiftSelectors.js';
-import { DueRow } from '../../components/due/DueRow.js';
 import { UntimedMedicationRow } from './UntimedMedicationRow.js';
 
 function buildSections(items, untimedMedications, now) {

@@ -5,10 +5,10 @@ import { useConfirmation } from '../../components/overlays/ConfirmationDialog.js
 import { playHaptic } from '../../components/playHaptic.js';
 import { isEarlyDose, isRecentlyGiven, recordDose } from '../../domain/medications/recordDose.js';
 import { formatClockTime, formatEventTime } from '../../domain/time/formatTime.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { useToast } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
 import { medicationSaved } from '../../store/slices/medicationsSlice.js';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 
 function buildRepeatDialogProps(medication, now) {
   const { nextDueAt } = recordDose(medication, now);

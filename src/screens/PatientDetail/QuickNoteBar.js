@@ -5,8 +5,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, IconButton } from '../../components/Button.js';
 import { TextInput } from '../../components/fields/TextInput.js';
-import { useSavedNoteToast } from '../../components/notes/useSavedNoteToast.js';
 import { NotePreview } from '../../components/notes/NotePreview.js';
+import { useSavedNoteToast } from '../../components/notes/useSavedNoteToast.js';
 import { RADIUS, SPACING } from '../../constants/tokens.js';
 import { canSaveNote } from '../../domain/notes/noteDraft.js';
 import { useCapacityCheck } from '../../hooks/useCapacityCheck.js';

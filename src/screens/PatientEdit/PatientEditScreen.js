@@ -3,12 +3,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
+import { formatPatientTitle } from '../../components/displayText.js';
 import { FieldRow } from '../../components/fields/FieldRow.js';
 import { QuickChoices } from '../../components/fields/QuickChoices.js';
 import { FormSegmentedControl } from '../../components/fields/SegmentedControl.js';
 import { FormTextField } from '../../components/fields/TextField.js';
 import { FormScreen } from '../../components/FormScreen.js';
-import { formatPatientTitle } from '../../components/displayText.js';
 import { Text } from '../../components/Text.js';
 import { usePatientDeletion } from '../../components/usePatientDeletion.js';
 import { SPACING } from '../../constants/tokens.js';

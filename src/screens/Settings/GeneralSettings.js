@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Banner } from '../../components/Banner.js';
 import { ListCard } from '../../components/Card.js';
+import { RemindersBlockedCard } from '../../components/due/RemindersBlockedCard.js';
 import { SegmentedControl } from '../../components/fields/SegmentedControl.js';
 import { Icon } from '../../components/Icon.js';
 import { ListRow } from '../../components/ListRow.js';
@@ -14,7 +15,6 @@ import { useReminderSetting } from '../../hooks/useReminderSetting.js';
 import { t } from '../../i18n/index.js';
 import { selectSettings } from '../../store/selectors/settingsSelectors.js';
 import { settingsChanged } from '../../store/slices/settingsSlice.js';
-import { RemindersBlockedCard } from '../../components/due/RemindersBlockedCard.js';
 import { ChoiceRow } from './ChoiceRow.js';
 import { SwitchRow } from './SwitchRow.js';
 

@@ -3,6 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { Banner } from '../../components/Banner.js';
 import { ListCard } from '../../components/Card.js';
+import { DueRow } from '../../components/due/DueRow.js';
+import { RemindersBlockedCard } from '../../components/due/RemindersBlockedCard.js';
 import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
@@ -12,8 +14,6 @@ import { useNow } from '../../hooks/useNow.js';
 import { useReminderSetting } from '../../hooks/useReminderSetting.js';
 import { t } from '../../i18n/index.js';
 import { selectUntimedMedications } from '../../store/selectors/dueSelectors.js';
-import { DueRow } from '../../components/due/DueRow.js';
-import { RemindersBlockedCard } from '../../components/due/RemindersBlockedCard.js';
 
 const VISIBLE_ITEM_COUNT = 3;
 

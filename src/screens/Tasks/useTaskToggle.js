@@ -1,10 +1,10 @@
 import { useDispatch } from 'react-redux';
 
 import { playHaptic } from '../../components/playHaptic.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { useToast } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
 import { toggleTaskCompletion, updateTask } from '../../store/thunks/taskThunks.js';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 
 /** Returns `toggleTask(task)`, which completes or reopens `task` and offers Undo. */
 export function useTaskToggle() {

@@ -5,6 +5,8 @@ import { formatEntrySubtitle, formatPatientTitle } from '../../components/displa
 import { NoteEditSheet } from '../../components/notes/NoteEditSheet.js';
 import { ActionSheet } from '../../components/overlays/ActionSheet.js';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog.js';
+import { useVoiceNoteDiscard } from '../../components/voice/useVoiceNoteDiscard.js';
+import { VoiceDraftSheet } from '../../components/voice/VoiceDraftSheet.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
@@ -18,8 +20,6 @@ import {
   toggleNoteUrgency,
   updateNote,
 } from '../../store/thunks/noteThunks.js';
-import { useVoiceNoteDiscard } from '../../components/voice/useVoiceNoteDiscard.js';
-import { VoiceDraftSheet } from '../../components/voice/VoiceDraftSheet.js';
 
 export function NoteActionsSheet({ note }) {
   const dispatch = useDispatch();

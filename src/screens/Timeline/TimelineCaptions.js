@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { formatUrgentLabel } from '../../components/notes/noteDisplay.js';
 import { Text } from '../../components/Text.js';
+import { formatVoiceStatus } from '../../components/voice/voiceDisplay.js';
 import { SPACING } from '../../constants/tokens.js';
 import { isUnfinishedVoiceNote } from '../../domain/notes/voiceNotes.js';
 import { t } from '../../i18n/index.js';
-import { formatVoiceStatus } from '../../components/voice/voiceDisplay.js';
 
 function getUrgencyCaption({ note, vitals }) {
   if (!note?.isUrgent && !vitals.some((entry) => entry.isUrgent)) return null;

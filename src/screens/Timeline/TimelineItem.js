@@ -7,6 +7,9 @@ import { Card } from '../../components/Card.js';
 import { formatCompactTime } from '../../components/displayText.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { VitalEntryActionsSheet } from '../../components/VitalEntryActionsSheet.js';
+import { RecordingRow } from '../../components/voice/RecordingRow.js';
+import { VoiceDraftSheet } from '../../components/voice/VoiceDraftSheet.js';
 import { SPACING } from '../../constants/tokens.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
 import { useDisplayOptions } from '../../hooks/useDisplayOptions.js';
@@ -14,12 +17,9 @@ import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { useIsPatientEditable } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
-import { RecordingRow } from '../../components/voice/RecordingRow.js';
-import { VoiceDraftSheet } from '../../components/voice/VoiceDraftSheet.js';
 import { NoteActionsSheet } from './NoteActionsSheet.js';
 import { TimelineCaptions } from './TimelineCaptions.js';
 import { TimelineReadings } from './TimelineReadings.js';
-import { VitalEntryActionsSheet } from '../../components/VitalEntryActionsSheet.js';
 
 function TimelineItemCard({ item }) {
   const openOverlay = useOpenOverlay();

@@ -7,13 +7,13 @@ import { Card } from '../../components/Card.js';
 import { formatCompactTime, getMeasureLabel } from '../../components/displayText.js';
 import { Text, TextSpan } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { VitalEntryActionsSheet } from '../../components/VitalEntryActionsSheet.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/tokens.js';
 import { formatDayAndTime } from '../../domain/time/formatTime.js';
 import { MEASURE_KEYS } from '../../domain/vitals/measures.js';
 import { getEntryReadings } from '../../domain/vitals/vitalEntries.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
-import { VitalEntryActionsSheet } from '../../components/VitalEntryActionsSheet.js';
 import { ReadingValue } from './ReadingValue.js';
 import { describeEntry } from './vitalsDisplay.js';
 

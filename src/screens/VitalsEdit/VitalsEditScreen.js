@@ -13,12 +13,12 @@ import { formatReadings } from '../../domain/vitals/formatReading.js';
 import { getEntryReadings } from '../../domain/vitals/vitalEntries.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
 import { useToast } from '../../hooks/useToast.js';
+import { useVitalEntryDeletion } from '../../hooks/useVitalEntryDeletion.js';
 import { t } from '../../i18n/index.js';
 import { selectVitals } from '../../store/selectors/patientSelectors.js';
 import { selectTempUnit } from '../../store/selectors/settingsSelectors.js';
 import { vitalEntryDeleted, vitalEntrySaved } from '../../store/slices/vitalsSlice.js';
 import { saveVitalEntry } from '../../store/thunks/vitalsThunks.js';
-import { useVitalEntryDeletion } from '../../hooks/useVitalEntryDeletion.js';
 import { VitalField } from './VitalField.js';
 import { buildFormValues, parseFormValues } from './vitalsForm.js';
 

@@ -7,15 +7,15 @@ import { Banner } from '../../components/Banner.js';
 import { playHaptic } from '../../components/playHaptic.js';
 import { Text, TextSpan } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { formatRecordingTime } from '../../components/voice/voiceDisplay.js';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
 import { MAX_RECORDING_MS } from '../../domain/audio/recordingLimit.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged.js';
 import { useServices } from '../../hooks/useServices.js';
 import { t } from '../../i18n/index.js';
 import { stopDictation } from '../../store/thunks/dictationThunks.js';
 import { LevelMeter } from './LevelMeter.js';
-import { useHasJustChanged } from '../../hooks/useHasJustChanged.js';
-import { formatRecordingTime } from '../../components/voice/voiceDisplay.js';
 
 const WARNING_PERIOD_MS = 30_000;
 

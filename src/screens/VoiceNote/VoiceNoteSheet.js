@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { formatPatientTitle } from '../../components/displayText.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
+import { getDraftSheetProps } from '../../components/voice/VoiceDraftSheet.js';
 import { useDictation } from '../../hooks/useDictation.js';
 import { useCurrentOverlay } from '../../hooks/useOverlay.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
@@ -9,7 +10,6 @@ import { t } from '../../i18n/index.js';
 import { LiveTranscript } from './LiveTranscript.js';
 import { MicrophoneProblem, MicrophoneProblemActions } from './MicrophoneProblem.js';
 import { RecordingControls } from './RecordingControls.js';
-import { getDraftSheetProps } from '../../components/voice/VoiceDraftSheet.js';
 
 function getSheetProps({ phase, note, isBehind, progress }, patient) {
   if (phase === 'draft') return getDraftSheetProps(note, patient);

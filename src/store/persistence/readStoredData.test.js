@@ -1,8 +1,8 @@
 import pickBy from 'lodash/pickBy.js';
 
 import { createTestDevice } from '../../../test/fixtures/createTestDevice.js';
-import fixture from '../../../test/fixtures/storageVersion1.json';
 import expectedState from '../../../test/fixtures/storageVersion1.expected.json';
+import fixture from '../../../test/fixtures/storageVersion1.json';
 import { selectHasShiftOpenFailed, selectShiftRecords } from '../selectors/shiftSelectors.js';
 import { selectLoadFailureReason, selectLoadStatus } from '../selectors/storageSelectors.js';
 import { settingsChanged } from '../slices/settingsSlice.js';
