@@ -1,11 +1,11 @@
 import mapValues from 'lodash/mapValues.js';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 
 import { DARK_COLORS, LIGHT_COLORS } from './colors.js';
 import { FONT_FAMILIES, TYPOGRAPHY } from './tokens.js';
 
 // Each Inter weight is its own family, so a fontWeight would make Android synthesise bold.
-const FONTS = mapValues(MD3LightTheme.fonts, (font, variant) => ({
+const FONTS = mapValues(DefaultTheme.fonts, (font, variant) => ({
   ...font,
   fontFamily: FONT_FAMILIES.regular,
   fontWeight: 'normal',
@@ -25,22 +25,24 @@ function createTones(colors) {
   };
 }
 
-function createTheme(baseTheme, colors) {
+// Paper's Babel plugin cannot resolve MD3LightTheme or MD3DarkTheme, and bundles all of Paper.
+function createTheme(colors, { dark }) {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     fonts: FONTS,
     tones: createTones(colors),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       onBackground: colors.onSurface,
       inverseSurface: colors.onSurface,
       inverseOnSurface: colors.surface,
       inversePrimary: colors.primaryContainer,
-      elevation: mapValues(baseTheme.colors.elevation, () => colors.surface),
+      elevation: mapValues(DefaultTheme.colors.elevation, () => colors.surface),
     },
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS, { dark: false });
+export const DARK_THEME = createTheme(DARK_COLORS, { dark: true });
