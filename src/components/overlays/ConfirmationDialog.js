@@ -2,13 +2,14 @@ import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
+import { RADIUS, SPACING } from '../../constants/tokens.js';
 import { useCurrentOverlay, useOpenOverlay } from '../../hooks/useOverlay.js';
 import { t } from '../../i18n/index.js';
 import { Button } from '../Button.js';
 import { ButtonRow } from '../ButtonRow.js';
 import { Text } from '../Text.js';
 import { OverlayModal } from './OverlayModal.js';
+import { OverlayTitle } from './OverlayTitle.js';
 
 function ConfirmationDialog({
   title,
@@ -36,14 +37,7 @@ function ConfirmationDialog({
         ]}
       >
         <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
-          <Text
-            ref={titleRef}
-            role="heading"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            variant="titleLarge"
-          >
-            {title}
-          </Text>
+          <OverlayTitle ref={titleRef}>{title}</OverlayTitle>
           <Text tone="neutral">{message}</Text>
           {details}
         </ScrollView>

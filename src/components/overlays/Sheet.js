@@ -12,6 +12,7 @@ import { IconButton } from '../Button.js';
 import { Text } from '../Text.js';
 import { useDiscardConfirmation } from './ConfirmationDialog.js';
 import { OverlayModal } from './OverlayModal.js';
+import { OverlayTitle } from './OverlayTitle.js';
 
 function SheetHeader({ titleRef, title, subtitle, onDismiss }) {
   const { colors } = useTheme();
@@ -22,14 +23,7 @@ function SheetHeader({ titleRef, title, subtitle, onDismiss }) {
         <View style={[styles.handle, { backgroundColor: colors.outline }]} />
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text
-              ref={titleRef}
-              role="heading"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              variant="titleLarge"
-            >
-              {title}
-            </Text>
+            <OverlayTitle ref={titleRef}>{title}</OverlayTitle>
             {Boolean(subtitle) && (
               <Text variant="bodySmall" tone="neutral" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {subtitle}
