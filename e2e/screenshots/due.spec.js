@@ -6,6 +6,7 @@ import {
   fillField,
   openPatient,
   openTab,
+  pickTime,
   pressButton,
   startFirstShift,
 } from '../support/steps.js';
@@ -35,9 +36,7 @@ test('an overlong item, then none', async ({ page, saveScreenshot }) => {
   await openTab(page, 'Tasks');
   await pressButton(page, 'Add task');
   await fillField(page, 'Task', 'Call interventional radiology about the drain, then the family');
-  await pressButton(page, 'Due time: Not set');
-  await page.getByLabel('Due time picker').fill('05:15');
-  await pressButton(page, 'Done');
+  await pickTime(page, 'Due time', '05:15');
   await pressButton(page, 'Save');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');

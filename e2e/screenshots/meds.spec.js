@@ -5,6 +5,7 @@ import {
   openNewPatient,
   openPatient,
   openTab,
+  pickTime,
   pressButton,
 } from '../support/steps.js';
 
@@ -22,9 +23,7 @@ test('the first medications', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'IV');
   await fillField(page, 'Frequency', 'every 8 hours until cultures are back');
   await pressButton(page, 'Set Last given to 1 h ago');
-  await pressButton(page, 'Next due: Not set');
-  await page.getByLabel('Next due picker').fill('06:00');
-  await pressButton(page, 'Done');
+  await pickTime(page, 'Next due', '06:00');
   await pressButton(page, 'Save');
   await pressButton(page, 'Add medication');
   await fillField(page, 'Name', 'Ketorolac');

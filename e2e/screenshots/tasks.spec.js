@@ -5,6 +5,7 @@ import {
   openNewPatient,
   openPatient,
   openTab,
+  pickTime,
   pressButton,
 } from '../support/steps.js';
 
@@ -22,9 +23,7 @@ test('the first tasks', async ({ page, saveScreenshot }) => {
     'Task',
     'Call interventional radiology about the drain, then update the family and the surgical registrar',
   );
-  await pressButton(page, 'Due time: Not set');
-  await page.getByLabel('Due time picker').fill('05:15');
-  await pressButton(page, 'Done');
+  await pickTime(page, 'Due time', '05:15');
   await pressButton(page, 'Save');
   await pressButton(page, 'Add task');
   await fillField(page, 'Task', 'Daily weight');

@@ -10,6 +10,13 @@ export async function fillField(page, name, text) {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
+/** Sets the empty time field `label` to `clockTime`, as HH:mm. */
+export async function pickTime(page, label, clockTime) {
+  await pressButton(page, `${label}: Not set`);
+  await page.getByLabel(`${label} picker`).fill(clockTime);
+  await pressButton(page, 'Done');
+}
+
 /** Ignores text on the screens that stay mounted below the current one. */
 export async function expectText(page, text) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
