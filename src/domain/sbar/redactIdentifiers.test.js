@@ -155,3 +155,74 @@ test.each([
 ])('redacts only the names in "%s"', (text, expectedText) => {
   expect(redactIdentifiers(text)).toBe(expectedText);
 });
+
+test.each([
+  'Child-Pugh B cirrhosis',
+  'Child Pugh B',
+  'FHx: sister Sjogrens, aunt Hashimotos',
+  'FHx Sjogrens (sister)',
+  'Sjogrens (mother)',
+  'Mother Sjogrens, father gout',
+  'Started Brilinta, his daughter aware',
+  'Takes Brilinta (daughter has the list)',
+  'Confused, his wife says',
+  'Tinnitus, his wife called 911',
+  'ticagrelor, also known as Brilinta',
+  'mom fundus is firm',
+  'child grunting at rest',
+  'Twin B fed well',
+  'spoke with daughter fundus is firm',
+  'son a plumber',
+  'Contact precautions for MRSA',
+  'Contact: MRSA',
+  'sacral ulcer POA, Mepilex applied',
+  'severe MR Entresto started',
+  'gliclazide MR 30 mg',
+  'Ms Contin requested',
+  'MR prostate tomorrow',
+  'MR ENTEROGRAM BOOKED',
+  'MS SPASTICITY IS WORSE',
+  'L AKA Mepilex intact',
+  'told wife Foley is out',
+  'Updated by Dr Okafor, his daughter aware',
+  'Dr Jane Okafor on [phone]',
+  'Call Pharmacy on [phone]',
+  'Name: Brilinta 90 mg',
+  'Wife Anxious, wants update',
+  'WIFE HOH ASKED FOR NOTES',
+  'Discussed with wife: Brilinta, diet',
+  'per wife Multaq was stopped in May',
+  'pt groggy woozy denies pain',
+])('keeps clinical text beside a cue: %s', (text) => {
+  expect(redactIdentifiers(text)).toBe(text);
+});
+
+test.each([
+  'her husband hits her',
+  'son hits his mother',
+  'husband drinks, wants detox',
+  'his wife broke her hip',
+  'wife shaky, wants to sit',
+  'daughter somewhat upset',
+  'son lawyer',
+  'caregiver burnout noted',
+  'Wife Hmong speaking',
+  'Roommate Norovirus positive',
+  'lives with wife bungalow, no stairs',
+])('keeps what a note says about a relative: %s', (text) => {
+  expect(redactIdentifiers(text)).toBe(text);
+});
+
+test('removes a name whose accents are combining marks', () => {
+  expect(redactIdentifiers('Niece Éabha Núñez called'.normalize('NFD'))).toBe(
+    'Niece [name] called',
+  );
+});
+
+test('reads a dose after non-breaking and repeated spaces', () => {
+  expect(redactIdentifiers('Mr John Brilinta\u00a090  mg')).toBe('Mr [name] Brilinta\u00a090  mg');
+});
+
+test('writes one placeholder for a name between two cues', () => {
+  expect(redactIdentifiers('Mrs Priyanka Unrealson (niece)')).toBe('Mrs [name] (niece)');
+});

@@ -10,12 +10,23 @@ export function joinAlternatives(alternatives) {
   return joinSources(alternatives.trim().split(/\s+/));
 }
 
-export const RELATIVE = joinAlternatives(raw`
-  (?:step|grand|god)?-?(?:son|daughter|mother|father|child)(?:[-\s]in[-\s]law)?s?
-  (?:sister|brother)(?:[-\s]in[-\s]law)?s? wife husband spouse partner dtr mum mom dad grandma
-  grandpa gran granny grand?dad nan nann?a nanny mummy mommy daddy (?:grand)?parents? sibling
-  niece nephew aunt(?:ie|y)? uncle cousin (?:boy|girl)?friend fianc[eé]e? neighbou?r carer
-  caregiver guardian proxy [mdl]?poa hcp nok next\sof\skin (?:emergency|family)\scontact`);
+const KINSHIP_PREFIX = raw`(?:(?:great|step|half|grand|god|ex)-?){0,2}`;
+const KINSHIP_WORD = joinAlternatives(raw`son daughter mother father child(?:ren)?(?![\s-]pugh) kid
+  sister brother sibling twin wife husband hubby spouse partner dtr mum mom dad grandma grandpa gran
+  granny nan nann?a nanny mummy mommy daddy grandad parent niece neice nephew aunt(?:ie|y)? uncle cousin
+  fianc[eé]e? relative significant\sother family\smember`);
+const CONTACT_WORD = joinAlternatives(raw`(?:boy|girl)?friend neighbou?r (?:room|house|flat)mate
+  visitor companion landl(?:ord|ady) carer caregiver guardian proxy surrogate decision[\s-]maker
+  (?:[mdle]|hc)?poa power\sof\sattorney hcp nok next[\s-]of[\s-]kin spokesperson contact\sperson
+  (?:emergency|family|primary|main|first|second)\scontact contact(?=\s?:|\sis\b)`);
+
+/** A relative or another personal contact: "stepson", "sisters-in-law", "next of kin". */
+export const RELATIVE = raw`(?:${KINSHIP_PREFIX}${KINSHIP_WORD}s?(?:[\s-]in[\s-]law)?|${CONTACT_WORD}s?)`;
+
+export const CLAUSE_END = raw` ?(?:$|[\n.,;:!?()"”–—-])`;
+/** Optional words before a verb or a state: "was not ", "will be ". */
+export const VERB_MODIFIERS = `(?:${joinAlternatives(`is are was were has will to been be being not
+  now still also just last`)} )*`;
 
 const UNIT = joinAlternatives(raw`mls? cc mg mcg g kg grams? units? iu meq mmol kcal lit(?:er|re)s?
   milli\w+ micro\w+ percent hours? hrs? minutes? mins? days weeks copies cfu`);
@@ -27,6 +38,7 @@ const ONES = joinAlternatives('one two three four five six seven eight nine');
 const TEENS = joinAlternatives('ten eleven twelve (?:thir|four|fif|six|seven|eigh|nine)teen');
 const TENS = joinAlternatives('twenty thirty forty fifty sixty seventy eighty ninety');
 const ZERO = joinAlternatives('zero oh o');
+export const NUMBER_WORD = joinAlternatives(`${ONES} ${TEENS} ${TENS} half hundred thousand point`);
 const SPOKEN_DIGIT = raw`(?:(?:double|triple)\s)?(?:${ZERO}|${ONES})\b`;
 const SPOKEN_PAIR = joinAlternatives(raw`${TENS}(?:[\s-]${ONES})? ${TEENS} ${ZERO}[\s-]${ONES}`);
 

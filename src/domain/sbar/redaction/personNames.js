@@ -39,8 +39,19 @@ export const SURNAMES = createWordSet(`
   roberts robinson rodriguez rogers sanchez shah sharma singh smith stewart sullivan taylor
   thompson torres tran turner wang watson williams wong wright wu yang zhang`);
 
-/** Names that are also words: "frank blood", "max assist", "will call". */
-export const HOMOGRAPH_NAMES = createWordSet(`
-  amber april art august bill brown bud cook daisy dawn dean don dot drew earl faith frank gene
-  grace grant gray green grey hall hazel hill holly hope iris ivy jan joy june king mark max may
-  nick pat pearl penny ray rob rose ruby sandy sue ted violet white will wood young`);
+/** Given names that are also words: "frank blood", "max assist", "will call". */
+export const HOMOGRAPH_GIVEN_NAMES = createWordSet(`
+  amber april art asa august bill blessing bud charity daisy dawn dean don dot drew earl faith
+  felicity frank gene grace grant hazel holly hope iris ivy jan joy june mark max may nick pat
+  pearl penny precious ray rob rose ruby sandy sue ted trinity violet will`);
+
+/** Surnames that are also words, but seldom start a clinical phrase. */
+export const HOMOGRAPH_SURNAMES = createWordSet(`
+  ball banks bell black brown caine church cook field green hall harding hill king manning pratt
+  price wells white wood young`);
+
+/** Surnames that often start a clinical phrase: "Foley out", "Short of breath". */
+export const CLINICAL_SURNAMES = createWordSet(`
+  addison barrett best braden brady bristol cane day english foley french glasgow good graves
+  gray grey hand head hickman hodgkin holter house hoyer huntington lewy little long low lynch
+  marfan morse parkinson penrose power short small stone strong walker ward waters weeks whipple`);
