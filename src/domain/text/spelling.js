@@ -8,7 +8,9 @@ const KEYWORDS = createWordSet(`unresponsive unconscious unrousable unarousable 
 const PHONETIC_SPELLINGS = {
   anaphylaxis: 'anaphalaxis anaphylaxsis anaphilaxis anafylaxis',
   bleeding: 'bleading bleedin',
+  chest: 'chst chset cheast',
   choking: 'chocking',
+  denies: 'dnies deneis deines denines',
   heart: 'hart haert',
   hemorrhage: 'hemmorhage hemmorage hemmorrhage haemmorhage hemorage',
   hemorrhaging: 'hemmorhaging hemmoraging hemoraging',

@@ -1,6 +1,12 @@
+import memoize from 'lodash/memoize.js';
+
+import { listInflections } from './inflections.js';
+
 const ANY_NUMBER = '#';
 const WORD_GAP = '*';
+const END_ANCHOR = '$';
 const MAX_GAP_WORD_COUNT = 3;
+const MAX_PREFIX_LENGTH = 8;
 
 /** Returns the whitespace-separated words of `source` as a Set. */
 export function createWordSet(source) {
@@ -12,27 +18,34 @@ export function hasWord(tokens, words) {
   return tokens.some(({ text }) => words.has(text));
 }
 
-function parseSlots(phrase) {
-  return phrase.split(/\s+/).flatMap((slot) => {
-    if (slot === WORD_GAP) return Array(MAX_GAP_WORD_COUNT).fill({ words: null, isOptional: true });
-    const words = slot
-      .replace(/\?$/, '')
-      .replace(/\bcomma\b/, ',')
-      .split('|');
-    return { words: new Set(words), isOptional: slot.endsWith('?') };
-  });
-}
+// Memoised, because the tables repeat their word classes.
+const parseSlot = memoize((slot) => {
+  if (slot === WORD_GAP) return Array(MAX_GAP_WORD_COUNT).fill({ words: null, isOptional: true });
+  if (slot === END_ANCHOR) return { isEndAnchor: true };
+  const words = slot
+    .replace(/^~|\?$/g, '')
+    .replace(/\bcomma\b/, ',')
+    .split('|');
+  return {
+    words: new Set(slot.startsWith('~') ? words.flatMap(listInflections) : words),
+    isOptional: slot.endsWith('?'),
+  };
+});
 
 /**
  * Compiles `{ tag: 'phrase, phrase' }` for `matchPhrase` and `findPhrases`. A phrase has one slot
- * for each token: `a|b` matches either word, `a?` is optional, `#` matches any number, `comma`
- * matches "," and `*` matches up to three words. The first slot must be literal and required.
+ * for each token, and its first slot must be literal and required.
+ *
+ *     a|b    either word          #      any number
+ *     ~a|b   any of their forms   comma  ","
+ *     a?     an optional word     *      up to three words
+ *     $      last in a phrase: no word or number follows
  */
 export function createVocabulary(phrasesByTag) {
   const patternsByFirstWord = new Map();
   for (const [tag, phrases] of Object.entries(phrasesByTag)) {
     for (const phrase of phrases.split(',')) {
-      const [firstSlot, ...slots] = parseSlots(phrase.trim());
+      const [firstSlot, ...slots] = phrase.trim().split(/\s+/).flatMap(parseSlot);
       for (const word of firstSlot.words) {
         patternsByFirstWord.set(word, [...(patternsByFirstWord.get(word) ?? []), { tag, slots }]);
       }
@@ -50,6 +63,7 @@ function isSlotMatch({ words }, token) {
 function matchSlots(slots, slotIndex, tokens, index) {
   if (slotIndex === slots.length) return index;
   const slot = slots[slotIndex];
+  if (slot.isEndAnchor) return (tokens[index]?.kind ?? 'symbol') === 'symbol' ? index : -1;
   const isMatch = index < tokens.length && isSlotMatch(slot, tokens[index]);
   const end = isMatch ? matchSlots(slots, slotIndex + 1, tokens, index + 1) : -1;
   return slot.isOptional ? Math.max(end, matchSlots(slots, slotIndex + 1, tokens, index)) : end;
@@ -71,9 +85,20 @@ export function matchPhrase(vocabulary, tokens, start) {
   return longestMatch;
 }
 
+/** Returns the longest phrase that ends directly before token index `end`, or null. */
+export function matchPhraseBefore(vocabulary, tokens, end) {
+  const offset = Math.max(0, end - MAX_PREFIX_LENGTH);
+  const prefix = tokens.slice(offset, end);
+  for (let start = 0; start < prefix.length; start += 1) {
+    const phrase = matchPhrase(vocabulary, prefix, start);
+    if (phrase?.end === prefix.length) return { tag: phrase.tag, start: offset + start, end };
+  }
+  return null;
+}
+
 /** Returns every phrase at token index `start`, for a vocabulary whose tags share phrases. */
 export function listPhrasesAt(vocabulary, tokens, start) {
-  const patterns = vocabulary.get(tokens[start].text);
+  const patterns = vocabulary.get(tokens[start]?.text);
   if (!patterns) return [];
   return patterns
     .map(({ tag, slots }) => ({ tag, start, end: matchSlots(slots, 0, tokens, start + 1) }))

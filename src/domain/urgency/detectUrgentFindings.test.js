@@ -29,6 +29,17 @@ test.each([
   ['vomited 200 ml blood', 'Bleeding'],
   ['new L facial droop', 'Stroke signs'],
   ['says he wants to end it all', 'Suicide risk'],
+  ['slipped getting out of the bath', 'Fall'],
+  ['legs went from under her', 'Fall'],
+  ['pains in his upper chest', 'Chest pain'],
+  ["doesn't respond to sternal rub", 'Unresponsive'],
+  ['eyes open but not responding', 'Unresponsive'],
+  ['soaking a pad an hour', 'Bleeding'],
+  ['site re-bled', 'Bleeding'],
+  ['groin site rebled after sitting up', 'Bleeding'],
+  ['rearrested at 0300', 'Cardiac arrest'],
+  ['reseized in CT', 'Seizure'],
+  ['threatening suicide', 'Suicide risk'],
 ])('flags the synonym in "%s" as %s', (text, reason) => {
   expect(detectUrgentFindings(text)).toMatchObject([{ reason }]);
 });
@@ -119,6 +130,11 @@ test.each([
   'vitamin K 2 mg given',
   'BG at 2 am was 110',
   'if BG is 50 give D50',
+  'bed lowered to floor',
+  'pain at chest tube site',
+  'did not wake overnight',
+  'lost pulse ox signal',
+  'plan to hang blood at 1400',
 ])('ignores the routine note "%s"', (text) => {
   expect(listReasons(text)).toEqual([]);
 });

@@ -1,11 +1,14 @@
 import sortBy from 'lodash/sortBy.js';
 
 import { findPhrases } from '../text/vocabulary.js';
+import { createEventVocabulary } from './events/eventDefinitions.js';
+import { isAffirmedEvent } from './exclusions/isAffirmedEvent.js';
+import { isOtherSense } from './exclusions/isOtherSense.js';
 import { findCriticalResults } from './findCriticalResults.js';
 import { findDescribedEvents } from './findDescribedEvents.js';
 import { findRapidBloodLoss } from './findRapidBloodLoss.js';
-import { isAffirmedEvent } from './isAffirmedEvent.js';
-import { OTHER_SENSE, URGENT_EVENTS } from './urgentEvents.js';
+
+const EVENT_PHRASES = createEventVocabulary('phrases');
 
 // Several rules may match the same words.
 function removeOverlaps(mentions) {
@@ -24,15 +27,15 @@ function removeOverlaps(mentions) {
  */
 export function listEventMentions({ tokens, getContexts }) {
   const events = [
-    ...findPhrases(URGENT_EVENTS, tokens).filter(({ tag }) => tag !== OTHER_SENSE),
+    ...findPhrases(EVENT_PHRASES, tokens),
     ...findDescribedEvents(tokens),
     ...findCriticalResults(tokens),
     ...findRapidBloodLoss(tokens),
-  ];
+  ].filter((event) => !isOtherSense(tokens, event));
   if (events.length === 0) return [];
   const mentions = sortBy(events, ({ start }) => start).map((event) => ({
     reason: event.tag,
-    isAffirmed: isAffirmedEvent(tokens, getContexts(), event),
+    isAffirmed: isAffirmedEvent({ tokens, contexts: getContexts() }, event),
     start: event.start,
     end: event.end,
   }));

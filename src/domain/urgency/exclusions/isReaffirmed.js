@@ -1,6 +1,12 @@
-import { getTokensFrom, isClauseSeparator, isSentenceSeparator } from '../text/clauses.js';
-import { listTimeCues } from '../text/context.js';
-import { createVocabulary, createWordSet, matchPhrase } from '../text/vocabulary.js';
+import { getTokensFrom, isClauseSeparator, isSentenceSeparator } from '../../text/clauses.js';
+import { listTimeCues } from '../../text/context.js';
+import {
+  createVocabulary,
+  createWordSet,
+  matchPhrase,
+  matchPhraseBefore,
+} from '../../text/vocabulary.js';
+import { NOT } from '../../text/wordClasses.js';
 
 const MAX_SUFFIX_LENGTH = 5;
 const MAX_RECURRENCE_DISTANCE = 12;
@@ -9,8 +15,10 @@ const REAFFIRMATIONS = createVocabulary({
     but|comma but? now he|she|pt? has|having it|some|1,
     but|comma but? it? is|came|has? back now|again, but|comma but? it? has? recurred|restarted,
     but|comma but? he|she|pt? had another 1? at|this|just, until now|today|tonight,
+    he|she|pt is having|experiencing $,
     stopping|slowing|easing|settling, 1|2|3|4|5|6|7|8|9|10 /|out of? 10`,
 });
+const DOUBLE_NEGATORS = createVocabulary({ negator: `no longer, ${NOT} yet|been?` });
 const RECURRENCE_VERBS =
   'had|having|suffered|witnessed|called|calling|activated|activating|triggered';
 const RECURRENCES = createVocabulary({
@@ -46,13 +54,14 @@ function hasRecurrence(tokens, contexts, end) {
 }
 
 /**
- * True when later tokens affirm the mention without naming it again: "never had chest pain before
- * but has it now", "seizure free for years but had one after supper".
+ * True when other tokens overturn an exclusion: "never had chest pain before but has it now",
+ * "seizure free for years but had one after supper", "no longer seizure free".
  */
-export function isReaffirmed(tokens, contexts, { end }) {
+export function isReaffirmed({ tokens, contexts }, { start, end }) {
   const clauseEnd = end + getTokensFrom(tokens, end, MAX_SUFFIX_LENGTH).length;
   return (
     [end, clauseEnd].some((index) => matchPhrase(REAFFIRMATIONS, tokens, index)) ||
-    hasRecurrence(tokens, contexts, end)
+    hasRecurrence(tokens, contexts, end) ||
+    (tokens[end]?.text === 'free' && matchPhraseBefore(DOUBLE_NEGATORS, tokens, start) !== null)
   );
 }

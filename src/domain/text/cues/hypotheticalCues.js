@@ -1,0 +1,58 @@
+import { CANNOT, PATIENT, PATIENT_OBJECT } from '../wordClasses.js';
+
+const MODAL = 'may|might|could|can';
+const FEARFUL = 'afraid|scared|fearful|frightened|terrified|worried|worries|anxious|nervous|wary';
+const STANDBY = 'available|charted|prescribed|standby|prescription|script';
+const SAFETY_EQUIPMENT = 'alarm|mat|mats|rails|padded|helmet|socks|protectors|sitter';
+const STAFF = 'md|dr|doctor|provider|np|pa|reg|registrar|resident|surgeon|team|charge|supervisor';
+const MEDIA = 'leaflet|handout|booklet|pamphlet|video|information|article|book|film|movie|show';
+
+/**
+ * `conditional` governs a condition. `hypothetical` governs what is risked, watched for, feared,
+ * taught or provided for. `pseudoHypothetical` masks a cue that reports an actual event.
+ */
+export const HYPOTHETICAL_CUES = {
+  pseudoHypothetical: `as if, if anything|possible, if you ask|can|could,
+    ~see|check|wonder if, asked * if, unsure|unclear|unknown|uncertain if,
+    fall|falls|bleeding|seizure|aspiration risk, on the? monitor, monitor ~alarm|show|read for?,
+    ~monitor|watch|observe * for about? #, return to the? or|theatre|theater|cath|ir|icu * for,
+    ~advise|warn|remind|explain to? the? ${STAFF}, called|calling|rang|phoned|came * to report,
+    call placed|made|put|light|bell * for, gave|given * prn, i|i'm|we|we're am|are? * ${FEARFUL},
+    ${CANNOT}|not|failed|tried to? prevent|avoid`,
+  conditional: `if|unless|whenever, in case, in the event, should ${PATIENT}|you|there|the|a|an|any,
+    should * occur|recur|develop|happen, when * occurs|recurs`,
+  hypothetical: `risk|risks|chance|chances|likelihood|possibility|potential|danger of|for,
+    at risk, risks, prone|susceptible|vulnerable|predisposed to,
+    potential|possible complications,
+    side effect|effects, complications * include|including|such, not limited to,
+    ${MODAL} also? cause|lead|increase|result|trigger|make|experience|develop|notice|occur|happen,
+    ${MODAL} have another, ${MODAL} get,
+
+    ~monitor|watch|observe * for, eye out|on, vigilant|cautious|careful|mindful for|about|of,
+    ~check|assess|screen|look out|hourly|regularly|closely? for, alert|lookout for,
+    check|assess|inspect|hold|withhold * #? h? for,
+    beware, be aware of, ~expect|anticipate some, low threshold,
+
+    ~prevent|avoid|minimize|minimise|mitigate, prevention, ~protect|guard ${PATIENT_OBJECT}? against|from,
+    precautions|protocol|prophylaxis|plan|criteria for|against, precautions|risk|alerts :,
+
+    ${FEARFUL} of|about, ${FEARFUL} that? he'll|she'll,
+    ${FEARFUL} that? ${PATIENT} ${MODAL}|will|would, ~fear of|another|a, dreamt|dreamed, ~dream|nightmare of|about, mock,
+
+    prn for, as needed for, ${STANDBY} for, written up? for, standing order|orders,
+    to use|take for, on hand for, carries * for,
+    ${SAFETY_EQUIPMENT} on|up|down|set|applied|in? place? for,
+    epipen|suction|kit|narcan|naloxone at the? bedside for,
+
+    call|notify|page|return|seek * for|with, to|will report, to watch|notify,
+    return precautions|advice, safety net|netting, warning signs,
+
+    ~teach|educate|explain|counsel, education|trained|consented, to learn,
+    ~instruct|warn|remind the? ${PATIENT_OBJECT}|family? to|not|that|on|of|about|re|regarding,
+    ~advise the? ${PATIENT_OBJECT}|family? to|not|that|on|he|she|they,
+    understanding|discussion of, what|how to, ~ask about|what|whether,
+    discussed what|how|when, ~list|name|know|recognize|recognise the|#? signs|symptoms,
+    reviewed|discussed * signs|symptoms|s/s, went over|through * signs|symptoms|s/s,
+    discussed|explained comma? including,
+    ${MEDIA} on|about`,
+};

@@ -1,0 +1,88 @@
+import { detectUrgentFindings } from '../detectUrgentFindings.js';
+
+describe('a history cue', () => {
+  test.each([
+    'B/G seizures and COPD',
+    'PCN allergy - anaphylaxis',
+    'Previously had anaphylaxis to nuts',
+    'Prior variceal bleeding',
+    'Used to get chest pain',
+  ])('does not flag "%s"', (text) => {
+    expect(detectUrgentFindings(text)).toEqual([]);
+  });
+
+  test.each([
+    'Hx COPD, resp distress',
+    'Old IV site bleeding',
+    'Known diabetic unresponsive',
+    'Previous shift reported seizure',
+    'Gauze used to stop bleeding',
+  ])('flags "%s"', (text) => {
+    expect(detectUrgentFindings(text)).not.toEqual([]);
+  });
+});
+
+describe('a time after the event', () => {
+  test.each([
+    'Febrile seizures as a toddler, none since',
+    'Broke her wrist in a fall two summers ago',
+    'he fell off a ladder back in the eighties',
+    'Seizures when she was young',
+    'Had his first seizure when he was 12',
+    'Heart attack in the 1990s',
+    'Last seizure 6 mo ago',
+    'GI bleed 1987',
+  ])('does not flag "%s"', (text) => {
+    expect(detectUrgentFindings(text)).toEqual([]);
+  });
+
+  test.each([
+    'Seizure and sats back in the eighties',
+    'Unresponsive with HR in the 40s',
+    'Unresponsive and back in the 40s',
+    'Fell when she was a little dizzy',
+    'Seizures as a toddler, seizing now',
+    'Fell two summers ago and fell again tonight',
+    'Fell in the winter garden',
+    'Pt fell as a student nurse was walking him',
+    'Fell as a toddler ran past',
+    'Overdose in youth hostel',
+    'Fell not long ago',
+    'Fall 2010, MD aware',
+  ])('flags "%s"', (text) => {
+    expect(detectUrgentFindings(text)).not.toEqual([]);
+  });
+});
+
+describe('a later time that dates something else', () => {
+  test.each([
+    'Chest pain same as when she was younger',
+    'Seizure like she had as a toddler',
+    'First seizure since back in the eighties',
+    'Bleeding from PICC placed last week',
+    'Seizure after stopping Keppra 2 weeks ago',
+    'Chest pain and he had a stent 2 years ago',
+    'Started having seizures a month ago',
+  ])('flags "%s"', (text) => {
+    expect(detectUrgentFindings(text)).not.toEqual([]);
+  });
+});
+
+describe('a time before the event', () => {
+  test.each([
+    'In 2011 she was hospitalized for a GI bleed',
+    'Three weeks ago he was playing soccer, was tackled, and fell',
+    'Warfarin stopped last year after a GI bleed',
+  ])('does not flag "%s"', (text) => {
+    expect(detectUrgentFindings(text)).toEqual([]);
+  });
+
+  test.each([
+    'Tonsillectomy 5 days ago bleeding',
+    'Stent 2 weeks ago c/o chest pain',
+    'Surgery last week, she fell in the bathroom',
+    'Man in his 80s found on floor',
+  ])('flags "%s"', (text) => {
+    expect(detectUrgentFindings(text)).not.toEqual([]);
+  });
+});

@@ -1,0 +1,95 @@
+import { getTokensBefore, getTokensFrom, isSentenceSeparator } from '../../text/clauses.js';
+import { createVocabulary, createWordSet, hasWord, matchPhrase } from '../../text/vocabulary.js';
+import { PATIENT_OBJECT } from '../../text/wordClasses.js';
+import { listScopes } from './listScopes.js';
+import {
+  findPredicateIndex,
+  isDefinite,
+  isPastTense,
+  isReported,
+  matchPrefix,
+} from './mentionSyntax.js';
+
+const MAX_ORDER_WORD_DISTANCE = 2;
+const MAX_ORDER_LENGTH = 8;
+const MAX_RISK_LIST_LENGTH = 40;
+
+const HYPOTHETICAL_TAGS = createWordSet('hypothetical');
+const ORDER_VERBS = 'given|administered|used|started|called|activated';
+const NON_ASSERTIVE_PREFIXES = createVocabulary({
+  assertive: 'than|like any, gave|given * prn',
+  nonAssertive: `any, any * of|or, prn, ~expect|anticipate, to stop|keep ${PATIENT_OBJECT} from?,
+    to capture|detect|catch`,
+});
+const MODAL_PREFIXES = createVocabulary({
+  modal: `may|might|could|can|would|will|he'll|she'll easily|also|still|then?,
+    likely|liable|going|afraid|scared|tendency|risk to`,
+});
+const BASE_VERBS = createWordSet(
+  'fall bleed hemorrhage haemorrhage seize collapse pass black lose',
+);
+const HYPOTHETICAL_PREDICATES = createVocabulary({
+  hypothetical: `expected|anticipated|common|normal after|for|with|on, to be expected,
+    a common|possible|known|potential? side|risk|complication, as a side|risk,
+    can|may|might|could occur|happen, would mean|need|require|delay|warrant|prompt,
+    to|should|must be reported,
+    to|should|can|may|must only? be ${ORDER_VERBS} only? if|should|prn,
+    to|should|can|may|must only? be ${ORDER_VERBS} only? in the? case|event,
+    iv|im|sl|only to be ${ORDER_VERBS} only? if|should|prn`,
+});
+const ORDER_WORDS = createWordSet('call activate initiate start for');
+const CONDITION_WORDS = createWordSet('if prn needed should');
+const IMPERATIVES = createWordSet('give call get use take apply notify page start administer');
+const RISK_LIST_WORDS = createWordSet('risks consent');
+// A list of a procedure's risks names one of these. "bleeding, consent signed" does not.
+const COMPANION_RISKS = createWordSet('infection anesthesia anaesthesia scarring damage death');
+const LIST_JOINERS = createWordSet(', and or');
+
+function isInHypotheticalScope(tokens, mention) {
+  if (mention.scopes.some(({ tag }) => tag === 'conditional')) return true;
+  const isActual =
+    isPastTense(tokens, mention) ||
+    isDefinite(tokens, mention) ||
+    tokens[mention.end]?.text === 'since';
+  return !isActual && listScopes(tokens, mention, HYPOTHETICAL_TAGS).length > 0;
+}
+
+// "any further bleeding", "might fall", but not "may have fallen"
+function hasHypotheticalPrefix(tokens, mention) {
+  return (
+    matchPrefix(NON_ASSERTIVE_PREFIXES, tokens, mention)?.tag === 'nonAssertive' ||
+    (BASE_VERBS.has(tokens[mention.start].text) &&
+      matchPrefix(MODAL_PREFIXES, tokens, mention) !== null)
+  );
+}
+
+// "call rapid response if worse", "nitro for chest pain PRN", "For chest pain give GTN"
+function isStandingOrder(tokens, { start, end }) {
+  const prefix = getTokensBefore(tokens, start, MAX_ORDER_WORD_DISTANCE, isSentenceSeparator);
+  const suffix = getTokensFrom(tokens, end, MAX_ORDER_LENGTH, isSentenceSeparator);
+  if (prefix.length === 1 && prefix[0].text === 'for' && hasWord(suffix, IMPERATIVES)) return true;
+  return (
+    hasWord(prefix, ORDER_WORDS) &&
+    hasWord(getTokensFrom(tokens, end, MAX_ORDER_WORD_DISTANCE), CONDITION_WORDS)
+  );
+}
+
+// "the risks were reviewed, namely infection, bleeding and scarring"
+function isInRiskList(tokens, { start, end }) {
+  if (![start - 1, end].some((index) => LIST_JOINERS.has(tokens[index]?.text))) return false;
+  const sentence = [
+    ...getTokensBefore(tokens, start, MAX_RISK_LIST_LENGTH, isSentenceSeparator),
+    ...getTokensFrom(tokens, end, MAX_RISK_LIST_LENGTH, isSentenceSeparator),
+  ];
+  return hasWord(sentence, RISK_LIST_WORDS) && hasWord(sentence, COMPANION_RISKS);
+}
+
+/** True when the mention is a condition, a risk, an order or a topic, and not an occurrence. */
+export function isHypothetical({ tokens }, mention) {
+  if (isInHypotheticalScope(tokens, mention) || hasHypotheticalPrefix(tokens, mention)) return true;
+  const isGeneric =
+    matchPhrase(HYPOTHETICAL_PREDICATES, tokens, findPredicateIndex(tokens, mention)) !== null ||
+    isStandingOrder(tokens, mention) ||
+    isInRiskList(tokens, mention);
+  return isGeneric && !isReported(tokens, mention);
+}
