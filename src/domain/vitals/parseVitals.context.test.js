@@ -9,6 +9,8 @@ test.each([
   ['Heart rate, uh, from the monitor, is sitting at 105.', 'HR 105'],
   ['Blood pressure 120. Over 80.', 'BP 120/80'],
   ['systolic of 150 and a diastolic of 115', 'BP 150/115'],
+  ['H.R. 88', 'HR 88'],
+  ['apex 64', 'HR 64'],
   ['BP 70/palp', 'SBP 70'],
   ['temp thirty eight five', 'Temp 38.5 °C'],
   ['temp 38. 5', 'Temp 38.5 °C'],

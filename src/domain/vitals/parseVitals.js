@@ -6,6 +6,7 @@ import { removeNonReadings } from './parser/exclusions.js';
 import { findReadingSupport } from './parser/findReadingSupport.js';
 import { joinSplitValues } from './parser/joinSplitValues.js';
 import { linkQuantities } from './parser/linkQuantities.js';
+import { linkUnlabelledSets } from './parser/linkUnlabelledSets.js';
 import { orderReadings } from './parser/orderReadings.js';
 import { findRejection } from './parser/rejections.js';
 import { addSurroundings } from './parser/surroundings.js';
@@ -15,6 +16,7 @@ import { buildBoundReadings } from './parser/values.js';
 const STEPS = [
   linkQuantities,
   joinSplitValues,
+  linkUnlabelledSets,
   addSurroundings,
   applyCorrections,
   removeNonReadings,

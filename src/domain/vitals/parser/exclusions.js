@@ -160,8 +160,35 @@ function isPossibleCriticalReading(annotation, contexts, link) {
   return hasOtherSubject && buildBoundReadings(measure, quantity).some(isCriticalReading);
 }
 
-function markAmbiguous(link) {
-  return { ...link, quantity: { ...link.quantity, isAmbiguous: true } };
+function isFromToday(contexts, { start, end, suffix }) {
+  return listTimeCues(contexts, start, end + suffix.length).some(({ tag }) => tag === 'present');
+}
+
+// Returns the `status` of a link: 'reading', 'ambiguous' or 'excluded'. A cue before its label may
+// head a list, whose further measures get `listStatus`: "goals: SBP 140, HR 80". After an earlier
+// value they may be from either time: "yesterday BP 120/80, HR 72".
+function classifyLink(annotation, link, nextLink) {
+  const contexts = annotation.getContexts();
+  const isCondition = isConditional(contexts, link);
+  const isOrder = isCondition || isParameter(annotation, link);
+  const isEarlier = isFromEarlierDay(annotation, contexts, link);
+  const isReference = isEarlier || isReferenceValue(link, nextLink);
+  if (!isOrder && !isReference) return { status: 'reading' };
+
+  // "prn for temp 38.5" is written for both a given dose and an order's threshold.
+  const mayBeDoseReason = !isReference && !isCondition && isDoseReason(annotation, link);
+  const isAmbiguous = mayBeDoseReason || isPossibleCriticalReading(annotation, contexts, link);
+  const status = isAmbiguous ? 'ambiguous' : 'excluded';
+  if (link.prefix.length === 0) return { status };
+  if (isOrder) return { status, listStatus: link.hasLabel && status };
+  // "baseline" describes one label in "baseline BP 100/60, HR 135", and all of an unlabelled set.
+  return { status, listStatus: (isEarlier || !link.hasLabel) && 'ambiguous' };
+}
+
+function applyStatus(link, status) {
+  if (status === 'excluded') return [];
+  if (status === 'reading') return [link];
+  return [{ ...link, quantity: { ...link.quantity, isAmbiguous: true } }];
 }
 
 /**
@@ -171,28 +198,15 @@ function markAmbiguous(link) {
 export function removeNonReadings(annotation, links) {
   if (links.length === 0) return links;
   const contexts = annotation.getContexts();
-  // A cue that heads a list covers each further measure: "goals: SBP 140, HR 80".
-  let listedMeasures = [];
-  let isAmbiguous = false;
-  const checkedLinks = links.map((link, index) => {
-    if (
-      listedMeasures.length > 0 &&
-      continuesList(link) &&
-      !listedMeasures.includes(link.measure)
-    ) {
-      listedMeasures.push(link.measure);
-      return isAmbiguous ? markAmbiguous(link) : null;
+  let list = null;
+  return links.flatMap((link, index) => {
+    if (list && continuesList(link) && !list.measures.includes(link.measure)) {
+      list.measures.push(link.measure);
+      if (list.status === 'excluded' || !isFromToday(contexts, link))
+        return applyStatus(link, list.status);
     }
-    const isListHead = isConditional(contexts, link) || isParameter(annotation, link);
-    listedMeasures = isListHead && link.hasLabel && link.prefix.length > 0 ? [link.measure] : [];
-    const isReference =
-      isReferenceValue(link, links[index + 1]) || isFromEarlierDay(annotation, contexts, link);
-    if (!isListHead && !isReference) return link;
-    // "prn for temp 38.5" is written for both a given dose and an order's threshold.
-    const mayBeDoseReason =
-      !isReference && !isConditional(contexts, link) && isDoseReason(annotation, link);
-    isAmbiguous = mayBeDoseReason || isPossibleCriticalReading(annotation, contexts, link);
-    return isAmbiguous ? markAmbiguous(link) : null;
+    const { status, listStatus } = classifyLink(annotation, link, links[index + 1]);
+    list = listStatus ? { status: listStatus, measures: [link.measure] } : null;
+    return applyStatus(link, status);
   });
-  return checkedLinks.filter(Boolean);
 }

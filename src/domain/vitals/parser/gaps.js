@@ -1,5 +1,11 @@
 import { isClauseSeparator } from '../../text/clauses.js';
-import { createVocabulary, createWordSet, hasWord, matchPhrase } from '../../text/vocabulary.js';
+import { matchQuantityUnit } from '../../text/units.js';
+import {
+  createVocabulary,
+  createWordSet,
+  hasWord,
+  matchPhraseBefore,
+} from '../../text/vocabulary.js';
 import { getTrailingConnectors, INTRODUCERS, isConnector } from './connectors.js';
 
 /** The maximum number of tokens between a value and the label or value that it depends on. */
@@ -23,10 +29,22 @@ const MODIFIER_OPENERS = createWordSet(
 );
 const CONJUNCTIONS = createWordSet('and &');
 
-// Returns the tokens before `end`, without clock times and oxygen supports.
+function isDurationAt(tokens, index) {
+  return (
+    tokens[index]?.kind === 'number' && matchQuantityUnit(tokens, index + 1)?.tag === 'duration'
+  );
+}
+
+// Returns the tokens before `end`, without clock times, durations and oxygen supports.
 export function getGap({ tokens, isQualifier }, start, end) {
   const boundedStart = Math.max(start, end - MAX_GAP_LENGTH - 1);
-  return tokens.slice(boundedStart, end).filter((_, offset) => !isQualifier[boundedStart + offset]);
+  const gap = tokens.slice(boundedStart, end);
+  return gap.filter(
+    (_, offset) =>
+      !isQualifier[boundedStart + offset] &&
+      !isDurationAt(gap, offset) &&
+      !isDurationAt(gap, offset - 1),
+  );
 }
 
 // True when no unknown noun directly precedes the value, as "ferritin" does in "ferritin was 90".
@@ -64,8 +82,6 @@ export function hasNonValuePrefix({ tokens }, { start, unit, isRange, numbers })
   if (unit || isRange || !Number.isInteger(numbers[0])) return false;
   const isHour =
     numbers[0] <= 12 && HOUR_PREFIXES.has(previousText) && TIMED_VERBS.has(tokens[start - 2]?.text);
-  const isAge = [start - 2, start - 3].some(
-    (index) => matchPhrase(AGE_PREFIXES, tokens, index)?.end === start,
-  );
+  const isAge = matchPhraseBefore(AGE_PREFIXES, tokens, start) !== null;
   return isHour || isAge || DATE_PREFIXES.has(previousText) || AMOUNT_PREFIXES.has(previousText);
 }

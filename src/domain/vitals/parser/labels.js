@@ -1,5 +1,6 @@
 import { getTokensFrom } from '../../text/clauses.js';
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
+import { DURATION_FOLLOWERS } from './quantities.js';
 import { isPlausibleQuantity } from './values.js';
 
 const SATURATION = 'sat|sats|saturation|saturations';
@@ -13,7 +14,7 @@ const LABELS = createVocabulary({
   bloodPressure: `bp|bps|b/p|nibp|nbp|abp|sbp|systolic|systolics|sys|pressure|pressures, b .? p,
     art|arterial line, blood pressure|pressures, systolic blood? bp|pressure,
     hypotensive|hypertensive|orthostatics`,
-  heartRate: `hr|pulse|heartrate|heartbeat|p|pr|apical, h r,
+  heartRate: `hr|pulse|heartrate|heartbeat|p|pr|apical|apex|ap, h .? r,
     heart|pulse|ventricular rate|rates|beat,
     tachy|tachycardic|tachycardia|tach|brady|bradycardic|bradycardia|bradying,
     sinus|nsr|sr|st|sb|af|afib|rvr|svt|paced rhythm|rate?, a fib`,
@@ -23,7 +24,7 @@ const LABELS = createVocabulary({
     o2|02|oxygen ${SATURATION}|level|levels|stat|stats, o2|oxygen|oxygenation|stats, sp o2, s p o 2,
     sp o 2, o 2 ${SATURATION}, pulse ox|oximetry|oximeter|oxygen|oxygenation,
     desat|desats|desatted|desatting|desaturated|desaturating|desaturates|desaturation`,
-  respiratoryRate: `rr|resp|resps|respiration|respirations|r|breathing|tachypneic|tachypnoeic, r r,
+  respiratoryRate: `rr|resp|resps|respiration|respirations|r|breathing|tachypneic|tachypnoeic, r .? r,
     tachypnea|tachypnoea, resp|respiratory|respiration|breathing|breath rate`,
   pain: `pain|nrs|vas|nprs|painscore, pain score|level|scale|rating|severity|intensity,
     cp|headache|ache|aching|discomfort|hurts|hurting|sore|soreness|cramping|painful|pains`,
@@ -46,7 +47,8 @@ const LABELS = createVocabulary({
 });
 
 // These words have other senses, so they label only a plausible value close to them.
-const WEAK_LABELS = createWordSet(`p pr t r sat pressure pressures apical sinus sr st sb af afib
+const WEAK_LABELS =
+  createWordSet(`p pr t r sat pressure pressures apical apex ap sinus sr st sb af afib
   paced fever spiked spiking tympanic breathing`);
 // These words label only a value that carries the measure's unit: "O2 96%", "headache 6/10".
 const UNIT_DEPENDENT_LABELS =
@@ -57,6 +59,7 @@ const AUXILIARY_WORDS = createWordSet('is was has had been keeps kept just then 
 const MAX_SPIKE_VALUE_DISTANCE = 3;
 const MAX_PAIN_SCORE = 10;
 const MAX_DURATION_HOURS = 48;
+const MAX_INTERVAL_HOURS = 6;
 const DURATION_PREFIXES = createWordSet('in for q x every last past next first within after post');
 const RATE_PREFIXES = createWordSet('per an q every half');
 const RATE_NUMERATORS = createWordSet('ml mls cc mg mcg u unit units l kg meq mmol g');
@@ -76,7 +79,10 @@ function isHourUnit(tokens, { start }) {
   const isDuration =
     previous?.value <= MAX_DURATION_HOURS &&
     (start === 1 || DURATION_PREFIXES.has(tokens[start - 2].text));
-  return RATE_PREFIXES.has(previous?.text) || isDuration;
+  // "temp 1 hr post tylenol 37.5"
+  const isInterval =
+    previous?.value <= MAX_INTERVAL_HOURS && DURATION_FOLLOWERS.has(tokens[start + 1]?.text);
+  return RATE_PREFIXES.has(previous?.text) || isDuration || isInterval;
 }
 
 // "spiked" implies a temperature, except in "HR spiked to 104" and "SBP 140 spiked to 190".

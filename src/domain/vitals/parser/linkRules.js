@@ -1,3 +1,5 @@
+import { minutesInHour } from 'date-fns/constants';
+
 import {
   getTokensBefore,
   getTokensFrom,
@@ -93,14 +95,17 @@ export function linkAdjacentLabel(annotation, position) {
   return { measure, label };
 }
 
-// "HR 142,5 mg given" and "sats eighty two liters" run a value into the amount after it.
+// "HR 142,5 mg given" and "sats eighty two liters" run a value into the amount after it, and
+// "HR 130 min" may lack a slash.
 export function linkMergedValue({ tokens, text }, { quantity, openLabel: label }) {
   if (label?.end !== quantity.start || label.isWeak) return null;
   const { isSpoken, value, startIndex, endIndex } = tokens[quantity.start];
   const isCompound =
     /,\d$/.test(text.slice(startIndex, endIndex)) ||
     (value > MAX_SIMPLE_NUMBER && (isSpoken ? value % 10 !== 0 : !Number.isInteger(value)));
-  return isCompound ? { measure: label.measure, label } : null;
+  const mayBeRate =
+    label.measure === 'heartRate' && tokens[quantity.end]?.text === 'min' && value > minutesInHour;
+  return isCompound || mayBeRate ? { measure: label.measure, label } : null;
 }
 
 // "38.4 temp", "7/10 left hip pain"

@@ -39,7 +39,9 @@ const RANGE_SEPARATORS = createWordSet('- to or ~');
 const IDENTIFIER_PREFIXES = createWordSet('x q # bed room rm number day type every times');
 // These units are also labels or abbreviations when a number follows: "RR 18 HR 72", "Mg 1.4".
 const LABEL_LIKE_UNITS = createWordSet('hr mg day d h');
-const DURATION_FOLLOWERS = createWordSet('ago post after before prior later of history hx )');
+export const DURATION_FOLLOWERS = createWordSet(
+  'ago post after before prior later of history hx )',
+);
 
 // Returns whether `quantity` and the number after the next token are the ends of a range.
 function startsRange(tokens, quantity) {

@@ -1,5 +1,5 @@
 import { getTextRange } from '../../text/tokenize.js';
-import { createVocabulary, matchPhrase } from '../../text/vocabulary.js';
+import { createVocabulary, matchPhraseBefore } from '../../text/vocabulary.js';
 import { getCriticalDirection, getFieldValues, isCriticalReading } from '../measures.js';
 import { buildBoundReadings, isPlausibleQuantity } from './values.js';
 
@@ -10,11 +10,9 @@ const COMPARATORS = createVocabulary({
 // Moves the bound of "below 90" just inside the range that it describes.
 const OPEN_RANGE_OFFSETS = { low: -0.01, high: 0.01 };
 
-/** Returns the comparator ("<", "more than") directly before a quantity, or undefined. */
+/** Returns the comparator ("<", "more than") directly before a quantity, or null. */
 export function findComparator({ tokens }, { start }) {
-  return [start - 2, start - 1]
-    .map((index) => matchPhrase(COMPARATORS, tokens, index))
-    .find((comparator) => comparator?.end === start);
+  return matchPhraseBefore(COMPARATORS, tokens, start);
 }
 
 function isOpenRangeCritical(reading, direction) {

@@ -1,0 +1,64 @@
+import { formatReadings, formatRejectedReading } from './formatReading.js';
+import { parseVitals } from './parseVitals.js';
+
+function formatResult(text) {
+  const { readings, rejectedReadings } = parseVitals(text);
+  return {
+    stored: formatReadings(readings, 'C'),
+    rejected: rejectedReadings.map(formatRejectedReading).join(', '),
+  };
+}
+
+describe('an unlabelled set', () => {
+  test.each([
+    ['VS 118/66, 72, 16, 98.2', 'BP 118/66, HR 72, RR 16, Temp 36.8 °C'],
+    ['TPR 37.1, 110, 24', 'Temp 37.1 °C, HR 110, RR 24'],
+    ['obs 132/78, 88, 18, 96%', 'BP 132/78, HR 88, RR 18, SpO2 96%'],
+    ['routine vitals: 120/80 72 98 36.8', 'BP 120/80, HR 72, SpO2 98%, Temp 36.8 °C'],
+    ['VS 120/80, 300 voided', 'BP 120/80'],
+  ])('reads "%s" as %s', (text, expectedReadings) => {
+    expect(formatResult(text)).toEqual({ stored: expectedReadings, rejected: '' });
+  });
+
+  test.each([
+    ['obs 120/80 98', 'HR 98'],
+    ['obs 120/80 72 64', 'HR 72, HR 64'],
+    ['VS 120/80, 8', 'RR 8'],
+  ])('rejects the value that fits no single measure in "%s"', (text, expectedRejections) => {
+    expect(formatResult(text)).toEqual({ stored: 'BP 120/80', rejected: expectedRejections });
+  });
+
+  test.each(['obs at 10, 14, 18', 'vitals 15, 30, 45, 60', 'weight 99.5 vs 98.2, 97'])(
+    'ignores the other list "%s"',
+    (text) => {
+      expect(formatResult(text)).toEqual({ stored: '', rejected: '' });
+    },
+  );
+});
+
+describe('a list that starts with an earlier value', () => {
+  test.each([
+    'yesterday BP 120/80, HR 72, RR 16',
+    'yesterday VS 120/80, 72, 16',
+    'baseline vitals 120/80, 72, 16',
+  ])('rejects the further values in "%s"', (text) => {
+    expect(formatResult(text)).toEqual({ stored: '', rejected: 'HR 72, RR 16' });
+  });
+
+  test('ends at a value with its own time', () => {
+    expect(formatResult('yesterday temp 38, HR 88 now').stored).toBe('HR 88');
+  });
+});
+
+describe('a duration', () => {
+  test.each([
+    ['recheck HR 30 min 110', 'HR 110'],
+    ['temp 1 hr post tylenol 37.5', 'Temp 37.5 °C'],
+  ])('between label and value is skipped in "%s"', (text, expectedReadings) => {
+    expect(formatResult(text)).toEqual({ stored: expectedReadings, rejected: '' });
+  });
+
+  test('that may be a rate without its slash is rejected', () => {
+    expect(formatResult('HR 130 min')).toEqual({ stored: '', rejected: 'HR 130' });
+  });
+});

@@ -1,0 +1,99 @@
+import countBy from 'lodash/countBy.js';
+import difference from 'lodash/difference.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { indexSpans } from '../../text/spans.js';
+import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
+import { hasNoObject } from './gaps.js';
+import { isCompatible, isPlausibleQuantity, MEASURES_BY_UNIT } from './values.js';
+
+const HEADINGS = createVocabulary({
+  heading: 'vs|v/s|vss|vitals|obs|tpr are|were|stable?, vital signs are|were|stable?',
+});
+const SEPARATORS = createWordSet(', : ; - / at @ on');
+const CANDIDATE_MEASURES = ['tempC', 'heartRate', 'respiratoryRate'];
+// The whole numbers that nurses chart for each measure without a label. The ranges overlap.
+const USUAL_RANGES = [
+  { measure: 'heartRate', min: 31, max: 250 },
+  { measure: 'respiratoryRate', min: 11, max: 45 },
+  { measure: 'spo2', min: 85, max: 100 },
+  { measure: 'tempC', min: 34, max: 41 },
+  { measure: 'tempC', min: 94, max: 106 },
+];
+
+// A blood pressure or a decimal temperature tells a set from a list of times: "obs at 10, 14, 18".
+function isDistinctive({ unit, numbers: [value] }) {
+  const isTemperature =
+    !Number.isInteger(value) && isPlausibleQuantity('tempC', { numbers: [value] });
+  return unit === 'pair' || isTemperature;
+}
+
+function listSetQuantities({ tokens, isQualifier }, quantityAt, heading) {
+  const quantities = [];
+  for (let index = heading.end; index < tokens.length;) {
+    const quantity = quantityAt[index];
+    if (quantity && quantity.unit !== 'other') quantities.push(quantity);
+    else if (!isQualifier[index] && !SEPARATORS.has(tokens[index].text)) break;
+    index = quantity?.end ?? index + 1;
+  }
+  return quantities.length > 1 && quantities.some(isDistinctive) ? quantities : [];
+}
+
+function listUsualMeasures({ unit, numbers: [value] }) {
+  if (unit) return MEASURES_BY_UNIT[unit];
+  if (!Number.isInteger(value)) return ['tempC'];
+  const ranges = USUAL_RANGES.filter(({ min, max }) => value >= min && value <= max);
+  return ranges.map(({ measure }) => measure);
+}
+
+function listSingleMeasures(measureLists) {
+  return measureLists.filter(({ length }) => length === 1).flat();
+}
+
+// A value is stored only if it fits one free measure, and no other value needs that measure.
+function linkBareValues(quantities, linkedMeasures) {
+  const usualLists = quantities.map(listUsualMeasures);
+  const usedMeasures = [...linkedMeasures, ...listSingleMeasures(usualLists)];
+  const measureLists = usualLists.map((measures) =>
+    difference(measures, measures.length > 1 ? usedMeasures : linkedMeasures),
+  );
+  const valueCounts = countBy(listSingleMeasures(measureLists));
+  return quantities.flatMap((quantity, index) => {
+    const { start, end, isRange } = quantity;
+    const measures = measureLists[index];
+    const measure = [...measures, ...CANDIDATE_MEASURES].find(
+      (candidate) =>
+        isCompatible(candidate, quantity) &&
+        isPlausibleQuantity(candidate, { ...quantity, isRange: false }),
+    );
+    if (!measure) return [];
+    const isOnlyMeasure = measures.length === 1 && measures[0] === measure;
+    const isAmbiguous = isRange || !isOnlyMeasure || valueCounts[measure] > 1;
+    return { measure, quantity: { ...quantity, isAmbiguous }, hasLabel: false, start, end };
+  });
+}
+
+/**
+ * Adds links for the bare numbers of a set: "VS 118/66, 72, 16, 98.2". A number that could be
+ * either of two measures is marked `isAmbiguous`.
+ */
+export function linkUnlabelledSets(annotation, links) {
+  const { tokens, quantities, labelAt } = annotation;
+  // After a number, "vs" means versus.
+  const headings = findPhrases(HEADINGS, tokens).filter(
+    ({ start }) => tokens[start - 1]?.kind !== 'number' || annotation.timeAt[start - 1],
+  );
+  if (headings.length === 0) return links;
+  const quantityAt = indexSpans(tokens, quantities);
+  const linkAt = indexSpans(tokens, links);
+  const isBare = (quantity) =>
+    !linkAt[quantity.start] &&
+    quantity.unit !== 'score' &&
+    hasNoObject(annotation, { quantity, nextLabel: labelAt[quantity.end] });
+  const addedLinks = headings.flatMap((heading) => {
+    const setQuantities = listSetQuantities(annotation, quantityAt, heading);
+    const linkedMeasures = setQuantities.map(({ start }) => linkAt[start]?.measure);
+    return linkBareValues(setQuantities.filter(isBare), linkedMeasures);
+  });
+  return sortBy([...links, ...addedLinks], ({ start }) => start);
+}
