@@ -3,7 +3,7 @@ import times from 'lodash/times.js';
 
 import { endShift } from '../src/store/thunks/pastShiftThunks.js';
 import { buildNote } from './factories.js';
-import { renderApp, renderPatientDetail, restartApp } from './renderApp.js';
+import { renderApp, renderPatientDetail, renderPatientList, restartApp } from './renderApp.js';
 import { advanceTime, fillField, pressButton, sendQuickNote } from './userActions.js';
 
 function failReads({ services }) {
@@ -48,6 +48,16 @@ test('a failed write shows that entries are not saved, until a retry succeeds', 
   await advanceTime(10_000);
 
   expect(screen.queryByText('Your latest entries aren’t saved yet.')).toBeNull();
+});
+
+test('a shift that cannot be deleted stays on home with a message', async () => {
+  const { services } = await renderPatientList();
+  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  await pressButton('Shift options');
+  await pressButton('Delete shift');
+  await pressButton('Delete');
+  expect(screen.getByText(/^Couldn’t delete the shift/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Open shift Jan 8 Night/ })).toBeOnTheScreen();
 });
 
 test('a full shift refuses a note and keeps its text', async () => {

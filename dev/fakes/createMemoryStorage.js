@@ -1,11 +1,11 @@
 const CURSOR_WINDOW_BYTE_LENGTH = 2 * 1024 * 1024;
 
 /**
- * Returns an in-memory implementation of AsyncStorage that starts with `initialItems`.
+ * Returns an in-memory implementation of AsyncStorage.
  * As on Android, an oversized row can be written but never read.
  */
-export function createMemoryStorage(initialItems = {}) {
-  const items = new Map(Object.entries(initialItems));
+export function createMemoryStorage() {
+  const items = new Map();
 
   return {
     async getItem(key) {

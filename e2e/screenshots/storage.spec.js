@@ -61,6 +61,16 @@ test('failed write', async ({ page, saveScreenshot }) => {
   await saveScreenshot('unsaved');
 });
 
+test('failed shift deletion', async ({ page, saveScreenshot }) => {
+  await openDemoWard(page);
+  await breakStorageMethod(page, 'setItem');
+  await pressButton(page, 'Shift options');
+  await pressButton(page, 'Delete shift');
+  await pressButton(page, 'Delete');
+  await expectText(page, 'Couldn’t delete the shift');
+  await saveScreenshot('delete-failed');
+});
+
 test('full shift', async ({ page, saveScreenshot }) => {
   await openDemoWard(page);
   await openPatient(page, '12');

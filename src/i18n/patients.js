@@ -23,7 +23,8 @@ export const patients = {
   deleteMessage:
     'All their notes, vitals, meds, tasks and reports will be deleted. This can’t be undone.',
   deleted: 'Patient deleted',
-  deleteFailed: 'Couldn’t delete this patient. Free up some storage and try again.',
+  deleteFailed:
+    'Couldn’t delete this patient. Free up some storage or, once your entries are saved, restart Wardbrief.',
   allergy: 'Allergy: {{allergies}}',
   allergiesNotRecorded: 'Allergies not recorded',
   codeStatusNotRecorded: 'Code status not recorded',

@@ -28,13 +28,15 @@ export const shifts = {
   readOnlyNotice: 'Shift ended · read-only',
   opening: 'Opening shift',
   damagedTitle: 'Can’t open this shift',
-  damagedMessage: 'Its records couldn’t be read. Your other shifts aren’t affected.',
+  damagedMessage:
+    'Its records couldn’t be read. Restarting Wardbrief may help. Your other shifts aren’t affected.',
   overlong: 'This shift has been open for over 24 hours.',
   end: 'End shift',
   endTitle: 'End {{label}}?',
   endMessage: 'It becomes read-only and can’t be reopened. You can still copy its reports.',
   ended: 'Shift ended',
-  endFailed: 'Couldn’t end the shift. Free up some storage and try again.',
+  endFailed:
+    'Couldn’t end the shift. Free up some storage or, once your entries are saved, restart Wardbrief.',
   unfinished: {
     report: 'No current report:',
     urgentTask: 'Open urgent tasks:',
@@ -45,4 +47,5 @@ export const shifts = {
   deleteTitle: 'Delete {{label}}?',
   deleteMessage:
     'Its patients and all their notes, vitals, meds, tasks and reports will be deleted. This can’t be undone.',
+  deleteFailed: 'Couldn’t delete the shift. Free up some storage and try again.',
 };

@@ -44,6 +44,7 @@ export function createStore(services, migrations = MIGRATIONS) {
     shiftArchive: createShiftArchive(rowStorage, persistence),
     loadPersistedState: () => persistence.loadState(store),
     flushPersistedState: persistence.flushChanges,
+    commitActions: persistence.commitActions,
     revokeStorageKey: persistence.revokeKey,
     reportAbortControllers: new Map(),
   };

@@ -18,42 +18,85 @@ import { MAX_SLICE_ROW_LENGTH } from './sizeLimits.js';
 export function createPersistence(services, sliceKeys) {
   const { rowStorage, encryption } = services;
   const { enqueueTask, requestWrite, flushChanges } = createWriteQueue({
-    hasChanges: () => isWritable && listChangedSlices().length > 0,
+    hasChanges: () => isWritable && listChangedSlices(store.getState()).length > 0,
     writeChanges,
   });
+  const sliceReducers = {};
   let store = null;
   let isWritable = false;
   // What each slice's row is known to hold.
   let storedStates = {};
 
-  // redux-persist passes each slice to `setItem` on its own timer, so an ended shift could be
-  // cleared before it is listed. A write therefore takes all slices from one state of the store.
-  function listChangedSlices() {
-    return sliceKeys
-      .map((sliceKey) => [sliceKey, omit(store.getState()[sliceKey], '_persist')])
-      .filter(([sliceKey, state]) => !isEqual(state, storedStates[sliceKey]));
+  function isFileBacked(sliceKey) {
+    return rowStorage.isFileBacked(KEY_PREFIX + sliceKey);
   }
 
-  async function writeChanges() {
-    if (!isWritable) return false;
-    let hasFailed = false;
+  // redux-persist passes each slice to `setItem` on its own timer, so an ended shift could be
+  // cleared before it is listed. A write therefore takes all slices from one state of the store.
+  // An unpadded row counts as changed, so the first write after loading moves it to a file.
+  function listChangedSlices(rootState) {
+    return sliceKeys
+      .map((sliceKey) => [sliceKey, omit(rootState[sliceKey], '_persist')])
+      .filter(
+        ([sliceKey, state]) => !isEqual(state, storedStates[sliceKey]) || !isFileBacked(sliceKey),
+      );
+  }
+
+  /** Writes `[sliceKey, state]` pairs until one fails. Resolves to whether all are stored. */
+  async function writeSlices(slices) {
     try {
-      for (const [sliceKey, state] of listChangedSlices()) {
+      for (const [sliceKey, state] of slices) {
         // A rejected write can leave either value in the row.
         delete storedStates[sliceKey];
         await rowStorage.writeRow(KEY_PREFIX + sliceKey, state, MAX_SLICE_ROW_LENGTH);
         storedStates[sliceKey] = state;
       }
+      return true;
     } catch {
-      hasFailed = true;
+      return false;
     }
+  }
+
+  async function writeChanges() {
+    if (!isWritable) return false;
+    const hasFailed = !(await writeSlices(listChangedSlices(store.getState())));
     if (hasFailed !== selectHasWriteFailure(store.getState())) {
       store.dispatch(writeFailureChanged(hasFailed));
     }
     return !hasFailed;
   }
 
+  async function writeAndDispatchActions({ sliceKey, actions, isApplicable }) {
+    const rootState = store.getState();
+    if (!isWritable || !isApplicable(rootState)) return false;
+    const nextState = actions.reduce(
+      sliceReducers[sliceKey],
+      omit(rootState[sliceKey], '_persist'),
+    );
+    // Later rows are left out: in a full database they are unwritable until this change is stored.
+    const slices = listChangedSlices({ ...rootState, [sliceKey]: nextState }).filter(
+      ([changedKey]) => sliceKeys.indexOf(changedKey) <= sliceKeys.indexOf(sliceKey),
+    );
+    if (!(await writeSlices(slices)) || !isApplicable(store.getState())) return false;
+    actions.forEach((action) => store.dispatch(action));
+    return true;
+  }
+
+  /**
+   * Dispatches `actions` only after the row of `sliceKey` holds their result, and only if
+   * `isApplicable(rootState)` is true before and after that write. Resolves to whether it did.
+   */
+  async function commitActions({ sliceKey, actions, isApplicable = () => true }) {
+    const isCommitted = await enqueueTask(() =>
+      writeAndDispatchActions({ sliceKey, actions, isApplicable }),
+    );
+    // Writes the later rows, or rolls back the row of `sliceKey`.
+    flushChanges();
+    return isCommitted;
+  }
+
   function persistSlice(key, reducer) {
+    sliceReducers[key] = reducer;
     const config = {
       key,
       storage: { setItem: async () => requestWrite() },
@@ -87,6 +130,8 @@ export function createPersistence(services, sliceKeys) {
     persistSlice,
     enqueueTask,
     flushChanges,
+    commitActions,
+    areSlicesFileBacked: () => sliceKeys.every(isFileBacked),
     loadState: (targetStore) => enqueueTask(() => loadState(targetStore)),
     revokeKey: () => enqueueTask(revokeKey),
     /** Undefined before the slice's first write, and after a failed one. */

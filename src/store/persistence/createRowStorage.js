@@ -1,31 +1,17 @@
+import { createGuardedStorage } from './createGuardedStorage.js';
 import { LoadError } from './LoadError.js';
+import { MAX_INLINE_ROW_LENGTH } from './sizeLimits.js';
 
 /** Reads and writes rows of `storage`. A row is the JSON `{ version, state }`, encrypted, in base64. */
 export function createRowStorage({ storage, encryption }, migrations) {
   const currentVersion = migrations.length + 1;
-  // After a failed read, iOS reports the row as absent. These rows must not be taken for absent.
-  const expectedRowKeys = new Set();
-
-  async function listRowKeys() {
-    const rowKeys = await storage.getAllKeys();
-    rowKeys.forEach((rowKey) => expectedRowKeys.add(rowKey));
-    return rowKeys;
-  }
-
-  async function readCiphertext(rowKey) {
-    const ciphertext = await storage.getItem(rowKey).catch(() => {
-      expectedRowKeys.add(rowKey);
-      return null;
-    });
-    if (ciphertext === null && expectedRowKeys.has(rowKey)) {
-      throw new LoadError('unreadable', rowKey);
-    }
-    return ciphertext;
-  }
+  const guardedStorage = createGuardedStorage(storage);
 
   /** Resolves to the row's state, migrated as the slice `sliceKey`, or undefined without a row. */
   async function readRow(rowKey, sliceKey) {
-    const ciphertext = await readCiphertext(rowKey);
+    const ciphertext = await guardedStorage.getItem(rowKey).catch(() => {
+      throw new LoadError('unreadable', rowKey);
+    });
     if (ciphertext === null) return undefined;
     const bytes = await encryption.decryptBytes(ciphertext);
     if (bytes === null) throw new LoadError('corrupt', rowKey);
@@ -42,25 +28,23 @@ export function createRowStorage({ storage, encryption }, migrations) {
 
   /** Rejects, and keeps the stored row, when the new row would exceed `maxLength` bytes. */
   async function writeRow(rowKey, state, maxLength) {
-    const bytes = new TextEncoder().encode(JSON.stringify({ version: currentVersion, state }));
+    const json = JSON.stringify({ version: currentVersion, state });
+    // Padding keeps each row in a file on iOS. Replacing a file is atomic; moving its value into
+    // the manifest is not, because the file is deleted first.
+    const bytes = new TextEncoder().encode(json.padEnd(MAX_INLINE_ROW_LENGTH + 1));
     const ciphertext = await encryption.encryptBytes(bytes, 'base64');
     if (ciphertext.length > maxLength) {
       throw new Error(`Row "${rowKey}" has ${ciphertext.length} bytes; maxLength is ${maxLength}`);
     }
-    await storage.setItem(rowKey, ciphertext);
-  }
-
-  // Unlike removal by key, `clear` also deletes the files of rows that iOS reports as absent.
-  async function deleteAllRows() {
-    await storage.clear();
-    expectedRowKeys.clear();
+    await guardedStorage.setItem(rowKey, ciphertext);
   }
 
   return {
-    listRowKeys,
+    listRowKeys: guardedStorage.getAllKeys,
     readRow,
     writeRow,
-    deleteRow: (rowKey) => storage.removeItem(rowKey),
-    deleteAllRows,
+    deleteRow: guardedStorage.removeItem,
+    deleteAllRows: guardedStorage.clear,
+    isFileBacked: guardedStorage.isFileBacked,
   };
 }

@@ -24,10 +24,15 @@ export function createShiftArchive(rowStorage, persistence) {
     });
   }
 
-  async function readRecords(archiveId) {
-    const records = await rowStorage.readRow(KEY_PREFIX + archiveId, 'activeShift');
-    if (!records) throw new LoadError('unreadable', KEY_PREFIX + archiveId);
-    return records;
+  function readRecords(archiveId) {
+    const rowKey = KEY_PREFIX + archiveId;
+    return persistence.enqueueTask(async () => {
+      // If this read failed on iOS, a slice without a file could not be written until a restart.
+      if (!persistence.areSlicesFileBacked()) throw new LoadError('unreadable', rowKey);
+      const records = await rowStorage.readRow(rowKey, 'activeShift');
+      if (!records) throw new LoadError('unreadable', rowKey);
+      return records;
+    });
   }
 
   /** Marks the row for `deleteDiscardedRecords`. */

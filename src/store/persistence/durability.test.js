@@ -34,9 +34,9 @@ const COMMANDS = {
     dispatch(addNote({ patientId: patient.id, text: `HR ${80 + index}` }));
   },
   endShift: ({ dispatch }) => dispatch(endShift()),
-  deleteShift({ dispatch, getState }, index) {
+  async deleteShift({ dispatch, getState }, index) {
     const shift = pickShift(getState(), index);
-    if (shift) dispatch(deleteShift(shift));
+    if (shift) await dispatch(deleteShift(shift));
   },
   async deletePatient({ dispatch, getState }, index) {
     const shift = pickShift(getState(), index);

@@ -1,3 +1,6 @@
+/** iOS stores a row up to this length in AsyncStorage's manifest, and a longer row in a file. */
+export const MAX_INLINE_ROW_LENGTH = 1024;
+
 /** Android cannot read a row over 2 MiB. In base64, this length holds 1.5 MB of JSON. */
 export const MAX_ARCHIVE_ROW_LENGTH = 2_000_000;
 

@@ -2,6 +2,8 @@ export const selectActiveShift = (state) => state.activeShift.shift;
 
 export const selectPastShifts = (state) => state.pastShifts.shifts;
 
+export const selectDeletedShiftIds = (state) => state.pastShifts.deletedShiftIds;
+
 export function selectShift(state, shiftId) {
   const activeShift = selectActiveShift(state);
   return activeShift?.id === shiftId

@@ -5,7 +5,12 @@ export const allDataDeleted = createAction('storage/allDataDeleted');
 
 export const storageSlice = createSlice({
   name: 'storage',
-  initialState: { loadStatus: 'idle', loadFailureReason: null, hasWriteFailure: false },
+  initialState: {
+    loadStatus: 'idle',
+    loadFailureReason: null,
+    hasWriteFailure: false,
+    hasShiftDeletionFailure: false,
+  },
   reducers: {
     loadStarted(state) {
       state.loadStatus = 'loading';
@@ -21,7 +26,16 @@ export const storageSlice = createSlice({
     writeFailureChanged(state, { payload: hasWriteFailure }) {
       state.hasWriteFailure = hasWriteFailure;
     },
+    shiftDeletionFailureChanged(state, { payload: hasShiftDeletionFailure }) {
+      state.hasShiftDeletionFailure = hasShiftDeletionFailure;
+    },
   },
 });
 
-export const { loadStarted, loadSucceeded, loadFailed, writeFailureChanged } = storageSlice.actions;
+export const {
+  loadStarted,
+  loadSucceeded,
+  loadFailed,
+  writeFailureChanged,
+  shiftDeletionFailureChanged,
+} = storageSlice.actions;

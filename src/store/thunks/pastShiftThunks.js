@@ -63,10 +63,10 @@ function archiveRecords(records) {
 
 /**
  * Saves unsent quick notes, archives the active shift and then clears it. Resolves to false,
- * with the shift still active, when the archive cannot be written.
+ * with the shift still active, when the archive or the list of past shifts cannot be written.
  */
 export function endShift() {
-  return async (dispatch, getState, { createId }) => {
+  return async (dispatch, getState, { createId, commitActions }) => {
     const activeRecords = getState().activeShift;
     if (!activeRecords.shift) return true;
 
@@ -74,15 +74,19 @@ export function endShift() {
     const pastShift = await dispatch(archiveRecords(records));
     if (!pastShift) return false;
 
-    // A transcript or report that arrived during the write belongs in the archive.
-    if (getState().activeShift !== activeRecords) {
-      dispatch(deleteArchives([pastShift.archiveId]));
-      const isStillActive = selectActiveShift(getState())?.id === pastShift.id;
-      return isStillActive ? dispatch(endShift()) : true;
-    }
-    dispatch(shiftEnded(pastShift));
-    dispatch(pastShiftOpened(records));
-    return true;
+    const isUnchanged = (state) => state.activeShift === activeRecords;
+    const hasEnded = await commitActions({
+      sliceKey: 'pastShifts',
+      actions: [shiftEnded(pastShift), pastShiftOpened(records)],
+      isApplicable: isUnchanged,
+    });
+    if (hasEnded) return true;
+
+    dispatch(deleteArchives([pastShift.archiveId]));
+    if (isUnchanged(getState())) return false;
+    // A transcript or report that arrived during the writes belongs in the archive.
+    const isStillActive = selectActiveShift(getState())?.id === pastShift.id;
+    return isStillActive ? dispatch(endShift()) : true;
   };
 }
 
@@ -103,19 +107,19 @@ export function openShift(shiftId) {
 
 /** The patient's shift must be open. Resolves to whether the patient was deleted. */
 export function deletePastPatient({ id, shiftId }) {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { commitActions }) => {
     const shift = selectShift(getState(), shiftId);
     const records = activeShiftReducer(selectShiftRecords(getState(), shiftId), patientDeleted(id));
     const pastShift = await dispatch(archiveRecords(records));
     if (!pastShift) return false;
 
-    // After another deletion during the write, the new archive would restore deleted records.
-    if (selectShift(getState(), shiftId) !== shift) {
-      await dispatch(deleteArchives([pastShift.archiveId]));
-      return false;
-    }
-    dispatch(pastShiftUpdated(pastShift));
-    dispatch(pastShiftOpened(records));
-    return true;
+    const isDeleted = await commitActions({
+      sliceKey: 'pastShifts',
+      actions: [pastShiftUpdated(pastShift), pastShiftOpened(records)],
+      // After another deletion during the write, the new archive would restore deleted records.
+      isApplicable: (state) => selectShift(state, shiftId) === shift,
+    });
+    if (!isDeleted) await dispatch(deleteArchives([pastShift.archiveId]));
+    return isDeleted;
   };
 }

@@ -70,7 +70,7 @@ test('ending saves the vitals in an unsent quick note', async () => {
 
 test('a shift that starts while the archive is written stays active', async () => {
   const pendingEnd = store.dispatch(endShift());
-  store.dispatch(deleteShift(buildShift()));
+  await store.dispatch(deleteShift(buildShift()));
   seedActiveShift(store, { shift: buildShift({ id: 'next-shift' }) });
   await pendingEnd;
   expect(selectActiveShift(store.getState())).toMatchObject({ id: 'next-shift' });
@@ -104,12 +104,12 @@ test('deleting a past patient leaves no record or audio of theirs', async () => 
 
 test('deleting a past shift leaves no row or audio', async () => {
   await store.dispatch(endShift());
-  store.dispatch(deleteShift(selectPastShifts(store.getState())[0]));
+  await store.dispatch(deleteShift(selectPastShifts(store.getState())[0]));
   expect(await countStoredItems()).toEqual({ archiveCount: 0, recordingCount: 0 });
 });
 
 test('deleting the active shift leaves no record or audio', async () => {
-  store.dispatch(deleteShift(buildShift()));
+  await store.dispatch(deleteShift(buildShift()));
   expect(JSON.stringify(store.getState())).not.toContain(patient.id);
   expect(await countStoredItems()).toEqual({ archiveCount: 0, recordingCount: 0 });
 });

@@ -17,13 +17,16 @@ export function addPatient(details) {
   };
 }
 
-/** Deletes a patient of any shift, with all their records. Resolves to whether it succeeded. */
+/** Deletes a patient of any shift, with all their records. Resolves to whether that is stored. */
 export function deletePatient(patient) {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { commitActions }) => {
     if (!selectIsPatientEditable(getState(), patient.id)) {
       return dispatch(deletePastPatient(patient));
     }
-    dispatch(patientDeleted(patient.id));
-    return true;
+    return commitActions({
+      sliceKey: 'activeShift',
+      actions: [patientDeleted(patient.id)],
+      isApplicable: (state) => selectIsPatientEditable(state, patient.id),
+    });
   };
 }

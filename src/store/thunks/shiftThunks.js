@@ -5,6 +5,7 @@ import { medicationSaved } from '../slices/medicationsSlice.js';
 import { pastShiftsDeleted } from '../slices/pastShiftsSlice.js';
 import { patientSaved } from '../slices/patientsSlice.js';
 import { activeShiftCleared, shiftStarted } from '../slices/shiftSlice.js';
+import { shiftDeletionFailureChanged } from '../slices/storageSlice.js';
 import { taskSaved } from '../slices/tasksSlice.js';
 
 function addCarriedRecord(record, shiftId) {
@@ -39,6 +40,27 @@ export function startShift({ label = '', startedAt, carriedRecords = [] }) {
   };
 }
 
+function deleteActiveShift(shiftId) {
+  return (dispatch, getState, { commitActions }) =>
+    commitActions({
+      sliceKey: 'activeShift',
+      actions: [activeShiftCleared()],
+      isApplicable: (state) => selectActiveShift(state)?.id === shiftId,
+    });
+}
+
+function deletePastShift(shiftId) {
+  return (dispatch, getState, { commitActions }) =>
+    commitActions({ sliceKey: 'pastShifts', actions: [pastShiftsDeleted([shiftId])] });
+}
+
+/** Resolves to whether the deletion is stored. Otherwise the shift is unchanged. */
 export function deleteShift({ id, status }) {
-  return status === 'active' ? activeShiftCleared() : pastShiftsDeleted([id]);
+  return async (dispatch) => {
+    const isDeleted = await dispatch(
+      status === 'active' ? deleteActiveShift(id) : deletePastShift(id),
+    );
+    dispatch(shiftDeletionFailureChanged(!isDeleted));
+    return isDeleted;
+  };
 }

@@ -1,24 +1,30 @@
 import difference from 'lodash/difference.js';
 
 import { LoadError } from '../persistence/LoadError.js';
-import { selectActiveShift, selectPastShifts } from '../selectors/shiftSelectors.js';
+import {
+  selectActiveShift,
+  selectDeletedShiftIds,
+  selectPastShifts,
+} from '../selectors/shiftSelectors.js';
 import {
   selectArchiveIds,
   selectLoadStatus,
   selectReferencedAudioUris,
 } from '../selectors/storageSelectors.js';
+import { deletedShiftIdsPruned } from '../slices/pastShiftsSlice.js';
 import { activeShiftCleared } from '../slices/shiftSlice.js';
 import { allDataDeleted, loadFailed, loadStarted, loadSucceeded } from '../slices/storageSlice.js';
 import { deleteArchives, deleteUnreferencedAudio } from './cleanupThunks.js';
 import { recoverInterruptedNotes, stopDictation } from './dictationThunks.js';
 
-/** An app stopped between the two writes of ending a shift has it both listed and active. */
+/** An app stopped between the two writes of ending a shift still has it in the active row. */
 function finishInterruptedShiftEnd() {
   return (dispatch, getState) => {
     const activeShiftId = selectActiveShift(getState())?.id;
-    if (selectPastShifts(getState()).some(({ id }) => id === activeShiftId)) {
-      dispatch(activeShiftCleared());
-    }
+    const isEnded = selectPastShifts(getState()).some(({ id }) => id === activeShiftId);
+    const isDeleted = selectDeletedShiftIds(getState()).includes(activeShiftId);
+    if (isEnded || isDeleted) dispatch(activeShiftCleared());
+    dispatch(deletedShiftIdsPruned(activeShiftId));
   };
 }
 
