@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 import { listReminders } from '../domain/due/listReminders.js';
 import { formatClockTime } from '../domain/time/formatTime.js';
 import { t } from '../i18n/index.js';
+import { selectDueItems } from '../store/selectors/dueSelectors.js';
 import { selectSettings } from '../store/selectors/settingsSelectors.js';
 import { useAppStateChange } from './useAppStateChange.js';
-import { useDueItems } from './useDueItems.js';
 import { useServices } from './useServices.js';
 import { useToast } from './useToast.js';
 
@@ -19,7 +19,7 @@ function buildNotification({ dueAt, kind, count }) {
 export function useReminderSync() {
   const { syncNotifications } = useServices();
   const showToast = useToast();
-  const dueItems = useDueItems();
+  const dueItems = useSelector(selectDueItems);
   const { areRemindersEnabled } = useSelector(selectSettings);
 
   const syncReminders = useCallback(() => {

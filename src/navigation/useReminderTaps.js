@@ -7,11 +7,11 @@ import { useSelector } from 'react-redux';
 
 import { getItemRoute } from '../components/due/getItemRoute.js';
 import { MOTION_DURATION_MS } from '../constants/tokens.js';
-import { useDueItems } from '../hooks/useDueItems.js';
 import { useIsOverlayOpen } from '../hooks/useOverlay.js';
 import { useServices } from '../hooks/useServices.js';
 import { useToast } from '../hooks/useToast.js';
 import { t } from '../i18n/index.js';
+import { selectDueItems } from '../store/selectors/dueSelectors.js';
 import { selectActiveShift } from '../store/selectors/shiftSelectors.js';
 
 const FORM_ROUTE_NAMES = ['PatientEdit', 'VitalsEdit', 'MedicationEdit'];
@@ -44,7 +44,7 @@ export function useReminderTaps() {
   const navigation = useNavigation();
   const { notifier } = useServices();
   const showToast = useToast();
-  const dueItems = useDueItems();
+  const dueItems = useSelector(selectDueItems);
   const activeShift = useSelector(selectActiveShift);
   const isOverlayOpen = useIsOverlayOpen();
   const isEditing = useIsFormOpen() || isOverlayOpen;

@@ -10,11 +10,10 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { SPACING } from '../../constants/tokens.js';
 import { isItemOverdue } from '../../domain/due/listDueItems.js';
-import { useDueItems } from '../../hooks/useDueItems.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useUndoScope } from '../../hooks/useToast.js';
 import { t } from '../../i18n/index.js';
-import { selectUntimedMedications } from '../../store/selectors/dueSelectors.js';
+import { selectDueItems, selectUntimedMedications } from '../../store/selectors/dueSelectors.js';
 import { selectActiveShift } from '../../store/selectors/shiftSelectors.js';
 import { UntimedMedicationRow } from './UntimedMedicationRow.js';
 
@@ -38,7 +37,9 @@ function renderSectionHeader({ section: { key, tone, data } }) {
 export function DueScreen() {
   const now = useNow();
   const shift = useSelector(selectActiveShift);
-  const sections = buildSections(useDueItems(), useSelector(selectUntimedMedications), now);
+  const dueItems = useSelector(selectDueItems);
+  const untimedMedications = useSelector(selectUntimedMedications);
+  const sections = buildSections(dueItems, untimedMedications, now);
   const contentStyle = useContentStyle();
   useUndoScope();
 
