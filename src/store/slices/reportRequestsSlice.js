@@ -1,17 +1,26 @@
+import { prepareAutoBatched } from '@reduxjs/toolkit';
+
 import { createPatientDataSlice } from './createPatientDataSlice.js';
 
 /** Each patient's pending or failed report request. Not persisted. */
 export const reportRequestsSlice = createPatientDataSlice({
   name: 'reportRequests',
   reducers: {
-    reportRequestStarted(state, { payload: { patientId, recordRevision } }) {
-      state[patientId] = { status: 'pending', recordRevision };
+    // Hand off starts and clears a request for every patient, so those actions share one render a frame.
+    reportRequestStarted: {
+      prepare: prepareAutoBatched(),
+      reducer(state, { payload: { patientId, recordRevision } }) {
+        state[patientId] = { status: 'pending', recordRevision };
+      },
     },
     reportRequestFailed(state, { payload: { patientId, errorCode } }) {
       state[patientId] = { status: 'failed', errorCode };
     },
-    reportRequestCleared(state, { payload: patientId }) {
-      delete state[patientId];
+    reportRequestCleared: {
+      prepare: prepareAutoBatched(),
+      reducer(state, { payload: patientId }) {
+        delete state[patientId];
+      },
     },
   },
 });

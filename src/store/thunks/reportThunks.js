@@ -65,12 +65,15 @@ export function generateReport(patientId) {
     const isPending = selectReportRequest(state, patientId)?.recordRevision === recordRevision;
     if (isPending || !hasLoggedEntries(record)) return;
 
-    const payload = buildSbarRequest(record, { now: new Date(), tempUnit: selectTempUnit(state) });
     const abortController = new AbortController();
     reportAbortControllers.get(patientId)?.abort();
     reportAbortControllers.set(patientId, abortController);
     dispatch(reportRequestStarted({ patientId, recordRevision }));
 
+    // Redaction is slow, so the pending state renders first and each patient gets a separate task.
+    await new Promise((resolve) => setTimeout(resolve));
+    if (abortController.signal.aborted) return;
+    const payload = buildSbarRequest(record, { now: new Date(), tempUnit: selectTempUnit(state) });
     const { sections, errorCode } = await requestSections(reportService, payload, abortController);
 
     const isCancelled = reportAbortControllers.get(patientId) !== abortController;

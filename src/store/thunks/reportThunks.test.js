@@ -31,6 +31,11 @@ async function settleLastCall(outcome) {
   await jest.advanceTimersByTimeAsync(0);
 }
 
+async function requestReport() {
+  store.dispatch(generateReport(patientId));
+  await jest.advanceTimersByTimeAsync(0);
+}
+
 const getReports = () => selectReports(store.getState(), patientId);
 const getRequest = () => selectReportRequest(store.getState(), patientId);
 
@@ -39,20 +44,35 @@ beforeEach(async () => {
   calls = [];
   store = await createLoadedStore(createTestServices({ reportService: { generate } }));
   seedActiveShift(store, { notes: [buildNote()] });
-  store.dispatch(generateReport(patientId));
+  await requestReport();
 });
 
 afterEach(() => jest.useRealTimers());
 
-test('a second request for an unchanged record sends nothing', () => {
-  store.dispatch(generateReport(patientId));
+test('a second request for an unchanged record sends nothing', async () => {
+  await requestReport();
   expect(calls).toHaveLength(1);
 });
 
-test('a request for a changed record replaces the pending one', () => {
+test('a request for a changed record replaces the pending one', async () => {
   store.dispatch(addNote({ patientId, text: 'Awake' }));
-  store.dispatch(generateReport(patientId));
+  await requestReport();
   expect(calls.map(({ signal }) => signal.aborted)).toEqual([true, false]);
+});
+
+test('a request is pending before it is sent', async () => {
+  await settleLastCall(FIXED_SECTIONS);
+  store.dispatch(generateReport(patientId));
+  expect(getRequest().status).toBe('pending');
+  expect(calls).toHaveLength(1);
+});
+
+test('a request cancelled in the same task is never sent', async () => {
+  await settleLastCall(FIXED_SECTIONS);
+  store.dispatch(generateReport(patientId));
+  store.dispatch(cancelReportRequest(patientId));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(calls).toHaveLength(1);
 });
 
 test('the request fails at 30 s', async () => {
