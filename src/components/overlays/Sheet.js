@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
@@ -37,17 +37,11 @@ function SheetHeader({ titleRef, title, subtitle, onDismiss }) {
   );
 }
 
-/**
- * A bottom sheet, shown with `openOverlay`. `children` scroll and `footer` stays in view.
- * Put a text field first, where the keyboard cannot hide it; longer forms use FormScreen.
- * Dismissing it asks first when `hasUnsavedChanges` is set.
- */
-export function Sheet({ title, subtitle, footer, hasUnsavedChanges, followsContentEnd, children }) {
+function SheetFrame({ title, subtitle, footer, hasUnsavedChanges, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { closeOverlay } = useCurrentOverlay();
   const titleRef = useRef(null);
-  const scrollViewRef = useRef(null);
   const confirmDiscard = useDiscardConfirmation();
 
   async function dismissSheet() {
@@ -73,20 +67,43 @@ export function Sheet({ title, subtitle, footer, hasUnsavedChanges, followsConte
             subtitle={subtitle}
             onDismiss={dismissSheet}
           />
-          <ScrollView
-            ref={scrollViewRef}
-            onContentSizeChange={
-              followsContentEnd ? () => scrollViewRef.current.scrollToEnd() : undefined
-            }
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
-          </ScrollView>
+          {children}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </OverlayModal>
+  );
+}
+
+/**
+ * A bottom sheet, shown with `openOverlay`. `children` scroll and `footer` stays in view.
+ * Put a text field first, where the keyboard cannot hide it; longer forms use FormScreen.
+ * Dismissing it asks first when `hasUnsavedChanges` is set.
+ */
+export function Sheet({ followsContentEnd, children, ...frameProps }) {
+  const scrollViewRef = useRef(null);
+  return (
+    <SheetFrame {...frameProps}>
+      <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={
+          followsContentEnd ? () => scrollViewRef.current.scrollToEnd() : undefined
+        }
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </ScrollView>
+    </SheetFrame>
+  );
+}
+
+/** A bottom sheet whose content is a FlatList with `listProps`. */
+export function ListSheet({ title, subtitle, ...listProps }) {
+  return (
+    <SheetFrame title={title} subtitle={subtitle}>
+      <FlatList windowSize={7} contentContainerStyle={styles.content} {...listProps} />
+    </SheetFrame>
   );
 }
 

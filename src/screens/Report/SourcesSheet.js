@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Chip, ChipRow } from '../../components/Chip.js';
 import { formatPatientTitle, joinParts } from '../../components/displayText.js';
-import { Sheet } from '../../components/overlays/Sheet.js';
+import { ListSheet } from '../../components/overlays/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/tokens.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
@@ -49,14 +49,20 @@ export function SourcesSheet({ patient, claims }) {
     ({ source }) => JSON.stringify(source),
   );
   return (
-    <Sheet title={t('reports.sources')} subtitle={formatPatientTitle(patient)}>
-      <Text variant="bodySmall" tone="neutral">
-        {t('reports.sourcesExplanation')}
-      </Text>
-      {Object.entries(claimsBySource).map(([sourceKey, sourceClaims]) => (
-        <SourceCard key={sourceKey} claims={sourceClaims} now={now} />
-      ))}
-    </Sheet>
+    <ListSheet
+      title={t('reports.sources')}
+      subtitle={formatPatientTitle(patient)}
+      data={Object.keys(claimsBySource)}
+      keyExtractor={(sourceKey) => sourceKey}
+      renderItem={({ item: sourceKey }) => (
+        <SourceCard claims={claimsBySource[sourceKey]} now={now} />
+      )}
+      ListHeaderComponent={
+        <Text variant="bodySmall" tone="neutral">
+          {t('reports.sourcesExplanation')}
+        </Text>
+      }
+    />
   );
 }
 
