@@ -18,6 +18,7 @@ export function Banner({
   trailingIcon,
   numberOfLines,
   isPinned,
+  style,
   children,
   ...containerProps
 }) {
@@ -35,6 +36,7 @@ export function Banner({
         styles.banner,
         containerProps.onPress && styles.control,
         { backgroundColor: container },
+        style,
       ]}
       {...containerProps}
     >

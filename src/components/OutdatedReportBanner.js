@@ -7,7 +7,7 @@ import { selectIsReportOutdated, selectNewNoteCount } from '../store/selectors/r
 import { Banner } from './Banner.js';
 
 /** Renders nothing while `report` matches the patient's record. */
-export function OutdatedReportBanner({ report }) {
+export function OutdatedReportBanner({ report, style }) {
   const generateReport = useGenerateReport(report.patientId);
   const isEditable = useIsPatientEditable(report.patientId);
   const isOutdated = useSelector((state) => selectIsReportOutdated(state, report));
@@ -19,7 +19,7 @@ export function OutdatedReportBanner({ report }) {
     onPress: generateReport,
   };
   return (
-    <Banner tone="warning" icon="update" {...actionProps}>
+    <Banner tone="warning" icon="update" style={style} {...actionProps}>
       {t('reports.outdated', { count: newNoteCount })}
     </Banner>
   );

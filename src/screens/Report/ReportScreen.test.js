@@ -32,9 +32,9 @@ async function editSituation(text) {
   await fillField('Situation', text);
 }
 
-async function reopenAfterNewNote() {
+async function reopenAfterNewNote(noteText = 'Awake') {
   await pressButton('Back');
-  await sendQuickNote('Awake');
+  await sendQuickNote(noteText);
   await openTab('Reports');
   await pressButton('Open');
 }
@@ -102,6 +102,13 @@ test('a section is saved as it is typed', async () => {
   expect(getRecord().reports).toMatchObject([{ situation: 'Settled.', edited: true }]);
 });
 
+test('a cleared section keeps its Edit button', async () => {
+  await generateReport();
+  await editSituation('');
+  await pressButton('Done');
+  expect(screen.getByRole('button', { name: 'Edit Situation' })).toBeOnTheScreen();
+});
+
 test('Regenerate keeps the edited report', async () => {
   const { getRecord } = await generateReport();
   await editSituation('Settled.');
@@ -143,6 +150,14 @@ test('an accepted number loses its mark but is not claimed to be in the entries'
   await pressButton('It’s right');
   expect(screen.getByText('Lactate 4.3.')).toBeOnTheScreen();
   expect(screen.getByText('Read it through before you share.')).toBeOnTheScreen();
+});
+
+test('a reopened report is checked against a note added since', async () => {
+  await generateReportWithAssessment('Lactate 4.3.');
+  await pressButton('Review');
+  await pressButton('It’s right');
+  await reopenAfterNewNote('Repeat lactate 4.3');
+  expect(screen.getByText(/^Each number is in your entries/)).toBeOnTheScreen();
 });
 
 test('a double tap accepts only one unsupported number', async () => {

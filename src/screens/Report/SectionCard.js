@@ -7,11 +7,11 @@ import { Text } from '../../components/Text.js';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
 import { t } from '../../i18n/index.js';
 
-export function SectionCard({ sectionKey, onEdit, children }) {
+export function SectionCard({ sectionKey, onEdit, children, ...cardProps }) {
   const { colors } = useTheme();
   const title = t(`reports.sections.${sectionKey}`);
   return (
-    <Card>
+    <Card {...cardProps}>
       <View style={styles.header}>
         <View aria-hidden style={[styles.letter, { backgroundColor: colors.primary }]}>
           <Text

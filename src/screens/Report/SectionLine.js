@@ -1,6 +1,3 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import { Banner } from '../../components/Banner.js';
 import { preventLineBreaks } from '../../components/displayText.js';
 import { Highlight, Text, TextSpan } from '../../components/Text.js';
@@ -26,7 +23,9 @@ function sliceClaims(claims, startIndex, endIndex) {
     }));
 }
 
-function SectionLine({ line, startIndex, sectionClaims }) {
+/** `startIndex` and `sectionClaims` index the section's text. `line` is empty for a blank section. */
+export function SectionLine({ line, startIndex, sectionClaims }) {
+  if (line === '') return <Text tone="neutral">{t('reports.emptySection')}</Text>;
   const isUrgent = line.startsWith(URGENT_PREFIX);
   const text = isUrgent ? line.slice(URGENT_PREFIX.length).trimStart() : line;
   const endIndex = startIndex + line.length;
@@ -41,25 +40,3 @@ function SectionLine({ line, startIndex, sectionClaims }) {
     </Banner>
   );
 }
-
-export const SectionText = memo(function SectionText({ text, matchClaims }) {
-  const lines = [...text.matchAll(/[^\n]+/g)].filter(([line]) => line.trim() !== '');
-  if (lines.length === 0) return <Text tone="neutral">{t('reports.emptySection')}</Text>;
-  const claims = matchClaims(text);
-  return (
-    <View style={styles.lines}>
-      {lines.map((match, lineIndex) => (
-        <SectionLine
-          key={lineIndex}
-          line={match[0]}
-          startIndex={match.index}
-          sectionClaims={claims}
-        />
-      ))}
-    </View>
-  );
-});
-
-const styles = StyleSheet.create({
-  lines: { gap: 6 },
-});
