@@ -5,6 +5,7 @@ import { PERSON_CUES } from './cues/personCues.js';
 import { TIME_CUES } from './cues/timeCues.js';
 import { isScopeEnd } from './isScopeEnd.js';
 import { DISJUNCTIONS, markListItems, STATEMENT_WORDS } from './lists.js';
+import { matchQuantityUnit } from './units.js';
 import { createVocabulary, createWordSet, findPhrases } from './vocabulary.js';
 
 export const NEGATION_TAGS = createWordSet('negated denied negatedVerb');
@@ -34,17 +35,17 @@ const MAX_DISJUNCT_LENGTH = 6;
 const MIN_YEAR = 1920;
 const MAX_YEAR = 2059;
 const MAX_MINUTES = 59;
-const YEAR_PREFIXES = createWordSet('in of');
 
 // "in 2019", "last seizure 2019" and "1987" give a year, but "fell 2019" may give a clock time.
 function isYear(tokens, index) {
   const { value } = tokens[index];
-  if (!(value >= MIN_YEAR && value <= MAX_YEAR)) return false;
+  if (!(value >= MIN_YEAR && value <= MAX_YEAR) || matchQuantityUnit(tokens, index + 1))
+    return false;
   const previousText = tokens[index - 1]?.text;
   return (
-    YEAR_PREFIXES.has(previousText) ||
+    previousText === 'in' ||
     (tokens[index - 2]?.text === 'last' && previousText !== 'at') ||
-    (value % 100 > MAX_MINUTES && tokens[index + 1]?.kind !== 'word')
+    (value % 100 > MAX_MINUTES && previousText !== 'of' && tokens[index + 1]?.kind !== 'word')
   );
 }
 

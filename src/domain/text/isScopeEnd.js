@@ -2,11 +2,11 @@ import { FEMALE_RELATIVES, MALE_RELATIVES } from './cues/personCues.js';
 import { FINDING_ADJECTIVES, STATEMENT_WORDS } from './lists.js';
 import { createWordSet } from './vocabulary.js';
 
-const SUBJECTS = createWordSet('he she they i we pt patient');
+export const SUBJECTS = createWordSet('he she they i we pt patient');
 const PRESENTATION_VERBS = createWordSet(`found c/o complains complained complaining endorses admits
   reports developed presents presented presenting`);
 const ONSET_VERBS = createWordSet(
-  'started began became woke needed required helped relieved eased',
+  'started began became woke sustained suffered resulting needed required helped relieved eased',
 );
 const MODIFIER_OPENERS = createWordSet(`after before when while post s/p during due following from
   since which who just only present -`);
@@ -16,7 +16,8 @@ const ACTUAL_EVENT_WORDS = createWordSet(`now after following post ongoing found
   complained complaining says states developed started began became suddenly`);
 const FINITE_VERBS = createWordSet('is was has had');
 const EMBEDDING_WORDS = createWordSet('says states reports thinks feels like that and or when if');
-const ARRIVAL_WORDS = createWordSet('had having comes came here brought');
+const MAIN_VERBS = createWordSet(`is has had having says states noted sustained suffered experienced
+  experiencing went became attempted comes came here brought`);
 const PATIENT_REFERENCES = createWordSet('pt patient him when c/o baby');
 // The relatives that each pronoun cannot refer to: "husband left and she collapsed".
 const EXCLUDED_RELATIVES_BY_PRONOUN = new Map([
@@ -62,7 +63,7 @@ function endsCondition(scope, tokens, index) {
 }
 
 function endsHistory({ text }, cueTag) {
-  return cueTag === 'present' || PRESENTATION_VERBS.has(text) || ARRIVAL_WORDS.has(text);
+  return cueTag === 'present' || PRESENTATION_VERBS.has(text) || MAIN_VERBS.has(text);
 }
 
 function endsOtherPerson(scope, tokens, index) {

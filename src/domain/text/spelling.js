@@ -1,6 +1,6 @@
 import { createWordSet } from './vocabulary.js';
 
-// No other word is within one omitted, doubled or transposed letter of these.
+// No word outside this set is within one omitted, doubled or transposed letter of one in it.
 const KEYWORDS = createWordSet(`unresponsive unconscious unrousable unarousable seizure seizures
   bleeding hemorrhage haemorrhage hemorrhaging hematemesis hemoptysis anaphylaxis anaphylactic
   collapsed convulsing syncope suicidal overdose asystole distress naloxone temperature pressure
@@ -49,5 +49,5 @@ const WORDS_BY_MISSPELLING = new Map([
 
 /** Returns the clinical keyword that the lower-case `word` misspells, or else `word`. */
 export function correctSpelling(word) {
-  return WORDS_BY_MISSPELLING.get(word) ?? word;
+  return KEYWORDS.has(word) ? word : (WORDS_BY_MISSPELLING.get(word) ?? word);
 }

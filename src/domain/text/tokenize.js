@@ -14,9 +14,11 @@ const CHARACTER_VARIANTS = [
 ];
 // Matches every character that `replaceCharacterVariants` can change.
 const POSSIBLE_VARIANT_PATTERN = /[^ -~\n°]|[`\\]/;
+// The hyphen of HAS-BLED stays, because it tells the score from the verb.
+const WORD_HYPHEN_PATTERN = /(?<=[a-z])(?<!\bhas)-(?=[a-z])/g;
 
 const WORD_PATTERNS = [
-  /s[pa][o0]2|(?:fi|pa?c?|etc|c)?o2(?!\d)/, // gas formulas keep their digit
+  /s[pa][o0]2|(?:fi|pa?c?|etc|c)?o2(?!\d)|(?:hb)?a1c/, // these keep their digit
   /[a-z][/&][a-z](?![a-z])/, // b/p, h/o, i&o
   /[ap]\.m\b/,
   /[a-zà-öø-ÿ]+(?:'[a-z]+)?/,
@@ -57,7 +59,7 @@ function replaceCharacterVariants(text) {
 function normalizeText(text) {
   return (POSSIBLE_VARIANT_PATTERN.test(text) ? replaceCharacterVariants(text) : text)
     .toLowerCase()
-    .replace(/(?<=[a-z])-(?=[a-z])/g, ' ');
+    .replace(WORD_HYPHEN_PATTERN, ' ');
 }
 
 function createToken({ 0: source, 1: word, 2: number, index: startIndex }) {

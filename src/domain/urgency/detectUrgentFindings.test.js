@@ -135,6 +135,16 @@ test.each([
   'did not wake overnight',
   'lost pulse ox signal',
   'plan to hang blood at 1400',
+  'did not want to wake up for vitals',
+  'will go to the floor tomorrow',
+  'MD is on the floor',
+  'paged MD, did not get a response',
+  'swallowed 2 tablets without difficulty',
+  'LOC x4',
+  'chest clear grips equal',
+  'lost blood return on PICC',
+  'chest drain to come out tomorrow',
+  'pt is missing his dentures',
 ])('ignores the routine note "%s"', (text) => {
   expect(listReasons(text)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { PATIENT, POSSESSIVE } from '../wordClasses.js';
+import { PATIENT, POSSESSIVE, WEEKDAY } from '../wordClasses.js';
 
 const MONTHS =
   'january|february|march|april|may|june|july|august|september|october|november|december|' +
@@ -19,8 +19,9 @@ export const TIME_CUES = {
   pseudoHistory: `in|over|for|since the? last|past week|month|year|few|several|couple|#,
     day|days|hour|hours|hr|week|min|minute history|hx, history of present|presenting,
     prior to, year|years|yr|month|week|day old, the|half|quarter|walked|walking past,
-    previous|prior|past shift|hour|hours|night, ${PERSON} is? in ${POSSESSIVE} early|mid|late? #,
-    is|was|being|been admitted, as a young|little|small? ${CHILD} ran|walked|came|pushed|was`,
+    previous|prior|past #? shift|hour|hours|hrs|night|nurse|rn,
+    ${PERSON} is? in ${POSSESSIVE} early|mid|late? #,
+    is|was|being|been admitted`,
   history: `history|hx|h/o|pmh|pmhx|phx|psh|background|b/g, outgrew|outgrown,
     used to have|get|be|suffer|fall|faint|pass|black|bleed|seize|self,
     allergy|allergies :|-|(, allergy|allergic to, previously had|seen|evaluated|treated|admitted`,
@@ -32,7 +33,7 @@ export const TIME_CUES = {
     long|some time? ago, while back, / 12|52 ago,
     last ${LONG_UNITS}|${SEASONS}|${MONTHS}|admission|visit|stay|pregnancy,
     previous|prior admission|visit|stay|pregnancy, earlier this year, in the past,
-    in early|mid|late? ${MONTHS}, in|over|during the ${SEASONS} of,
+    in early|mid|late? ${MONTHS}, ${MONTHS} of #, in|over|during the ${SEASONS} of,
     in|over|at the? spring|summer|autumn|winter|christmas|easter $, before|prior to? admission,
     in the early|mid|late? 1950s|1960s|1970s|1980s|1990s|2000s|2010s,
     in|during ${POSSESSIVE}? childhood|infancy|adolescence|college, in high school,
@@ -43,8 +44,7 @@ export const TIME_CUES = {
     with|after|during her? first|second|last|previous baby|pregnancy|delivery|birth|child,
     with|after|during ${POSSESSIVE}|a? last|previous|prior surgery|operation|anesthetic|anaesthetic`,
   earlierDay: `yesterday|yday|yest, the other day|night, nights ago, night before last,
-    on|last monday|tuesday|wednesday|thursday|friday|saturday|sunday,
-    on|at admission|admit, pre op|admission, preop`,
+    on|last ${WEEKDAY}, on|at admission|admit, pre op|admission, preop`,
   present: `now|today|tonight|currently|overnight|again|new|sudden|suddenly|still|actively,
     this morning|afternoon|evening|shift|am|pm, min|mins|minutes|hour|hours|hr|hrs ago, not long ago,
     in the past #? hour|hours|hr|hrs|minutes|min`,

@@ -1,4 +1,4 @@
-import { BE, DETERMINER, FAILS_TO } from '../../text/wordClasses.js';
+import { BE, CANNOT, DETERMINER, FAILS_TO } from '../../text/wordClasses.js';
 import { createDrugPair, CYANOTIC, ENLARGING, SWEATY, WORKUP } from './signWords.js';
 
 const EXPEL = '~vomit|puke|spew|throw|cough|choke|spit|pass|suction|lose';
@@ -9,6 +9,7 @@ export const CIRCULATORY_EVENTS = [
   {
     reason: 'Bleeding',
     phrases: `~bleed|rebleed|nosebleed|hemorrhage|haemorrhage|exsanguinate, rebled|epistaxis,
+      ~rehemorrhage|rehaemorrhage,
       hematemesis|haematemesis|hemoptysis|haemoptysis|melena|melaena|malaena|hematochezia,
       haematochezia|brbpr|pph|gib|ugib|lgib|mtp, massive transfusion, coffee ground|grounds,
       subdural|epidural|expanding hematoma|haematoma, frank|gross|heavy hematuria|haematuria,
@@ -17,7 +18,7 @@ export const CIRCULATORY_EVENTS = [
       ~pass|gush|spurt|pour|ooze|hose large? blood|clots, large|big|huge blood? clots,
       large|big blood? clot passed, frank|fresh|bright red? blood, nothing but blood,
       pool|lot|lots|amount|amounts of? blood, covered with|in blood, arterial spurt|spurting,
-      blood everywhere|pr|pv, blood all over, blood per rectum|vagina, blood running down|from|out,
+      blood everywhere|pr|pv, blood all over, blood per rectum|vagina, blood running down|out,
       blood * from ${DETERMINER}? mouth|nose|ear|rectum|trach|wound|incision|fistula,
       blood in ${DETERMINER}? ${EXCRETA}|sputum|toilet|ng|ngt|stoma|ostomy,
       blood ~ooze|seep|leak|come through, dressing|pad ${BE}? saturated|soaked comma? bright red,
@@ -57,10 +58,11 @@ export const CIRCULATORY_EVENTS = [
       createDrugPair('kcentra|octaplex|beriplex|uncrossmatched, o neg|negative'),
     ],
     otherSenses: `blood ~pressure|sugar|glucose|count|culture|test|work|gas|draw|thinner|result,
-      bleeding time|heart, ~bleed the? iv? line|tubing|air|radiator, bled by the? phlebotomy|phlebotomist|lab,
+      blood return|tinged|streaked, has bled score, has - bled,
+      bleeding time|heart, ~bleed the? iv? line|tubing|air, bled by the? phlebotomy|phlebotomist|lab,
       difficult|hard|easy to bleed, subconjunctival|splinter hemorrhage|haemorrhage,
-      menstrual bleeding, blood in ${DETERMINER}? urine, black coffee|tea,
-      small|scant|tiny amount of? blood on the? gauze|dressing|bandage,
+      normal|usual|light menstrual bleeding, black coffee|tea,
+      small|scant|tiny amount of? blood on|in the? gauze|dressing|bandage|urine,
       stool softener|chart, emesis|vomit bag|bowl, soaked through after|in the|a? shower|bath,
       ~soak through with|comma serous|urine|sweat|exudate|pus|clear|weeping|incontinent,
       stoma is? bright red and|comma moist|budded|healthy|warm`,
@@ -76,7 +78,7 @@ export const CIRCULATORY_EVENTS = [
       {
         subjects: 'bp|sbp|pressures, blood pressure',
         predicates: `unrecordable|unobtainable|undetectable, ~crash|tank|plummet,
-          bottomed|bottoming out, unable|cannot|cant|couldnt to? get|obtain|record`,
+          bottomed|bottoming out, ${CANNOT} to? get|obtain|record`,
       },
       {
         subjects: 'hypotensive|hypotension|thready',

@@ -1,5 +1,12 @@
 import { BE, CANNOT, DETERMINER, FAILS_TO, PATIENT } from '../../text/wordClasses.js';
-import { CONDITIONS, HOLLOW_STRUCTURES, MEASUREMENTS, OBJECTS } from './nouns.js';
+import {
+  BODY_PARTS,
+  CONDITIONS,
+  DEVICES,
+  HOLLOW_STRUCTURES,
+  MEASUREMENTS,
+  OBJECTS,
+} from './nouns.js';
 import { createDrugPair, WORKUP } from './signWords.js';
 
 /** What an unresponsive patient fails to respond to. */
@@ -9,9 +16,6 @@ export const STIMULI =
 const ROUSE = 'rouse|arouse|wake|awaken|roused|aroused|woken|awakened';
 const APPLIANCES =
   'brace|tlso|collar|boot|helmet|prosthesis|prosthetic|orthotic|garment|wheelchair';
-const TREATMENTS =
-  '~treatment|therapy|medication|med|measure|antibiotic|laxative|diuretic|antiemetic|steroid|' +
-  'nsaid|analgesia|chemo|chemotherapy|physio|tylenol|paracetamol|ibuprofen|zofran|lasix';
 const HANDOUTS = '~med|medication|tray|meal|snack|menu|leaflet|magazine|form|blanket';
 
 export const CONSCIOUSNESS_EVENTS = [
@@ -26,7 +30,7 @@ export const CONSCIOUSNESS_EVENTS = [
       ${CANNOT}|wont|wouldnt|difficult|hard|impossible to|be? ${ROUSE}, not waking|rousing,
       can|could|will|would not be? ${ROUSE}, not able to ${ROUSE},
       ${FAILS_TO} get|keep * awake, difficult|hard to get|keep * awake,
-      ${FAILS_TO} get a|any response from|out of? him|her|pt|patient, ${FAILS_TO} get a? response $,
+      ${FAILS_TO} get a|any response from|out of? him|her|pt|patient,
       ${FAILS_TO} ~respond|react|wake|rouse to|with ${DETERMINER}|any|a? ${STIMULI},
       ${FAILS_TO} ~open ${DETERMINER}? eyes to ${STIMULI}, no response|reaction * ${STIMULI},
       ${PATIENT}|found ${BE}? not responding, not responding $,
@@ -46,8 +50,7 @@ export const CONSCIOUSNESS_EVENTS = [
         predicates: '~drop|fall|decline|decrease|deteriorate, down',
       },
     ],
-    otherSenses: `due|secondary to pain, to pain ~med|medication|medicine|relief|killer|team,
-      unresponsive|nonresponsive|responsive to * ${TREATMENTS},
+    otherSenses: `due|secondary to pain, to pain ~med|medication|medicine|relief|killer|team|control|management,
       unresponsive|nonresponsive|responsive to * ~page|bleep|message|voicemail|email|text,
       ${CONDITIONS}|${MEASUREMENTS} ${BE}? not responding $`,
   },
@@ -57,7 +60,7 @@ export const CONSCIOUSNESS_EVENTS = [
       blackout|blackouts|vasovagal|vagaled|vagalled, had a faint in|on|at|while|when,
       had a faint $, ~pass|black out,
       ~lose|loss of? consciousness, brief|had|+|positive loc, episode of loc,
-      loc at|x|for|lasting about? #,
+      loc x|for|lasting about? # s|sec|secs|seconds|min|mins|minute|minutes, loc at # $,
       went|was out for * #? seconds|secs`,
     otherSenses: `~collapse of? the? left|right|l|r? lower|middle|upper? ${HOLLOW_STRUCTURES},
       t|l|c # collapse, collapse and|/ consolidation, ~collapse in|into|with giggles|laughter|tears,
@@ -84,8 +87,9 @@ export const CONSCIOUSNESS_EVENTS = [
       },
       createDrugPair('diastat|buccolam, buccal|rectal|intranasal|pr midazolam|diazepam'),
     ],
-    otherSenses: `~seize up, seized by the? security|police|staff, seized the chance|opportunity|moment, anti seizure,
-      fitting well|fine|ok|okay|poorly|properly|better|badly|loosely|snugly, a fit of|about,
+    otherSenses: `${BODY_PARTS}|${DEVICES}|leg|legs|it ${BE}? ~seize up,
+      seized by the? security|police|staff, seized the chance|opportunity|moment, anti seizure,
+      fitting well|fine|ok|okay|poorly|properly|better|badly|loosely|snugly, a fit of,
       ${OBJECTS}|${APPLIANCES} ${BE}? not? fitting, a|for|ill|loose|tight|poorly|well fitting`,
     precautionNouns: `~pad|bumper|med|medication|medicine|drug|helmet|dog|alarm|mat,
       protocol|plan|watch|monitoring|control|threshold|history|hx,

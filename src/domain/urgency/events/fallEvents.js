@@ -1,4 +1,4 @@
-import { DETERMINER, PATIENT, PATIENT_OBJECT, SIDE } from '../../text/wordClasses.js';
+import { DETERMINER, PATIENT, PATIENT_OBJECT, SIDE, WEEKDAY } from '../../text/wordClasses.js';
 import { MEASUREMENTS, OBJECTS } from './nouns.js';
 import { LATER_DAY } from './signWords.js';
 
@@ -7,7 +7,6 @@ const FLOOR = `the? ${ROOM}? floor|flr|ground|lino|carpet|tiles|deck`;
 const SEAT = 'bed|chair|wheelchair|w/c|commode|bsc|toilet|recliner|stretcher|trolley|cot|crib';
 const BODY_PART = '~bottom|buttock|back|hip|knee|side|face|head|shoulder|arm|elbow|wrist|tailbone';
 const POSTURE = 'lying|laying|sitting|kneeling|crumpled|sprawled|wedged';
-const WEEKDAY = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend|holiday';
 
 export const FALL_EVENTS = [
   {
@@ -20,16 +19,16 @@ export const FALL_EVENTS = [
       found ${PATIENT_OBJECT}? ${POSTURE} beside|by|next|under to? the? bed|toilet,
       found ${PATIENT_OBJECT}? lying|laying|crumpled|sprawled in the? ${ROOM},
       found * on ${DETERMINER} ${BODY_PART} in|by the? ${ROOM},
-      ${POSTURE}|sat|landed|down|up|is|was|pt|patient hard? on ${FLOOR},
+      ${POSTURE}|sat|landed|down|up hard? on ${FLOOR}, ${PATIENT} is|was? on ${FLOOR},
       on ${FLOOR} beside|by|next|when, picked|helped|hoisted|lifted|got * off|from ${FLOOR},
 
       slipped|tripped on|in|over|and|while|when|getting|going|coming|walking|trying,
       slipped|tripped $, landed on ${DETERMINER}? ${SIDE}? ${BODY_PART}, ~hit ${FLOOR},
-      ~slide|slip|lower|assist|ease|drop|slump|go|crumple|guide|sank * to|onto ${FLOOR},
-      ~slide|slip|roll|topple out|off|from the? * ${SEAT}, toppled|keeled over,
+      slid|slipped|lowered|assisted|eased|guided|dropped|slumped|crumpled|sank|went * to|onto ${FLOOR},
+      slid|slipped|rolled|toppled out|off|from the? * ${SEAT}, toppled|keeled over,
       missed the? chair|bed|step and, lost ${DETERMINER}? balance|footing and? landed|went|hit,
       ~leg|knee gave|buckled way|out? and * down|landed, ~leg|feet went out? from under,
-      ${PATIENT} went down hard, ${PATIENT} went down in|on ${DETERMINER} ${ROOM}|knees,
+      ${PATIENT} went down hard, ${PATIENT} went down in|on ${DETERMINER} ${ROOM}|room|knees,
       fall was? not seen|observed,
       head strike, headstrike, ~hit|strike|bang|bump|smack|crack ${DETERMINER}? head`,
     pairs: [
@@ -46,13 +45,13 @@ export const FALL_EVENTS = [
       ~fall and|or ~stay asleep, ~fall straight|right? back|off? to sleep, ~fall into a? * sleep,
       ~fall apart|short|ill|sick|pregnant|silent|quiet, ~fall in love, ~fall out with,
       falls due on|at|today|tomorrow|next, ~fall within|below * range|limits|normal|target|parameters,
-      ~fall behind on|with, ~fall behind|through $, ~fall for a|an * scam|trick,
+      ~fall behind on|with, ~fall behind|through $,
       ~fall in|into|under|outside * category|range|criteria|routine|habit|remit|guidelines,
-      ~fall off|out of? ${DETERMINER} wagon|diet|habit|routine, falls on a? ${WEEKDAY},
+      ~fall off|out of? ${DETERMINER} wagon|diet|habit|routine, falls on a? ${WEEKDAY}|weekend|holiday,
       ~fall below #, ~fall * from # %? to #, ~fall back|slightly|further? to # $,
       ~fall in ${DETERMINER}? blood|urine|white? ${MEASUREMENTS}, fallen arch|arches,
       rise|rises|rising|spring|summer and|or|comma|/? the? ~fall, fall and|or|/ winter|spring,
-      in|next|until early|late? fall, every|each fall $,
+      next|until fall, every|each fall $,
       ~plan|schedule|book for the? fall, fall ~allergy|season|semester|term|weather|festival|break,
       fall ~color|colour|decoration|vaccine|booster, found ${DETERMINER}|a? hearing? ${OBJECTS} on ${FLOOR},
       lowered ${DETERMINER}? bed to ${FLOOR}, bed is|was? lowered to ${FLOOR},
@@ -61,8 +60,7 @@ export const FALL_EVENTS = [
       niagara|victoria|great|cedar|sioux|idaho|wichita|klamath|glens|cuyahoga|twin falls`,
     precautionNouns: `~alarm|sensor|mat|sock|band|star|magnet|score|scale|measure|intervention,
       ~assessment|referral, history|hx,
-      protocol|plan|team|nurse|program|programme|huddle|monitoring|watch|rounds|alert|bay,
-      related injury|injuries prevention`,
+      protocol|plan|team|nurse|program|programme|huddle|monitoring|watch|rounds|alert|bay`,
     routinePhrases: `s/p|post fall at home, s/p|post fall ${LATER_DAY},
       in|here with|for recurrent? falls, ~fall x? #? in|within the? last|past #? months|year|years,
       falls this year, concern|concerns|concerned for|about falls|falling, falls are a concern,

@@ -1,4 +1,5 @@
 import { PATIENT } from '../../text/wordClasses.js';
+import { TREATMENTS } from './nouns.js';
 import { createDrugPair, SUMMONED, SUSPECTED } from './signWords.js';
 
 const OLIGURIA_DURATION = '8|9|10|11|12|14|16|18|24 h|hr|hrs|hours';
@@ -8,7 +9,6 @@ export const MEDICAL_EVENTS = [
   {
     reason: 'Rapid response',
     phrases: `rapid response|responses|respond|responds, rrt|rrt'd|mert|met'd, medical emergency,
-      rapid response to the? room|rm|bed|bedside|ward|unit|floor|see|assess|attend|come|#,
       met call|calls|called|activated|team|review, met at|@ # for, ~call a met|rapid|rr,
       rapid|rr|ert team? called|activated, emergency call made|placed|put, peri arrest,
       pulled|pressed the? emergency, 2222 call, put out a? 2222`,
@@ -34,11 +34,11 @@ export const MEDICAL_EVENTS = [
       },
       { subjects: 'met|mer criteria', predicates: 'call, in met' },
     ],
-    otherSenses: `rapid response to, ~thank * for the|their rapid response,
+    otherSenses: `rapid response to * ${TREATMENTS}|fluids|bolus|oxygen,
       goal|goals|criteria|needs met, rrt dependent`,
-    precautionNouns: 'number|criteria',
+    precautionNouns: 'number',
     routinePhrases: `for met calls, for cpr or|and met calls,
-      nurse|rn|team rounded|rounding|following`,
+      nurse|rn|team rounded|rounding`,
   },
   {
     reason: 'Deterioration',
@@ -52,11 +52,12 @@ export const MEDICAL_EVENTS = [
   {
     reason: 'Sepsis',
     phrases: `sepsis alert|call|6|pathway|protocol|bundle|workup|w/u, code sepsis,
+      sepsis screen|screening is|was? positive|+, positive for sepsis,
       severe|${SUSPECTED} sepsis|septic, is|now|looks|looking septic, septic $`,
     pairs: [
       {
         subjects: 'sepsis|septic|urosepsis|sirs|qsofa',
-        predicates: 'meets|met|positive|+|flagged|neutropenic|going|becoming, ~trigger, red flag',
+        predicates: 'meets|met|flagged|neutropenic|going|becoming, ~trigger, red flag',
       },
       {
         subjects: 'rigors|rigoring|febrile',

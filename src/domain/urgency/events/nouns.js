@@ -33,7 +33,7 @@ export const OBJECTS = createNounSlot(`
   stocking ted sock slipper shoe boot brief pant trouser pad diaper nappy gown pyjama hat band
   wristband armband bracelet label ring earring necklace
 
-  pill tablet tab capsule med medication suppository vial syringe inhaler aid denture tooth teeth
+  pill tablet tab capsule med medication suppository vial syringe inhaler aid earplug denture tooth teeth
   crown filling nail toenail hair wig tear eyelid glass spectacle lens
 
   phone remote charger ipad laptop book magazine paper card photo chart pen wallet purse key toy
@@ -61,6 +61,12 @@ export const CONDITIONS = createNounSlot(`
   wheeze rash itch itching pruritus eczema acne thrush infection uti pneumonia wound ulcer edema
   oedema ascites swelling insomnia anxiety agitation depression symptom tumor tumour cancer disease
   hypertension`);
+
+export const TREATMENTS = createNounSlot(`
+  treatment therapy medication med dose measure antibiotic abx laxative enema diuretic antiemetic
+  antihistamine antacid steroid nsaid analgesia painkiller neb nebulizer inhaler chemo chemotherapy
+  physio tylenol paracetamol acetaminophen ibuprofen morphine oxycodone zofran ondansetron lasix
+  furosemide insulin senna benadryl albuterol salbutamol`);
 
 export const SERVICES = createNounSlot(`
   pharmacy lab radiology ortho cardiology dietary insurance insurer agency facility office clinic

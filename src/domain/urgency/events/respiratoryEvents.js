@@ -6,7 +6,7 @@ const AIRWAY_TUBE = 'trach|trache|trachy|tracheostomy|ett';
 export const RESPIRATORY_EVENTS = [
   {
     reason: 'Respiratory distress',
-    phrases: `respiratory|resp distress|arrest|depression|failure,
+    phrases: `respiratory|resp distress|arrest|depression, acute|in|into respiratory|resp failure,
       stridor|stridulous|gasping|agonal|apneic|apnoeic|tripoding, silent chest,
       apnea|apnoea x|for|lasting|episode|episodes|#,
       severe|acute sob|dyspnea|dyspnoea|breathlessness,
@@ -14,7 +14,7 @@ export const RESPIRATORY_EVENTS = [
       ${FAILS_TO} breathe|breath, struggling|fighting|difficult|hard to|for breathe|breath,
       ${FAILS_TO} speak|talk|finish in|a? full? sentence|sentences,
       no breath sounds, no air entry|movement, no respiratory|resp effort, no chest rise|movement,
-      no resps|respirations,
+      no resps|respirations, no breathing $,
 
       ~turn|go blue|purple|dusky, central cyanosis, ${CYANOTIC} around|at the? lips|mouth,
       airway obstruction|obstructed|compromise|compromised, aspirated on|during|while,
@@ -51,7 +51,8 @@ export const RESPIRATORY_EVENTS = [
       },
       {
         subjects: `${AIRWAY_TUBE}, breathing|et|chest tube|drain`,
-        predicates: 'dislodged|displaced|obstructed|disconnected|yanked, ~come|fall|cough|rip out',
+        predicates:
+          'dislodged|displaced|obstructed|disconnected|yanked, came|fell|fallen|coughed|ripped out, has come out',
       },
       { subjects: '~speak|talk', predicates: 'single|1 word|words' },
       {
@@ -68,7 +69,7 @@ export const RESPIRATORY_EVENTS = [
         predicates: 'emergency|emergent|urgent|urgently|preparing|bedside, had to be',
       },
     ],
-    otherSenses: `sleep apnea|apnoea, air mattress, gasping for a cup|drink|cigarette|smoke|coffee,
+    otherSenses: `sleep apnea|apnoea, air mattress,
       breathe through ${DETERMINER}? nose, breathing deeply`,
   },
   {
@@ -99,7 +100,6 @@ export const RESPIRATORY_EVENTS = [
       },
       { subjects: 'face', predicates: 'puffing|puffed|swelling|swelled|blew up' },
     ],
-    routinePhrases: 'to * comma|and? red|allergy band|bracelet|wristband|alert',
   },
   {
     reason: 'Adrenaline given',

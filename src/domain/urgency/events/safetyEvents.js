@@ -1,3 +1,4 @@
+import { OTHER_PEOPLE } from '../../text/cues/personCues.js';
 import { BE, CANNOT, DETERMINER, NOT } from '../../text/wordClasses.js';
 import { createDrugPair, LATER_DAY, SUSPECTED } from './signWords.js';
 
@@ -12,8 +13,8 @@ export const SAFETY_EVENTS = [
       ~attempt|commit|threaten|contemplate|consider|of|about suicide, self ~harm|inflict,
       ~kill|hang|harm|shoot ${SELF}, ~hurt|cut ${SELF} on purpose, deliberately ~hurt|cut ${SELF},
       ~want to die, ~wish * dead, better off dead, thoughts of hurting|dying|ending,
-      ~end|take ${DETERMINER} own? life, ~end it all, ~try|attempt to hang|strangle|overdose,
-      ~plan|intent|threaten|go|want to jump|hang|od|overdose, will|would|he'll|she'll|i'll jump off|from|out,
+      ~end|take ${DETERMINER} own? life, ~end it all, ~try|attempt to strangle|overdose,
+      ~plan|intent|threaten|go|want to jump|od|overdose, will|would|he'll|she'll|i'll jump off|from|out,
       ~plan|intent|threaten|want to hurt|cut ${SELF}, attempted|found hanging|strangulation,
       ~cut|slash|slit ${DETERMINER}|both? own? wrist|wrists|throat,
       ~cut|slash ${DETERMINER}? own? arm|arms|forearm|thigh|thighs|${SELF} with a? razor|blade|knife,
@@ -30,14 +31,14 @@ export const SAFETY_EVENTS = [
         predicates: '~hoard|stockpile|stash, hidden, saving|saved up',
       },
     ],
-    otherSenses: `live|living alone|with|at|in|there|will, die at home, die peacefully|naturally,
-      to hang a|the|another|new|next|blood|fluids|antibiotics|out|up`,
+    otherSenses: `live|living alone|at|in|there|will, live|living with ${DETERMINER}? ${OTHER_PEOPLE},
+      die at home, die peacefully|naturally, wake up for|at|early|yet`,
   },
   {
     reason: 'Overdose',
     phrases: `overdose|overdosed|od'd, opioid|opiate|heroin|intentional|an|${SUSPECTED} od,
       took|taken|swallowed|ingested a|the|an? whole|entire|handful bottle|packet|pack|box|of,
-      swallowed|ingested about? #, took about? 10|12|15|16|20|24|30|40|50 paracetamol|pills|tablets,
+      ingested about? #, took|swallowed about? 10|12|15|16|20|24|30|40|50 paracetamol|pills|tablets,
       swallowed|ingested|drank a|some? bleach|battery|batteries|razor|sanitizer,
       naloxone|narcan # mg|mcg iv|im? given, pinpoint pupils, pupils ${BE}? pinpoint`,
     pairs: [
@@ -78,6 +79,7 @@ export const SAFETY_EVENTS = [
         predicates: `searching, ${CANNOT} to? find|locate`,
       },
     ],
+    otherSenses: `missing ${DETERMINER}|a|an|#|teeth|home`,
   },
   {
     reason: 'Violence',

@@ -8,7 +8,7 @@ import {
   matchPhraseBefore,
 } from '../../text/vocabulary.js';
 import { DETERMINER, PATIENT_OBJECT, POSSESSIVE } from '../../text/wordClasses.js';
-import { isLinked } from './listScopes.js';
+import { isAttached } from './listScopes.js';
 import { isCurrentState, isPastTense, isReported, MODIFIERS } from './mentionSyntax.js';
 
 const MAX_DISTURBANCE_DISTANCE = 10;
@@ -19,8 +19,10 @@ const EXPERIENCE_WORDS =
   suffered suffers gets took diagnosed history hx who to : - (`);
 // After one of these the person only talks about the event.
 const TOPIC_WORDS = createWordSet('about re regarding aware informed notified updated');
-const RESPONSE_VERBS = createWordSet('started starting doing gave giving pulled pressed put');
-const FAMILY_HISTORY_WORDS = createWordSet('family fhx fh');
+const RESPONSE_VERBS = createWordSet(
+  'started starting doing gave giving pulled pressed put lowered',
+);
+const FAMILY_HISTORY_WORDS = createWordSet('history hx fhx fh side');
 const PATIENT_OBJECTS = createVocabulary({ patient: `on|onto|against|with ${PATIENT_OBJECT} $` });
 // On a maternity ward "mum" is the patient.
 const MOTHER_PREFIXES = createVocabulary({
@@ -39,15 +41,16 @@ const DISTURBANCE_WORDS = createWordSet(`awake awakened woken disturbed upset fr
   unsettled heard overheard noise commotion slept delayed`);
 
 function isMaternityPatient(tokens, mention) {
-  return (
-    (isCurrentState(tokens, mention) || tokens[mention.start].text === 'bleeding') &&
-    matchPhraseBefore(MOTHER_PREFIXES, tokens, mention.start)?.tag === 'patient'
-  );
+  const isVerb =
+    isCurrentState(tokens, mention) ||
+    isPastTense(tokens, mention) ||
+    tokens[mention.start].text === 'bleeding';
+  return isVerb && matchPhraseBefore(MOTHER_PREFIXES, tokens, mention.start)?.tag === 'patient';
 }
 
 // "wife fainted", "wife is in ED with chest pain", but not "wife left chest pain started"
 function isExperiencer(tokens, mention, scope) {
-  if (FAMILY_HISTORY_WORDS.has(tokens[scope.start].text)) return true;
+  if (FAMILY_HISTORY_WORDS.has(tokens[scope.end - 1].text)) return true;
   const gap = tokens.slice(scope.end, mention.start);
   const isBystander =
     hasWord(gap, TOPIC_WORDS) ||
@@ -56,7 +59,7 @@ function isExperiencer(tokens, mention, scope) {
   const involvesPatient = matchPhrase(PATIENT_OBJECTS, tokens, mention.end) !== null;
   if (isBystander || involvesPatient || isMaternityPatient(tokens, mention)) return false;
   if (isPastTense(tokens, mention) || isCurrentState(tokens, mention))
-    return gap.at(-1)?.text !== 'her' && isLinked(tokens, mention, scope);
+    return gap.at(-1)?.text !== 'her' && isAttached(tokens, mention, scope);
   return hasWord(gap, EXPERIENCE_WORDS)
     ? !RESPONSE_VERBS.has(gap.at(-1).text)
     : gap.every(({ text }) => MODIFIERS.has(text));

@@ -30,6 +30,8 @@ describe('a bystander', () => {
     'Parents report seizure',
     'Wife upset about the fall',
     'Dad videoed seizure',
+    'Family member found her unresponsive',
+    'Daughter believes she had a seizure',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -44,12 +46,15 @@ describe('a mother or twin', () => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
 
-  test.each(['Mum bleeding heavily post delivery', 'Mom is hemorrhaging', 'Twin B seizing'])(
-    'flags "%s"',
-    (text) => {
-      expect(detectUrgentFindings(text)).not.toEqual([]);
-    },
-  );
+  test.each([
+    'Mum bleeding heavily post delivery',
+    'Mom is hemorrhaging',
+    'Twin B seizing',
+    'Maternal hemorrhage',
+    'Mum collapsed',
+  ])('flags "%s"', (text) => {
+    expect(detectUrgentFindings(text)).not.toEqual([]);
+  });
 });
 
 describe('a person or room after the event', () => {

@@ -16,17 +16,18 @@ const EXCLUSIONS = [
   isAboutOtherPerson,
 ];
 
-/** True unless an exclusion applies to a part of `event`. `note` is `{ tokens, contexts }`. */
-export function isAffirmedEvent(note, event) {
+/** True unless an exclusion applies to a part of `event`. `analyzedText` is `{ tokens, contexts }`. */
+export function isAffirmedEvent(analyzedText, event) {
   const parts = event.parts ?? [event];
   // A cue inside a part belongs to the event ("doesn't want to live") and cancels nothing.
   const isOuterScope = (scope) =>
     !parts.some(({ start, end }) => scope.start >= start && scope.start < end);
   return parts.every(({ start, end }) => {
-    const scopes = note.contexts[start].scopes.filter(isOuterScope);
+    const scopes = analyzedText.contexts[start].scopes.filter(isOuterScope);
     const mention = { tag: event.tag, start, end, scopes };
     return (
-      !EXCLUSIONS.some((isExcluded) => isExcluded(note, mention)) || isReaffirmed(note, mention)
+      !EXCLUSIONS.some((isExcluded) => isExcluded(analyzedText, mention)) ||
+      isReaffirmed(analyzedText, mention)
     );
   });
 }

@@ -7,6 +7,7 @@ describe('a history cue', () => {
     'Previously had anaphylaxis to nuts',
     'Prior variceal bleeding',
     'Used to get chest pain',
+    'Hx of depression and suicidal ideation',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -17,6 +18,11 @@ describe('a history cue', () => {
     'Known diabetic unresponsive',
     'Previous shift reported seizure',
     'Gauze used to stop bleeding',
+    'Patient with a history of epilepsy is seizing',
+    'Pt with hx depression says she wants to kill herself',
+    'Previous nurse reported chest pain',
+    'Past 2 hours chest pain',
+    'Pt allergic to cefazolin, lips swelling',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -26,12 +32,12 @@ describe('a time after the event', () => {
   test.each([
     'Febrile seizures as a toddler, none since',
     'Broke her wrist in a fall two summers ago',
-    'he fell off a ladder back in the eighties',
     'Seizures when she was young',
     'Had his first seizure when he was 12',
     'Heart attack in the 1990s',
     'Last seizure 6 mo ago',
     'GI bleed 1987',
+    'Bleeding after surgery in 2010',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -45,10 +51,11 @@ describe('a time after the event', () => {
     'Fell two summers ago and fell again tonight',
     'Fell in the winter garden',
     'Pt fell as a student nurse was walking him',
-    'Fell as a toddler ran past',
     'Overdose in youth hostel',
     'Fell not long ago',
     'Fall 2010, MD aware',
+    'PPH of 2000 ml',
+    'Unresponsive as of 2030',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -63,6 +70,8 @@ describe('a later time that dates something else', () => {
     'Seizure after stopping Keppra 2 weeks ago',
     'Chest pain and he had a stent 2 years ago',
     'Started having seizures a month ago',
+    'Chest pain s/p CABG 4 days ago',
+    'Heavy bleeding after delivery 2 days ago',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });

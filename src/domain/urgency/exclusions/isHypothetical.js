@@ -7,6 +7,7 @@ import {
   isDefinite,
   isPastTense,
   isReported,
+  LIST_JOINERS,
   matchPrefix,
 } from './mentionSyntax.js';
 
@@ -17,8 +18,8 @@ const MAX_RISK_LIST_LENGTH = 40;
 const HYPOTHETICAL_TAGS = createWordSet('hypothetical');
 const ORDER_VERBS = 'given|administered|used|started|called|activated';
 const NON_ASSERTIVE_PREFIXES = createVocabulary({
-  assertive: 'than|like any, gave|given * prn',
-  nonAssertive: `any, any * of|or, prn, ~expect|anticipate, to stop|keep ${PATIENT_OBJECT} from?,
+  comparison: 'than|like any',
+  nonAssertive: `any, any * of|or, ~expect|anticipate, to stop|keep ${PATIENT_OBJECT} from?,
     to capture|detect|catch`,
 });
 const MODAL_PREFIXES = createVocabulary({
@@ -32,24 +33,33 @@ const HYPOTHETICAL_PREDICATES = createVocabulary({
   hypothetical: `expected|anticipated|common|normal after|for|with|on, to be expected,
     a common|possible|known|potential? side|risk|complication, as a side|risk,
     can|may|might|could occur|happen, would mean|need|require|delay|warrant|prompt,
-    to|should|must be reported,
+    to|should|must be reported, discussed|explained $,
     to|should|can|may|must only? be ${ORDER_VERBS} only? if|should|prn,
     to|should|can|may|must only? be ${ORDER_VERBS} only? in the? case|event,
     iv|im|sl|only to be ${ORDER_VERBS} only? if|should|prn`,
 });
+const ADMINISTRATION_VERBS = createWordSet('gave given administered received took pushed');
 const ORDER_WORDS = createWordSet('call activate initiate start for');
 const CONDITION_WORDS = createWordSet('if prn needed should');
 const IMPERATIVES = createWordSet('give call get use take apply notify page start administer');
 const RISK_LIST_WORDS = createWordSet('risks consent');
 // A list of a procedure's risks names one of these. "bleeding, consent signed" does not.
 const COMPANION_RISKS = createWordSet('infection anesthesia anaesthesia scarring damage death');
-const LIST_JOINERS = createWordSet(', and or');
+
+// "gave lorazepam 2 mg prn for seizure"
+function isDoseReason(tokens, { start }) {
+  const prefix = getTokensBefore(tokens, start, MAX_ORDER_LENGTH);
+  return hasWord(prefix, ADMINISTRATION_VERBS) && prefix.some(({ text }) => text === 'prn');
+}
 
 function isInHypotheticalScope(tokens, mention) {
-  if (mention.scopes.some(({ tag }) => tag === 'conditional')) return true;
+  // "called to see if he was up and found him on the floor"
+  if (mention.scopes.some(({ tag }) => tag === 'conditional'))
+    return !(isPastTense(tokens, mention) && tokens[mention.start - 1].text === 'and');
   const isActual =
     isPastTense(tokens, mention) ||
     isDefinite(tokens, mention) ||
+    isDoseReason(tokens, mention) ||
     tokens[mention.end]?.text === 'since';
   return !isActual && listScopes(tokens, mention, HYPOTHETICAL_TAGS).length > 0;
 }

@@ -13,6 +13,8 @@ describe('a condition', () => {
     'If possible come now he is seizing',
     'Unclear if seizure or syncope',
     'Asked wife if he fell, she said yes',
+    'Went to see if he was up and found him on the floor',
+    'Unable to tell if pt hit head',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -27,6 +29,7 @@ describe('an order', () => {
     'For chest pain give GTN',
     'Midazolam charted for seizures',
     'Check pad hourly for bleeding',
+    'Nitro ordered PRN chest pain',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -43,6 +46,11 @@ describe('an order', () => {
     'Return to theatre for bleeding',
     'Observed seizing for 2 min',
     'Worse than any chest pain he has had',
+    'Called MD to notify of seizure',
+    'Paged MD to report chest pain',
+    'Call from lab with critical K 6.9',
+    'PRN Narcan given',
+    'Administered lorazepam 2 mg IV PRN for seizure',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -55,6 +63,7 @@ describe('a risk or fear', () => {
     'Worried that she could have a seizure',
     'Some bleeding is expected after the biopsy',
     'Bleeding, infection, and nerve injury were discussed as risks',
+    'Wife worried about him falling at home',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -66,6 +75,7 @@ describe('a risk or fear', () => {
     'I am worried about a GI bleed',
     'Unable to prevent fall',
     'Walking causes chest pain',
+    'Wife worried about slurred speech',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -76,6 +86,7 @@ describe('teaching', () => {
     'Went over stroke symptoms with family',
     'Reviewed what to do for a seizure',
     'Taught to call when he has chest pain',
+    'Instructed wife on signs of bleeding',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -86,6 +97,7 @@ describe('teaching', () => {
     'Doctor advised ECG for chest pain',
     'During discharge teaching c/o chest pain',
     'Rang bell to report chest pain',
+    'During discharge teaching pt unresponsive',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });

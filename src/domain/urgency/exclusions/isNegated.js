@@ -1,5 +1,6 @@
-import { getTokensBefore, getTokensFrom } from '../../text/clauses.js';
+import { getTokensBefore, getTokensFrom, isSentenceSeparator } from '../../text/clauses.js';
 import { NEGATION_TAGS } from '../../text/context.js';
+import { listIndices } from '../../text/spans.js';
 import {
   createVocabulary,
   createWordSet,
@@ -8,16 +9,19 @@ import {
   matchPhraseBefore,
 } from '../../text/vocabulary.js';
 import { NOT, PATIENT } from '../../text/wordClasses.js';
-import { isLinked, listScopes } from './listScopes.js';
+import { isAttached, listScopes } from './listScopes.js';
 import {
   findPhraseEnd,
   findPredicateIndex,
+  isCurrentState,
   isDefinite,
   isPastTense,
   isReported,
+  LIST_JOINERS,
 } from './mentionSyntax.js';
 
 const MAX_QUESTION_LENGTH = 5;
+const MAX_SIGN_DISTANCE = 4;
 const MAX_CHECK_DISTANCE = 8;
 
 const DEGREES = 'bad|badly|severe|strong|intense|heavy|heavily|hard|big|much|painful|terrible';
@@ -29,6 +33,7 @@ const PRESUPPOSING_SUFFIXES = createVocabulary({
     worse than this`,
   onset: 'until|till, before now|today|tonight, before this 1|episode|event|time? $',
 });
+const SIGNS = createWordSet('+ -');
 const LEADING_RESULTS = createWordSet('0 neg negative');
 const APPROXIMATORS = createWordSet('almost nearly');
 
@@ -38,7 +43,8 @@ const NEGATING_PREFIXES = createVocabulary({
 const NOT_SEEN = `${NOT} been? seen|noted|observed|reported|found|detected|identified`;
 const NEGATING_PREDICATES = createVocabulary({
   affirmed: `${NOT_SEEN} by|to|until, free flowing`,
-  negated: `free|excluded|unlikely|avoided|prevented|averted, ruled out, ${NOT_SEEN},
+  negated: `free|excluded|unlikely, ruled out, ${NOT_SEEN},
+    avoided|prevented|averted by|with, avoided|prevented|averted $,
     ${NOT} present|evident|apparent|suspected|called|activated|needed|required|indicated,
     ${NOT} ~recur|return|occur, ${NOT} ~come back, ${NOT} been? a|an issue|problem|concern,
     denied|absent on|at|by|when|today|tonight|overnight|this|throughout, denied|absent $`,
@@ -71,10 +77,14 @@ function isPresupposed(tokens, mention) {
   );
 }
 
-// In "not sleeping chest pain" the negated verb is another one.
-function isInNegatedScope(tokens, mention) {
-  const isGoverned = listScopes(tokens, mention, NEGATION_TAGS).some(
-    (scope) => scope.tag !== 'negatedVerb' || isLinked(tokens, mention, scope),
+// The negation ends before the mention in "not sleeping chest pain" and "denies pain, vomiting blood".
+function isInNegatedScope({ tokens, contexts }, mention) {
+  const { clause } = contexts[mention.start];
+  const isSeparateState = isCurrentState(tokens, mention) && !clause.isInSeries;
+  const isGoverned = listScopes(tokens, mention, NEGATION_TAGS).some((scope) =>
+    scope.tag === 'negatedVerb'
+      ? isAttached(tokens, mention, scope)
+      : !isSeparateState || scope.start >= clause.start,
   );
   return isGoverned && !isPresupposed(tokens, mention);
 }
@@ -87,20 +97,24 @@ function hasNegatingPrefix(tokens, mention) {
   );
 }
 
-function isMinusSign(tokens, index) {
+function isSign(tokens, index) {
   const sign = tokens[index];
   return (
-    sign?.text === '-' &&
+    SIGNS.has(sign?.text) &&
     sign.endIndex === tokens[index + 1]?.startIndex &&
     sign.startIndex !== tokens[index - 1]?.endIndex
   );
 }
 
-// "-CP -SOB". A single hyphen that starts a line is a bullet.
+// "-CP -SOB", "+nausea -chest pain". A single hyphen is a bullet or a dash.
 function hasMinusSign(tokens, { start, end }) {
-  if (!isMinusSign(tokens, start - 1)) return false;
-  const isLineStart = start === 1 || tokens[start - 2].text === '\n';
-  return !isLineStart || isMinusSign(tokens, tokens[end]?.text === ',' ? end + 1 : end);
+  if (tokens[start - 1]?.text !== '-' || !isSign(tokens, start - 1)) return false;
+  const before = getTokensBefore(tokens, start - 1, MAX_SIGN_DISTANCE, isSentenceSeparator);
+  const after = getTokensFrom(tokens, end, MAX_SIGN_DISTANCE, isSentenceSeparator);
+  return [
+    ...listIndices(start - 1 - before.length, before.length),
+    ...listIndices(end, after.length),
+  ].some((index) => isSign(tokens, index));
 }
 
 // "0 falls", "neg chest pain", but not "trop neg chest pain continues"
@@ -117,10 +131,11 @@ function hasNegatingPredicate(tokens, mention) {
   return predicate?.tag === 'negated';
 }
 
-// "Bleeding: none", "Chest pain? No.", but not "troponin sent for chest pain, negative"
+// "Bleeding: none", "Chest pain or SOB? No.", but not "troponin sent for chest pain, negative"
 function hasNegativeAnswer(tokens, mention) {
   const end = findPhraseEnd(tokens, mention);
-  const questionEnd = end + getTokensFrom(tokens, end, MAX_QUESTION_LENGTH).length;
+  const isList = LIST_JOINERS.has(tokens[end]?.text);
+  const questionEnd = end + getTokensFrom(tokens, end, isList ? MAX_QUESTION_LENGTH : 0).length;
   const separatorIndex = tokens[questionEnd]?.text === '?' ? questionEnd : end;
   const hasSeparator = ANSWER_SEPARATORS.has(tokens[separatorIndex]?.text);
   const answer = matchPhrase(NEGATIVE_ANSWERS, tokens, hasSeparator ? separatorIndex + 1 : end);
@@ -136,9 +151,10 @@ function hasNegativeResult(tokens, { start, end }) {
 }
 
 /** True when the note denies the mention, before or after it. */
-export function isNegated({ tokens }, mention) {
+export function isNegated(analyzedText, mention) {
+  const { tokens } = analyzedText;
   const isNegatedBefore =
-    isInNegatedScope(tokens, mention) ||
+    isInNegatedScope(analyzedText, mention) ||
     hasNegatingPrefix(tokens, mention) ||
     hasMinusSign(tokens, mention) ||
     hasLeadingResult(tokens, mention);

@@ -13,6 +13,8 @@ describe('a negator before the event', () => {
     'Non-bleeding ulcer',
     'Zero falls this shift',
     'Almost fell',
+    'Not aware of any bleeding',
+    '+nausea -chest pain',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -23,6 +25,13 @@ describe('a negator before the event', () => {
     'Not sleeping chest pain',
     'Almost unresponsive',
     'Pain 0 bleeding from drain',
+    'Ambulated without walker and sustained a fall',
+    'No injuries sustained in fall',
+    'No recollection of fall',
+    'MD not aware of chest pain yet',
+    'Bed 4 -chest pain',
+    'Denies pain, vomiting blood',
+    'No BP no pulse',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -77,6 +86,7 @@ describe('a negator after the event', () => {
     'Bleeding or hematoma not noted',
     'Falls this shift: none',
     'Chest pain (-)',
+    'Chest pain or SOB? No',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -88,6 +98,8 @@ describe('a negator after the event', () => {
     'Bleeding free flowing from wound',
     'CT head after fall negative',
     'Trop sent for chest pain, negative',
+    'Fall with injury? No',
+    'Chest pain prevented him from sleeping',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });

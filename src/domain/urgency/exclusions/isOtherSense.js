@@ -6,7 +6,6 @@ import {
   createWordSet,
   findPhrases,
   hasWord,
-  matchPhrase,
   matchPhraseBefore,
 } from '../../text/vocabulary.js';
 import { DETERMINER, PATIENT_OBJECT } from '../../text/wordClasses.js';
@@ -57,27 +56,25 @@ const COMPOUND_MODIFIERS = createWordSet(
   'hearing dressing feeding reading breathing standing lying fasting bed red',
 );
 const PATIENT_INVOLVEMENT = createVocabulary({
-  involved: `on|onto|against|with|transferring|helping|lifting ${PATIENT_OBJECT} $, he|she did too,
+  involved: `on|onto|against|with|transferring|helping|lifting ${PATIENT_OBJECT} $,
     on|onto|hit|hitting ${DETERMINER}? head|face|knees|hip, out of bed`,
 });
 // A measurement cannot fall in a place: "low BP fell in the bathroom".
 const PLACES = createWordSet('floor ground bathroom shower toilet hall hallway corridor commode');
 const MEASUREMENTS = new Set(nouns.MEASUREMENTS.split('|'));
 
-const DETACHMENTS = createVocabulary({
-  detachment: '~fall off|out $, ~fall off|out again|twice|overnight|today|during|while|when',
+const SEASON_PREFIXES = createVocabulary({
+  event: 'of|about|re|from|with|for|after|before|since this',
+  season: 'in the? early|late?, over|until|through the, this coming?',
 });
-const PATIENT_NOUNS = createWordSet('he she they pt patient resident client baby child man woman');
-const SEASON_PREFIXES = createVocabulary({ season: 'in|over|until|through the, this coming?' });
 const INJURIES = createVocabulary({
   injury: `~hit|hurt|strike|injure|injury|sustain|fracture|bruise|cut|graze|laceration|dislodge,
     broke|broken|tear|tore|torn|head|loc|witnessed|unwitnessed, at|@ #`,
 });
-const HAS_BLED_SCORES = createVocabulary({ score: 'has bled score, has bled :|=|of|is? # $' });
-const ESTIMATE_WORDS = createWordSet('maybe or possibly perhaps');
 
 const CONDITIONS = new Set(`${nouns.CONDITIONS}|${nouns.MEASUREMENTS}`.split('|'));
 const CONDITION_PATTERN = /(?:itis|osis|emia|algia|noma|rrhea|rrhoea)$/;
+const TREATMENTS = new Set(nouns.TREATMENTS.split('|'));
 const AROUSAL_STIMULI = new Set(STIMULI.split('|'));
 
 // Returns the noun before the mention, or undefined when it is an object.
@@ -108,17 +105,10 @@ function hasOtherSubject(tokens, mention) {
   return !isInPlace && findPhrases(PATIENT_INVOLVEMENT, predicate).length === 0;
 }
 
-// Whatever the subject is, it came loose: "suppository fell out", but not "pt fell out".
-function isDetachment(tokens, mention) {
-  if (!matchPhrase(DETACHMENTS, tokens, mention.start)) return false;
-  const subject = findSubject(tokens, mention);
-  return subject !== undefined && !PATIENT_NOUNS.has(subject);
-}
-
 // "surgery in the fall", but not "hurt her wrist in the fall"
 function isSeason(tokens, { start }) {
-  if (tokens[start].text !== 'fall' || !matchPhraseBefore(SEASON_PREFIXES, tokens, start))
-    return false;
+  if (tokens[start].text !== 'fall') return false;
+  if (matchPhraseBefore(SEASON_PREFIXES, tokens, start)?.tag !== 'season') return false;
   const neighbors = tokens.slice(Math.max(0, start - MAX_CLAUSE_LENGTH), start + MAX_CLAUSE_LENGTH);
   return findPhrases(INJURIES, neighbors).length === 0;
 }
@@ -128,25 +118,17 @@ function isTreatmentFailure(tokens, mention) {
   if (!tokens[mention.end - 1].text.endsWith('responsive') || tokens[mention.end]?.text !== 'to')
     return false;
   const subject = findSubject(tokens, mention) ?? '';
+  const object = getTokensFrom(tokens, mention.end, MAX_OBJECT_LENGTH);
   return (
-    (CONDITIONS.has(subject) || CONDITION_PATTERN.test(subject)) &&
-    !hasWord(getTokensFrom(tokens, mention.end, MAX_OBJECT_LENGTH), AROUSAL_STIMULI)
+    (CONDITIONS.has(subject) || CONDITION_PATTERN.test(subject) || hasWord(object, TREATMENTS)) &&
+    !hasWord(object, AROUSAL_STIMULI)
   );
 }
 
-// "HAS-BLED 3", but not "has bled 2, maybe 3 pads"
-function isHasBledScore(tokens, { start }) {
-  const score = matchPhrase(HAS_BLED_SCORES, tokens, start - 1);
-  return score !== null && !ESTIMATE_WORDS.has(tokens[score.end + 1]?.text);
-}
-
-// A phrase that is only a part of the mention does not mask it: "rapid response to room 12".
 function isMasked(tokens, mention) {
-  const { start, end } = mention;
-  return listAdjacentPhrases(OTHER_SENSES, tokens, mention).some((phrase) => {
-    const isOverlapping = phrase.start < end && phrase.end > start;
-    return isOverlapping && (phrase.start < start || phrase.end >= end);
-  });
+  return listAdjacentPhrases(OTHER_SENSES, tokens, mention).some(
+    ({ start, end }) => start < mention.end && end > mention.start,
+  );
 }
 
 /** True when the words of `event` mean something else here. */
@@ -155,7 +137,5 @@ export function isOtherSense(tokens, event) {
   if (parts.some((part) => isMasked(tokens, { ...part, tag: event.tag }))) return true;
   // A pair names its own subject.
   if (event.parts) return false;
-  return [hasOtherSubject, isDetachment, isSeason, isTreatmentFailure, isHasBledScore].some(
-    (isMatch) => isMatch(tokens, event),
-  );
+  return [hasOtherSubject, isSeason, isTreatmentFailure].some((isMatch) => isMatch(tokens, event));
 }

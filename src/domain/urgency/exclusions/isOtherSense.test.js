@@ -26,6 +26,7 @@ describe('a subject other than the patient', () => {
     'Low BP fell in bathroom',
     'On monitor unresponsive',
     'Margaret has fallen',
+    'Mr Jones fell out overnight',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -41,6 +42,7 @@ describe('an idiom', () => {
     'Had a fit of giggles',
     'Arrested by police',
     'Rapid response to antiemetic',
+    'Back seized up',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -55,6 +57,13 @@ describe('an idiom', () => {
     'Seized by the window',
     'Coded for 10 minutes',
     'Rapid response to room 12',
+    'Pain in chest x 2 hours',
+    'C/o CP, placed in wheelchair',
+    'Called rapid response to evaluate patient',
+    'Had a fit about 5 minutes ago',
+    'Does not want to live with this pain anymore',
+    'Pt coded as we were turning him',
+    'Pt started seizing up',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -68,12 +77,13 @@ describe('the season', () => {
     },
   );
 
-  test.each(['Hurt her wrist in the fall', 'Collapsed back in the winter garden'])(
-    'flags "%s"',
-    (text) => {
-      expect(detectUrgentFindings(text)).not.toEqual([]);
-    },
-  );
+  test.each([
+    'Hurt her wrist in the fall',
+    'Collapsed back in the winter garden',
+    'MD notified of this fall',
+  ])('flags "%s"', (text) => {
+    expect(detectUrgentFindings(text)).not.toEqual([]);
+  });
 });
 
 describe('a failed treatment', () => {
@@ -89,6 +99,7 @@ describe('a failed treatment', () => {
     'Still unresponsive to Narcan',
     'Headache unresponsive to voice',
     'Bed 9 unresponsive to trap pinch',
+    'Pt unresponsive to voice or medication',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });

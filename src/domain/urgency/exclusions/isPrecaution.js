@@ -7,14 +7,14 @@ import {
   matchPhrase,
 } from '../../text/vocabulary.js';
 import { createEventVocabulary } from '../events/eventDefinitions.js';
-import { isCurrentState, isReported } from './mentionSyntax.js';
+import { isCurrentState, isReported, LIST_JOINERS } from './mentionSyntax.js';
 
 const MAX_VERB_DISTANCE = 3;
-const MAX_LIST_LENGTH = 8;
+const MAX_LIST_LENGTH = 10;
 
 const EVENT_NOUNS = createEventVocabulary('precautionNouns');
 const NOUNS = createVocabulary({
-  finding: 'history|hx of, screen|screening is|was? positive|+',
+  finding: 'history|hx of',
   precaution: `~risk|precaution|hazard, prec|precs|prevention|prophylaxis|ppx|safety|prone|tendency,
     :|- high|moderate|medium|low risk, disorder|disorders|diathesis|clinic,
     screen|screening|checklist|audit|bundle|policy|guideline|guidelines|contract|agreement|questionnaire,
@@ -22,15 +22,14 @@ const NOUNS = createVocabulary({
     ~leaflet|handout|booklet|pamphlet|poster|video, chart|diary|log|record|calendar,
     armband|bracelet|wristband|sticker|sign|signage, action|care|management plan|steps,
     protocol|pathway|measures|interventions is|are|remains? in place,
-    protocol|pathway leaflet|reviewed|explained|available, protocol|pathway on|in the? chart`,
-  equipment: 'kit|box|cart|trolley|supplies|equipment|mask|button|bell|buzzer',
+    history|hx $, assessment done|completed|due,
+    protocol|pathway|criteria leaflet|reviewed|explained|available, protocol|pathway on|in the? chart`,
+  equipment:
+    'kit|box|cart|trolley|supplies|equipment|mask|button|bell|buzzer, rescue ~med|medication',
 });
 const USE_VERBS = createWordSet(`used using opened brought fetched grabbed pressed pushed pulled hit
   activated given needed required`);
-const PRECAUTION_TYPES = createWordSet(`fall falls seizure seizures sz bleeding aspiration choking
-  suicide elopement skin pressure contact droplet airborne isolation neutropenic spinal sternal hip
-  delirium safety injury standard`);
-const LIST_JOINERS = createWordSet(', and or / & +');
+const PRECAUTION_TYPES = createWordSet('fall falls seizure seizures sz bleeding choking');
 const LIST_HEADS = createWordSet('precaution precautions risk risks prevention prophylaxis');
 
 // "seizure pads", "hemorrhage cart checked", but not "hemorrhage cart opened"
@@ -47,19 +46,21 @@ function modifiesNoun(tokens, { tag, start, end }) {
 
 // "fall, seizure and bleeding precautions", but not "seizure, fall precautions started"
 function isInPrecautionList(tokens, { start, end }) {
-  const items = getTokensFrom(
-    tokens,
-    end,
-    MAX_LIST_LENGTH,
-    ({ text }) => !LIST_JOINERS.has(text) && !PRECAUTION_TYPES.has(text),
-  ).map(({ text }) => text);
-  const isList = items.length > 2 || (items.length === 2 && items[0] !== ',');
-  return (
-    isList &&
-    PRECAUTION_TYPES.has(tokens[start].text) &&
-    !items.includes(tokens[start].text) &&
-    LIST_HEADS.has(tokens[end + items.length]?.text)
+  const type = tokens[start].text;
+  if (!PRECAUTION_TYPES.has(type) || !LIST_JOINERS.has(tokens[end]?.text)) return false;
+  const words = tokens.slice(end, end + MAX_LIST_LENGTH).map(({ text }) => text);
+  const items = words.slice(
+    0,
+    Math.max(
+      0,
+      words.findIndex((word) => LIST_HEADS.has(word)),
+    ),
   );
+  const hasSingleWordItems = items.every(
+    (word, index) => LIST_JOINERS.has(word) || LIST_JOINERS.has(items[index - 1]),
+  );
+  const isList = items.length > 2 || (items.length === 2 && items[0] !== ',');
+  return isList && hasSingleWordItems && !items.includes(type);
 }
 
 /** True when the mention only names a precaution, a document or a piece of equipment. */

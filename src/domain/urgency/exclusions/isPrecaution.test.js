@@ -19,6 +19,7 @@ describe('an event name that modifies a noun', () => {
     'Chest pain history of MI',
     'Found unresponsive prone in bed',
     'Sepsis screen positive',
+    'Meets rapid response criteria',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -32,18 +33,23 @@ describe('emergency equipment', () => {
     },
   );
 
-  test.each(['Anaphylaxis kit used', 'Code blue button pressed'])('flags "%s"', (text) => {
-    expect(detectUrgentFindings(text)).not.toEqual([]);
-  });
+  test.each(['Anaphylaxis kit used', 'Code blue button pressed', 'Seizure rescue med given'])(
+    'flags "%s"',
+    (text) => {
+      expect(detectUrgentFindings(text)).not.toEqual([]);
+    },
+  );
 });
 
 describe('a list of precautions', () => {
-  test.each(['On fall, seizure and bleeding precautions', 'Fall/seizure precautions'])(
-    'does not flag "%s"',
-    (text) => {
-      expect(detectUrgentFindings(text)).toEqual([]);
-    },
-  );
+  test.each([
+    'On fall, seizure and bleeding precautions',
+    'Fall/seizure precautions',
+    'Fall and swallow precautions maintained',
+    'Fall precautions in place and pain 3/10',
+  ])('does not flag "%s"', (text) => {
+    expect(detectUrgentFindings(text)).toEqual([]);
+  });
 
   test.each(['Seizure, fall precautions started', 'Had a seizure and fall precautions started'])(
     'flags "%s"',

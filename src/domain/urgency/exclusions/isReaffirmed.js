@@ -16,8 +16,9 @@ const REAFFIRMATIONS = createVocabulary({
     but|comma but? it? is|came|has? back now|again, but|comma but? it? has? recurred|restarted,
     but|comma but? he|she|pt? had another 1? at|this|just, until now|today|tonight,
     he|she|pt is having|experiencing $,
-    stopping|slowing|easing|settling, 1|2|3|4|5|6|7|8|9|10 /|out of? 10`,
+    stopping|slowing|easing|settling`,
 });
+const PAIN_SCORES = createVocabulary({ score: '1|2|3|4|5|6|7|8|9|10 /|out of? 10' });
 const DOUBLE_NEGATORS = createVocabulary({ negator: `no longer, ${NOT} yet|been?` });
 const RECURRENCE_VERBS =
   'had|having|suffered|witnessed|called|calling|activated|activating|triggered';
@@ -61,6 +62,7 @@ export function isReaffirmed({ tokens, contexts }, { start, end }) {
   const clauseEnd = end + getTokensFrom(tokens, end, MAX_SUFFIX_LENGTH).length;
   return (
     [end, clauseEnd].some((index) => matchPhrase(REAFFIRMATIONS, tokens, index)) ||
+    matchPhrase(PAIN_SCORES, tokens, end) !== null ||
     hasRecurrence(tokens, contexts, end) ||
     (tokens[end]?.text === 'free' && matchPhraseBefore(DOUBLE_NEGATORS, tokens, start) !== null)
   );

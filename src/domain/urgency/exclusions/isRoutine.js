@@ -5,7 +5,7 @@ import { listAdjacentPhrases } from './mentionSyntax.js';
 const MAX_CHANGE_DISTANCE = 24;
 const ROUTINE_PHRASES = createEventVocabulary('routinePhrases');
 const CHANGE_WORDS = createWordSet(`new newly now tonight sudden suddenly worse worsening worsened
-  more increased increasing again another recurred started initiated stat urgent urgently`);
+  more increased increasing again another recurred started initiated stat urgent urgently notified`);
 
 /**
  * True when the mention is a known diagnosis, a baseline deficit or routine care, and no word

@@ -6,10 +6,15 @@ const MAX_MODIFIER_COUNT = 4;
 const MAX_VERB_CUE_DISTANCE = 2;
 
 const MODIFIER_PATTERN = /..(?:al|ic|ive|ous|ary|ent|able|ible|oid|ly)$/;
-const LINK_WORDS = createWordSet(`and or nor of for to about on in with from by as re any a an the
+const ATTACHING_WORDS =
+  createWordSet(`and or nor of for to about on in with from by as re any a an the
   his her some another that he she they pt patient be been being is was are were has had have having
   get gets become becomes develop develops experience experiencing feel feels feeling seem seems`);
-const VERB_PREFIXES = createWordSet('he she they pt patient that been ever yet had has have think');
+const VERB_PREFIXES = createWordSet(
+  'he she they pt patient that been ever yet had has have having think',
+);
+const NEGATOR_TAGS = createWordSet('negated negatedVerb');
+const NEGATORS = createWordSet('no not');
 const OWN_DETAILS = createVocabulary({
   detail: `at|@|x #, now|heavily|profusely|pr|pv|radiating|started|began|continues|persists|returned,
     is|has still|now|getting|come? present|worse|worsening|ongoing|back|severe|started|increased`,
@@ -19,7 +24,7 @@ const OWN_DETAILS = createVocabulary({
  * True when only modifiers separate the mention from the cue of `scope`, or from a word or symbol
  * that continues the cue's phrase: "no exertional chest pain", "no fever or chest pain".
  */
-export function isLinked(tokens, { start }, scope) {
+export function isAttached(tokens, { start }, scope) {
   const isModifier = ({ text }) => MODIFIERS.has(text) || MODIFIER_PATTERN.test(text);
   const modifiers = getTokensBefore(
     tokens,
@@ -30,7 +35,7 @@ export function isLinked(tokens, { start }, scope) {
   const phraseStart = start - modifiers.length;
   if (phraseStart <= scope.end) return true;
   const { kind, text } = tokens[phraseStart - 1];
-  return kind === 'symbol' || LINK_WORDS.has(text);
+  return kind === 'symbol' || ATTACHING_WORDS.has(text);
 }
 
 function isOwnStatement(tokens, mention, scope) {
@@ -40,10 +45,13 @@ function isOwnStatement(tokens, mention, scope) {
     const gap = getTokensFrom(tokens, scope.end, MAX_VERB_CUE_DISTANCE, isVerbEnd);
     return previousText !== 'or' && scope.end + gap.length < mention.start;
   }
+  const isAfterNegator = NEGATOR_TAGS.has(scope.tag);
+  // "no BP no pulse"
+  if (isAfterNegator && NEGATORS.has(tokens[mention.start].text)) return true;
   if (isCurrentState(tokens, mention))
-    return previousText === 'and' || !isLinked(tokens, mention, scope);
+    return (isAfterNegator && previousText === 'and') || !isAttached(tokens, mention, scope);
   return (
-    !isLinked(tokens, mention, scope) && matchPhrase(OWN_DETAILS, tokens, mention.end) !== null
+    !isAttached(tokens, mention, scope) && matchPhrase(OWN_DETAILS, tokens, mention.end) !== null
   );
 }
 

@@ -5,18 +5,23 @@ describe('a past-tense verb in a scope', () => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
 
-  test.each(['No slippers fell in hall', 'Denied leave absconded'])('flags "%s"', (text) => {
+  test.each([
+    'No slippers fell in hall',
+    'Denied leave absconded',
+    'Got up without help and hit her head',
+  ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
 });
 
 describe('a current state in a scope', () => {
-  test.each(['Was never unresponsive', 'Denies passive suicidal thoughts'])(
-    'does not flag "%s"',
-    (text) => {
-      expect(detectUrgentFindings(text)).toEqual([]);
-    },
-  );
+  test.each([
+    'Was never unresponsive',
+    'Denies passive suicidal thoughts',
+    'Denies homicidal and suicidal ideation',
+  ])('does not flag "%s"', (text) => {
+    expect(detectUrgentFindings(text)).toEqual([]);
+  });
 
   test.each([
     'No answer at the door unresponsive',

@@ -16,12 +16,13 @@ export const MODIFIERS =
   acute obvious overt significant major minor serious severe heavy light mild excessive unusual
   abnormal increased worsening sudden fresh upper lower gi gastrointestinal rectal vaginal internal
   brain intracranial cerebral`);
+export const LIST_JOINERS = createWordSet(', and or / & +');
 const POSTMODIFIERS = createWordSet(`activity episode episodes events symptoms this shift today
   tonight overnight`);
 const AUXILIARIES = createWordSet('is was are were has have had been did remains remained');
 const PAST_TENSE_VERBS = createWordSet(`fell found slid slipped tripped tumbled landed collapsed
   fainted passed blacked seized convulsed bled vomited coughed coded arrested choked stopped went
-  overdosed absconded eloped`);
+  overdosed absconded eloped hit struck banged lost rolled`);
 const CURRENT_STATES = createWordSet(`unresponsive unconscious unrousable unarousable obtunded
   seizing fitting convulsing hemorrhaging haemorrhaging vomiting coughing soaked saturated gasping
   choking apneic apnoeic pulseless suicidal`);
