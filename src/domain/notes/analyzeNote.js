@@ -34,13 +34,13 @@ export function analyzeNote({
   const annotation = annotateNote(text);
   const { readings, rejectedReadings } = findReadings(annotation);
   const parsedReadings = addReadingKeys(readings, excludedReadingKeys);
-  const criticalRanges = rejectedReadings.filter(({ isCritical }) => isCritical);
+  const criticalRejections = rejectedReadings.filter(({ isCritical }) => isCritical);
   const includedReadings = parsedReadings.filter(({ isExcluded }) => !isExcluded);
   // An unconfirmed voice note has no vitals entries yet, so its critical readings flag the note.
   const unconfirmedReadings = isDraft ? includedReadings.filter(isCriticalReading) : [];
   const detectedReasons = uniq([
     ...listUrgentFindings(annotation).map(({ reason }) => reason),
-    ...criticalRanges.map(formatRejectedReading),
+    ...criticalRejections.map(formatRejectedReading),
     ...unconfirmedReadings.map((reading) =>
       formatReading(reading, reading.enteredTempF ? 'F' : 'C'),
     ),

@@ -19,7 +19,7 @@ const OPTIONS = { seed: 1, numRuns: 2000 };
 const FRAGMENTS =
   `BP HR hr temp T sats O2 RR pain / - % ° . , ; : ( < ? \n over to at from was now if no
   not sorry recheck one oh hundred point ninety 80s 0400 pm L RA on mg F uh fell bleeding and
-  diastolic /10 120/80 38.5 yesterday goal is`.split(/ +/);
+  diastolic /10 120/80 38.5 yesterday goal is VS obs min`.split(/ +/);
 
 const noteText = oneof(
   string({ unit: 'binary' }),

@@ -180,20 +180,20 @@ function classifyLink(annotation, link, nextLink) {
   const isAmbiguous = mayBeDoseReason || isPossibleCriticalReading(annotation, contexts, link);
   const status = isAmbiguous ? 'ambiguous' : 'excluded';
   if (link.prefix.length === 0) return { status };
-  if (isOrder) return { status, listStatus: link.hasLabel && status };
+  if (isOrder) return { status, listStatus: status };
   // "baseline" describes one label in "baseline BP 100/60, HR 135", and all of an unlabelled set.
-  return { status, listStatus: (isEarlier || !link.hasLabel) && 'ambiguous' };
+  return isEarlier || !link.hasLabel ? { status, listStatus: 'ambiguous' } : { status };
 }
 
 function applyStatus(link, status) {
   if (status === 'excluded') return [];
   if (status === 'reading') return [link];
-  return [{ ...link, quantity: { ...link.quantity, isAmbiguous: true } }];
+  return [{ ...link, isUncertain: true }];
 }
 
 /**
  * Removes goals, call and hold parameters, settings, maximums and values from earlier days. A
- * critical value or a dose's reason that may be a current reading stays, marked `isAmbiguous`.
+ * critical value or a dose's reason that may be a current reading stays, marked `isUncertain`.
  */
 export function removeNonReadings(annotation, links) {
   if (links.length === 0) return links;

@@ -1,6 +1,6 @@
 import { getTokensFrom } from '../../text/clauses.js';
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
-import { DURATION_FOLLOWERS } from './quantities.js';
+import { hasDurationSuffix } from './quantities.js';
 import { isPlausibleQuantity } from './values.js';
 
 const SATURATION = 'sat|sats|saturation|saturations';
@@ -14,7 +14,7 @@ const LABELS = createVocabulary({
   bloodPressure: `bp|bps|b/p|nibp|nbp|abp|sbp|systolic|systolics|sys|pressure|pressures, b .? p,
     art|arterial line, blood pressure|pressures, systolic blood? bp|pressure,
     hypotensive|hypertensive|orthostatics`,
-  heartRate: `hr|pulse|heartrate|heartbeat|p|pr|apical|apex|ap, h .? r,
+  heartRate: `hr|pulse|heartrate|heartbeat|p|pr|apical|apex, h .? r,
     heart|pulse|ventricular rate|rates|beat,
     tachy|tachycardic|tachycardia|tach|brady|bradycardic|bradycardia|bradying,
     sinus|nsr|sr|st|sb|af|afib|rvr|svt|paced rhythm|rate?, a fib`,
@@ -35,7 +35,7 @@ const LABELS = createVocabulary({
     pedal|dp|tibial pulse, fetal|foetal|baby heart? rate|hr, fhr, t 3|4 level|levels, free t 3|4,
     gcs|amts|mmse|moca|news|mews|ews|braden|morse|rass|ciwa|apgar|bmi|strength|power|grip|grade,
     nausea|anxiety|mood|fatigue|dyspnea|dyspnoea|breathlessness|borg|itch|sedation|vision|murmur,
-    bg|bgl|bsl|bs|cbg|bm|glucose|sugar|sugars|hb|hgb|hct|wbc|k|potassium|sodium|lactate|inr|a1c,
+    bg|bgl|bsl|bs|cbg|bm|glucose|sugar|sugars|hb|hgb|hct|wbc|k|potassium|sodium|lactate|inr|a1c|hba1c,
     creatinine|platelets|weight|wt|weighs|height|age|aged|stage|bay|ward|extension|ext|pod,
     ate|eaten|eating|intake|output|i/o|i&o|voided|urine|drain|battery|hob|flexion|rom|angle|dose,
     room|water|bath|fridge|warmer|blanket|ambient|outside|incubator|humidifier ${TEMPERATURE},
@@ -48,7 +48,7 @@ const LABELS = createVocabulary({
 
 // These words have other senses, so they label only a plausible value close to them.
 const WEAK_LABELS =
-  createWordSet(`p pr t r sat pressure pressures apical apex ap sinus sr st sb af afib
+  createWordSet(`p pr t r sat pressure pressures apical apex sinus sr st sb af afib
   paced fever spiked spiking tympanic breathing`);
 // These words label only a value that carries the measure's unit: "O2 96%", "headache 6/10".
 const UNIT_DEPENDENT_LABELS =
@@ -59,7 +59,7 @@ const AUXILIARY_WORDS = createWordSet('is was has had been keeps kept just then 
 const MAX_SPIKE_VALUE_DISTANCE = 3;
 const MAX_PAIN_SCORE = 10;
 const MAX_DURATION_HOURS = 48;
-const MAX_INTERVAL_HOURS = 6;
+const MAX_INTERVAL_HOURS = 2;
 const DURATION_PREFIXES = createWordSet('in for q x every last past next first within after post');
 const RATE_PREFIXES = createWordSet('per an q every half');
 const RATE_NUMERATORS = createWordSet('ml mls cc mg mcg u unit units l kg meq mmol g');
@@ -80,8 +80,7 @@ function isHourUnit(tokens, { start }) {
     previous?.value <= MAX_DURATION_HOURS &&
     (start === 1 || DURATION_PREFIXES.has(tokens[start - 2].text));
   // "temp 1 hr post tylenol 37.5"
-  const isInterval =
-    previous?.value <= MAX_INTERVAL_HOURS && DURATION_FOLLOWERS.has(tokens[start + 1]?.text);
+  const isInterval = previous?.value <= MAX_INTERVAL_HOURS && hasDurationSuffix(tokens, start);
   return RATE_PREFIXES.has(previous?.text) || isDuration || isInterval;
 }
 

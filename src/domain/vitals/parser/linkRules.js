@@ -30,6 +30,7 @@ const QUALIFIER_OPENERS = createWordSet('at @ on with after before post pre when
 const INDICATION_WORDS = createWordSet('for');
 const RESULT_WORDS = createWordSet('now recheck repeat rechecked rpt was →');
 const MAX_SIMPLE_NUMBER = 20;
+const INTERVAL_STEP_MINUTES = 5;
 const MAX_MODIFIER_LENGTH = 4;
 const MAX_INDICATION_DISTANCE = 2;
 const MAX_UNITLESS_GAP_LENGTH = 12;
@@ -104,7 +105,9 @@ export function linkMergedValue({ tokens, text }, { quantity, openLabel: label }
     /,\d$/.test(text.slice(startIndex, endIndex)) ||
     (value > MAX_SIMPLE_NUMBER && (isSpoken ? value % 10 !== 0 : !Number.isInteger(value)));
   const mayBeRate =
-    label.measure === 'heartRate' && tokens[quantity.end]?.text === 'min' && value > minutesInHour;
+    isCompatible(label.measure, { unit: 'perMinute' }) &&
+    tokens[quantity.end]?.text === 'min' &&
+    (value > minutesInHour || value % INTERVAL_STEP_MINUTES !== 0);
   return isCompound || mayBeRate ? { measure: label.measure, label } : null;
 }
 

@@ -5,12 +5,15 @@ import sortBy from 'lodash/sortBy.js';
 import { indexSpans } from '../../text/spans.js';
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
 import { hasNoObject } from './gaps.js';
+import { OTHER_QUANTITY } from './labels.js';
 import { isCompatible, isPlausibleQuantity, MEASURES_BY_UNIT } from './values.js';
 
 const HEADINGS = createVocabulary({
   heading: 'vs|v/s|vss|vitals|obs|tpr are|were|stable?, vital signs are|were|stable?',
 });
-const SEPARATORS = createWordSet(', : ; - / at @ on');
+const SEPARATORS = createWordSet(', : ; - /');
+const QUALIFIER_PREFIXES = createWordSet('at @ on');
+const MAX_SET_SIZE = 8;
 const CANDIDATE_MEASURES = ['tempC', 'heartRate', 'respiratoryRate'];
 // The whole numbers that nurses chart for each measure without a label. The ranges overlap.
 const USUAL_RANGES = [
@@ -29,11 +32,14 @@ function isDistinctive({ unit, numbers: [value] }) {
 }
 
 function listSetQuantities({ tokens, isQualifier }, quantityAt, heading) {
+  const isSkipped = (index) =>
+    SEPARATORS.has(tokens[index].text) ||
+    isQualifier[QUALIFIER_PREFIXES.has(tokens[index].text) ? index + 1 : index];
   const quantities = [];
-  for (let index = heading.end; index < tokens.length;) {
+  for (let index = heading.end; index < tokens.length && quantities.length < MAX_SET_SIZE;) {
     const quantity = quantityAt[index];
     if (quantity && quantity.unit !== 'other') quantities.push(quantity);
-    else if (!isQualifier[index] && !SEPARATORS.has(tokens[index].text)) break;
+    else if (!isSkipped(index)) break;
     index = quantity?.end ?? index + 1;
   }
   return quantities.length > 1 && quantities.some(isDistinctive) ? quantities : [];
@@ -46,18 +52,20 @@ function listUsualMeasures({ unit, numbers: [value] }) {
   return ranges.map(({ measure }) => measure);
 }
 
-function listSingleMeasures(measureLists) {
-  return measureLists.filter(({ length }) => length === 1).flat();
+// A pulse of 82 beside another number could be a low saturation, so it settles no other value.
+function listSettledMeasures(quantity) {
+  const measures = listUsualMeasures(quantity);
+  const mayBeSaturation = measures[0] === 'heartRate' && isPlausibleQuantity('spo2', quantity);
+  return measures.length === 1 && !mayBeSaturation ? measures : [];
 }
 
-// A value is stored only if it fits one free measure, and no other value needs that measure.
+// A value is stored only if it fits one free measure that no other value fits.
 function linkBareValues(quantities, linkedMeasures) {
-  const usualLists = quantities.map(listUsualMeasures);
-  const usedMeasures = [...linkedMeasures, ...listSingleMeasures(usualLists)];
-  const measureLists = usualLists.map((measures) =>
-    difference(measures, measures.length > 1 ? usedMeasures : linkedMeasures),
-  );
-  const valueCounts = countBy(listSingleMeasures(measureLists));
+  const usedMeasures = [...linkedMeasures, ...quantities.flatMap(listSettledMeasures)];
+  const measureLists = quantities
+    .map(listUsualMeasures)
+    .map((measures) => difference(measures, measures.length > 1 ? usedMeasures : linkedMeasures));
+  const valueCounts = countBy(measureLists.flat());
   return quantities.flatMap((quantity, index) => {
     const { start, end, isRange } = quantity;
     const measures = measureLists[index];
@@ -67,15 +75,20 @@ function linkBareValues(quantities, linkedMeasures) {
         isPlausibleQuantity(candidate, { ...quantity, isRange: false }),
     );
     if (!measure) return [];
-    const isOnlyMeasure = measures.length === 1 && measures[0] === measure;
-    const isAmbiguous = isRange || !isOnlyMeasure || valueCounts[measure] > 1;
-    return { measure, quantity: { ...quantity, isAmbiguous }, hasLabel: false, start, end };
+    return {
+      measure,
+      quantity: { ...quantity, isAmbiguous: isRange || !measures.includes(measure) },
+      isUncertain: measures.length > 1 || valueCounts[measure] > 1,
+      hasLabel: false,
+      start,
+      end,
+    };
   });
 }
 
 /**
  * Adds links for the bare numbers of a set: "VS 118/66, 72, 16, 98.2". A number that could be
- * either of two measures is marked `isAmbiguous`.
+ * either of two measures is marked `isUncertain`.
  */
 export function linkUnlabelledSets(annotation, links) {
   const { tokens, quantities, labelAt } = annotation;
@@ -86,9 +99,13 @@ export function linkUnlabelledSets(annotation, links) {
   if (headings.length === 0) return links;
   const quantityAt = indexSpans(tokens, quantities);
   const linkAt = indexSpans(tokens, links);
+  // "110 BG"
+  const isLabelOfOtherValue = (label) =>
+    label?.measure === OTHER_QUANTITY && !quantityAt[label.end];
   const isBare = (quantity) =>
     !linkAt[quantity.start] &&
     quantity.unit !== 'score' &&
+    !isLabelOfOtherValue(labelAt[quantity.end]) &&
     hasNoObject(annotation, { quantity, nextLabel: labelAt[quantity.end] });
   const addedLinks = headings.flatMap((heading) => {
     const setQuantities = listSetQuantities(annotation, quantityAt, heading);

@@ -7,7 +7,7 @@ const DEVICES = createVocabulary({
   NRB: 'nrb|nrbm|nrm|nonrebreather mask?, non rebreather|rebreathe mask?, reservoir mask',
   HFNC: 'hfnc|hfnp|hfno|optiflow|airvo|vapotherm, high flow nasal? cannula|oxygen?',
   Venturi: 'venturi|venti mask?',
-  mask: 'hm|fm|mask|facemask|oxymask, hudson|simple|face face? mask',
+  mask: 'fm|mask|facemask|oxymask, hudson|simple|face face? mask',
   'trach collar': 'trach|trachy collar|mask',
   CPAP: 'cpap',
   BiPAP: 'bipap',

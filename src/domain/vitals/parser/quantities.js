@@ -1,6 +1,12 @@
 import { isClauseSeparator } from '../../text/clauses.js';
 import { matchQuantityUnit } from '../../text/units.js';
-import { createVocabulary, createWordSet, matchPhrase, scanTokens } from '../../text/vocabulary.js';
+import {
+  createVocabulary,
+  createWordSet,
+  matchPhrase,
+  matchPhraseBefore,
+  scanTokens,
+} from '../../text/vocabulary.js';
 import { followsRangeWord, isChange } from './changes.js';
 import { isSideAbbreviation } from './oxygenSupport.js';
 
@@ -9,8 +15,7 @@ const UNITS = createVocabulary({
     being|means|meaning|equals the? no|none|worst|most|least|severe|highest|lowest|unbearable|mild,
     is|as the? no|none|worst, %|percent o2|oxygen via|by|through|delivered, out of #,
     degree|degrees of|angle|flexion|head|outside|out`,
-  inert:
-    'c diff|difficile|section|spine|collar, min assist|assistance, g tube, of annotation, d dimer',
+  inert: 'c diff|difficile|section|spine|collar, min assist|assistance, g tube, of note, d dimer',
   percent: '%|percent|pct, per cent',
   mmHg: 'mmhg, mm hg, millimeters|millimetres of mercury',
   beats: 'bpm, beats per|a|/? minute|min?',
@@ -31,6 +36,7 @@ const PAIR_SEPARATORS = createVocabulary({
   pair: `/ /? #, over|by|on about|comma? #, .|-|comma over comma? #, systolic over|/ #,
     diastolic|dbp|dia is|of|was|:? #, and|with|/|comma a|the? diastolic|dbp is|of|was? #`,
 });
+const RUN_PREFIXES = createVocabulary({ run: 'vt|nsvt|svt|vtach|run|runs of|for|lasting?' });
 const PAIR_SYMBOLS = createWordSet('/ over');
 const PRONOUN_PREFIXES = createWordSet('the this that which right left last first other no good');
 const MAX_GRADE = 4;
@@ -39,9 +45,7 @@ const RANGE_SEPARATORS = createWordSet('- to or ~');
 const IDENTIFIER_PREFIXES = createWordSet('x q # bed room rm number day type every times');
 // These units are also labels or abbreviations when a number follows: "RR 18 HR 72", "Mg 1.4".
 const LABEL_LIKE_UNITS = createWordSet('hr mg day d h');
-export const DURATION_FOLLOWERS = createWordSet(
-  'ago post after before prior later of history hx )',
-);
+const DURATION_FOLLOWERS = createWordSet('ago post after before prior later of history hx )');
 
 // Returns whether `quantity` and the number after the next token are the ends of a range.
 function startsRange(tokens, quantity) {
@@ -80,6 +84,14 @@ function isMinimumLabel(tokens, index) {
   );
 }
 
+/** True when the words after the "hr" at `index` make it hours: "1 hr post", but not "HR of 48". */
+export function hasDurationSuffix(tokens, index) {
+  const nextText = tokens[index + 1]?.text;
+  return (
+    DURATION_FOLLOWERS.has(nextText) && (nextText !== 'of' || tokens[index + 2]?.kind !== 'number')
+  );
+}
+
 function hasOtherUnit(tokens, index) {
   const token = tokens[index];
   if (token?.text === '/')
@@ -91,7 +103,7 @@ function hasOtherUnit(tokens, index) {
   if (!LABEL_LIKE_UNITS.has(token.text)) return true;
   const next = tokens[index + 1];
   if (token.text !== 'hr') return next?.kind !== 'number';
-  return !next || isClauseSeparator(next) || DURATION_FOLLOWERS.has(next.text);
+  return !next || isClauseSeparator(next) || hasDurationSuffix(tokens, index);
 }
 
 function matchUnit(tokens, index) {
@@ -172,6 +184,13 @@ function isScaleDefinition(tokens, { numbers, start }) {
   return isDenominator || (numbers[0] <= 1 && numbers[1] === 10);
 }
 
+// "NSVT 25 beats"
+function isBeatCount(tokens, { start, end }) {
+  return (
+    tokens[end - 1].text === 'beats' && matchPhraseBefore(RUN_PREFIXES, tokens, start) !== null
+  );
+}
+
 function matchQuantity(tokens, start, isReserved) {
   if (tokens[start].kind !== 'number' || isReserved[start]) return null;
   const first = matchNumbers(tokens, start, isReserved);
@@ -183,7 +202,11 @@ function matchQuantity(tokens, start, isReserved) {
   const hasYear = tokens[quantity.end]?.text === '/' && tokens[quantity.end + 1]?.kind === 'number';
   if (hasYear && first.numbers[0] <= MAX_DAY_OF_MONTH)
     return { ...quantity, unit: 'other', end: quantity.end + 2 };
-  if (isIdentifier(tokens, quantity, isReserved) || isScaleDefinition(tokens, quantity)) {
+  if (
+    isIdentifier(tokens, quantity, isReserved) ||
+    isScaleDefinition(tokens, quantity) ||
+    isBeatCount(tokens, quantity)
+  ) {
     return { ...quantity, unit: 'other' };
   }
   return pair ? extendPairRange(tokens, quantity, isReserved) : extendRange(tokens, quantity);

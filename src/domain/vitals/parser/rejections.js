@@ -23,7 +23,7 @@ function isOpenRangeCritical(reading, direction) {
   );
 }
 
-function classifyRejection({ measure, quantity }, direction) {
+function classifyRejection({ measure, quantity, isUncertain }, direction) {
   const { numbers, denominators, unit, isRange, isAmbiguous } = quantity;
   // "BP 120-80" may be a range or a mistyped pair.
   const isDashedPair = measure === 'bloodPressure' && !denominators && numbers[0] > numbers[1];
@@ -33,6 +33,7 @@ function classifyRejection({ measure, quantity }, direction) {
   const bounds = buildBoundReadings(measure, quantity);
   if (isRange) return { reason: 'range', isCritical: bounds.some(isCriticalReading) };
   if (!isPlausibleQuantity(measure, quantity)) return { reason: 'implausible', isCritical: false };
+  if (isUncertain) return { reason: 'ambiguous', isCritical: bounds.some(isCriticalReading) };
   if (direction) return { reason: 'range', isCritical: isOpenRangeCritical(bounds[0], direction) };
   const isFractional =
     measure !== 'tempC' && ![...numbers, ...(denominators ?? [])].every(Number.isInteger);
