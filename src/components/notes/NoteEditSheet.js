@@ -7,7 +7,7 @@ import { canSaveNote, getNoteDraft } from '../../domain/notes/noteDraft.js';
 import { useCurrentOverlay } from '../../hooks/useOverlay.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
-import { saveNote, updateNote } from '../../store/thunks/noteThunks.js';
+import { revertNoteEdit, updateNote } from '../../store/thunks/noteThunks.js';
 import { Button } from '../Button.js';
 import { formatPatientTitle } from '../displayText.js';
 import { SheetTextArea } from '../fields/SheetTextArea.js';
@@ -27,10 +27,9 @@ export function NoteEditSheet({ note }) {
   const isBlank = draft.text.trim() === '';
 
   function saveChanges({ createdAt }) {
-    const { analysis } = dispatch(updateNote(note, { ...draft, createdAt }));
+    const { note: editedNote, analysis } = dispatch(updateNote(note, { ...draft, createdAt }));
     closeOverlay();
-    // Undo could overwrite a transcript that Retry adds in the meantime.
-    showSavedToast(analysis, note.audioUri ? {} : { onUndo: () => dispatch(saveNote(note)) });
+    showSavedToast(analysis, { onUndo: () => dispatch(revertNoteEdit(editedNote, note)) });
   }
 
   return (

@@ -8,7 +8,7 @@ import { useCurrentOverlay } from '../../hooks/useOverlay.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
 import { t } from '../../i18n/index.js';
 import { selectActiveNote, selectDictation } from '../../store/selectors/dictationSelectors.js';
-import { confirmVoiceNote } from '../../store/thunks/dictationThunks.js';
+import { confirmVoiceNote, revertVoiceConfirmation } from '../../store/thunks/dictationThunks.js';
 import { updateNote } from '../../store/thunks/noteThunks.js';
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
@@ -72,7 +72,8 @@ function DraftActions({ note }) {
 
   function confirmDraft() {
     closeOverlay();
-    showSavedToast(dispatch(confirmVoiceNote(note.id)).analysis);
+    const { analysis } = dispatch(confirmVoiceNote(note.id));
+    showSavedToast(analysis, { onUndo: () => dispatch(revertVoiceConfirmation(note.id)) });
   }
 
   async function discardDraft() {

@@ -10,7 +10,7 @@ import {
   recordingStopped,
   transcriptLagChanged,
 } from '../slices/dictationSlice.js';
-import { noteDeleted } from '../slices/notesSlice.js';
+import { noteDeleted, noteSaved } from '../slices/notesSlice.js';
 import { addNote, updateNote } from './noteThunks.js';
 
 const NEW_VOICE_NOTE_FIELDS = {
@@ -112,6 +112,14 @@ export function retryTranscription(noteId) {
 /** Returns `{ note, analysis }`. */
 export function confirmVoiceNote(noteId) {
   return updateVoiceNote(noteId, () => ({ isDraft: false }));
+}
+
+/** Undoes `confirmVoiceNote`: the note is a draft again, without vitals entries. */
+export function revertVoiceConfirmation(noteId) {
+  return (dispatch) => {
+    const result = dispatch(updateVoiceNote(noteId, () => ({ isDraft: true })));
+    if (result) dispatch(noteSaved({ note: result.note, vitals: [] }));
+  };
 }
 
 /** Marks the notes that were pending when the app was killed as failed, which offers Retry. */

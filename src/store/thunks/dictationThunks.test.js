@@ -8,7 +8,13 @@ import { buildPatient } from '../../../test/factories.js';
 import { selectActiveNote, selectDictation } from '../selectors/dictationSelectors.js';
 import { noteDeleted } from '../slices/notesSlice.js';
 import { patientDeleted } from '../slices/patientsSlice.js';
-import { startDictation, stopDictation } from './dictationThunks.js';
+import {
+  confirmVoiceNote,
+  revertVoiceConfirmation,
+  startDictation,
+  stopDictation,
+} from './dictationThunks.js';
+import { addNote } from './noteThunks.js';
 import { flushStoredData } from './storageThunks.js';
 
 const patientId = buildPatient().id;
@@ -115,4 +121,16 @@ test('a late start failure does not end the next recording', async () => {
   await firstStart;
 
   expect(selectDictation(store.getState()).isRecording).toBe(true);
+});
+
+test('undoing a confirmation restores the draft and removes its vitals', async () => {
+  const { store } = await createShiftStore('working');
+  store.dispatch(addNote({ id: noteId, patientId, text: 'temp 39', isDraft: true }));
+  store.dispatch(confirmVoiceNote(noteId));
+  store.dispatch(revertVoiceConfirmation(noteId));
+  expect(selectActiveNote(store.getState(), noteId)).toMatchObject({
+    text: 'temp 39',
+    isDraft: true,
+  });
+  expect(store.getState().activeShift.vitals[patientId]).toEqual([]);
 });

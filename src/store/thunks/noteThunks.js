@@ -1,3 +1,5 @@
+import union from 'lodash/union.js';
+
 import { analyzeNote, getUrgencyToggleChanges } from '../../domain/notes/analyzeNote.js';
 import { buildNewNoteFields, buildNoteWithVitals } from '../../domain/notes/buildNote.js';
 import { getNoteDraft } from '../../domain/notes/noteDraft.js';
@@ -32,6 +34,15 @@ export function updateNote({ id }, changes) {
   };
 }
 
+/** Undoes `updateNote`, unless a transcript has changed the text since. */
+export function revertNoteEdit(editedNote, previousNote) {
+  return (dispatch, getState) => {
+    if (selectActiveNote(getState(), editedNote.id)?.text !== editedNote.text) return;
+    const { createdAt } = previousNote;
+    dispatch(updateNote(editedNote, { ...getNoteDraft(previousNote), createdAt }));
+  };
+}
+
 export function toggleNoteUrgency(note) {
   return updateNote(note, getUrgencyToggleChanges(analyzeNote(note)));
 }
@@ -60,9 +71,10 @@ export function revertNoteToDraft(note) {
     const { patientId } = note;
     const newerDraft = selectNoteDraft(getState(), patientId);
     const draft = {
-      ...(newerDraft.text ? newerDraft : getNoteDraft(note)),
       text: `${note.text}\n${newerDraft.text}`.trim(),
+      excludedReadingKeys: union(note.excludedReadingKeys, newerDraft.excludedReadingKeys),
       isMarkedUrgent: note.isMarkedUrgent || newerDraft.isMarkedUrgent,
+      dismissedReasons: union(note.dismissedReasons, newerDraft.dismissedReasons),
     };
     dispatch(noteDraftChanged({ patientId, draft }));
     dispatch(noteDeleted(note));
