@@ -1,4 +1,3 @@
-import { FEMALE_RELATIVES, MALE_RELATIVES } from './cues/personCues.js';
 import { FINDING_ADJECTIVES, STATEMENT_WORDS } from './lists.js';
 import { createWordSet } from './vocabulary.js';
 
@@ -9,21 +8,21 @@ const ONSET_VERBS = createWordSet(
   'started began became woke sustained suffered resulting needed required helped relieved eased',
 );
 const MODIFIER_OPENERS = createWordSet(`after before when while post s/p during due following from
-  since which who just only present -`);
+  since which who just only present - d/t r/t secondary related owing`);
 const COMPLAINT_NOUNS = createWordSet('difficulty difficulties problem problems issues trouble');
+// "no concern for bleeding" denies the event, and "no new orders for chest pain" does not.
+const GROUNDS_NOUNS = createWordSet(`need indication indications concern concerns concerning
+  suspicion suspicious evidence reason risk factors criteria`);
 const HAS_PREFIXES = createWordSet('he she pt patient there it ever');
 const ACTUAL_EVENT_WORDS = createWordSet(`now after following post ongoing found c/o complains
-  complained complaining says states developed started began became suddenly`);
+  complained complaining says states developed started began became suddenly interrupted stopped
+  paused deferred`);
 const FINITE_VERBS = createWordSet('is was has had');
 const EMBEDDING_WORDS = createWordSet('says states reports thinks feels like that and or when if');
-const MAIN_VERBS = createWordSet(`is has had having says states noted sustained suffered experienced
+const MAIN_VERBS =
+  createWordSet(`is was has had having says states reported started began noted sustained suffered experienced
   experiencing went became attempted comes came here brought`);
 const PATIENT_REFERENCES = createWordSet('pt patient him when c/o baby');
-// The relatives that each pronoun cannot refer to: "husband left and she collapsed".
-const EXCLUDED_RELATIVES_BY_PRONOUN = new Map([
-  ['he', new Set(FEMALE_RELATIVES.split('|'))],
-  ['she', new Set(MALE_RELATIVES.split('|'))],
-]);
 
 function isStatementWord({ text }) {
   return STATEMENT_WORDS.has(text) || FINDING_ADJECTIVES.has(text);
@@ -37,6 +36,7 @@ function startsCoordinatedStatement(tokens, index) {
 function endsNegation(tokens, index, cueTag) {
   const [previousText, text] = [tokens[index - 1].text, tokens[index].text];
   if (text === 'with') return !COMPLAINT_NOUNS.has(previousText);
+  if (text === 'for' || text === 'regarding') return !GROUNDS_NOUNS.has(previousText);
   if (text === 'has') return !HAS_PREFIXES.has(previousText);
   if (previousText === 'any' || previousText === 'think') return false;
   return (
@@ -62,15 +62,17 @@ function endsCondition(scope, tokens, index) {
   return repeatsSubject && !EMBEDDING_WORDS.has(tokens[index - 1].text);
 }
 
-function endsHistory({ text }, cueTag) {
-  return cueTag === 'present' || PRESENTATION_VERBS.has(text) || MAIN_VERBS.has(text);
+function endsHistory(tokens, index, cueTag) {
+  if (cueTag === 'present') return true;
+  const isVerb = [PRESENTATION_VERBS, MAIN_VERBS].some((verbs) => verbs.has(tokens[index].text));
+  return isVerb && tokens[index - 1].text !== 'of';
 }
 
+// A pronoun may be the patient, unless it gives the person's reason: "wife is away as she fell".
 function endsOtherPerson(scope, tokens, index) {
   const { text } = tokens[index];
-  const excludedRelatives = EXCLUDED_RELATIVES_BY_PRONOUN.get(text);
-  if (!excludedRelatives) return index >= scope.end && PATIENT_REFERENCES.has(text);
-  return tokens[index - 1].text === 'and' || excludedRelatives.has(tokens[scope.start].text);
+  if (text !== 'he' && text !== 'she') return index >= scope.end && PATIENT_REFERENCES.has(text);
+  return index > scope.end && tokens[index - 1].text !== 'as';
 }
 
 /** True when `scope` does not govern token `index`. `cueTag` is that of a cue that starts there. */
@@ -85,6 +87,6 @@ export function isScopeEnd(scope, tokens, index, cueTag) {
   const previousText = tokens[index - 1].text;
   if (index === scope.end || previousText === 'that' || previousText === 'or') return false;
   if (startsCoordinatedStatement(tokens, index)) return true;
-  if (scope.tag.startsWith('history')) return endsHistory(tokens[index], cueTag);
+  if (scope.tag.startsWith('history')) return endsHistory(tokens, index, cueTag);
   return endsNegation(tokens, index, cueTag);
 }

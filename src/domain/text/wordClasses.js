@@ -9,5 +9,5 @@ export const WEEKDAY = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday
 export const NOT = 'not|nt|never|didnt|doesnt|dont|hasnt|havent|hadnt|isnt|wasnt|werent|arent|wont';
 export const CANNOT = 'unable|cannot|cant|couldnt';
 
-/** Three slots for an action that fails: "unable to", "(could) not be", "not able to", "won't". */
-export const FAILS_TO = `${CANNOT}|${NOT}|wouldnt able? to|be?`;
+/** Slots for an action that fails: "unable to", "(could) not be", "not able to", "won't". */
+export const FAILS_TO = `${CANNOT}|${NOT}|wouldnt able? to? be?`;

@@ -39,6 +39,12 @@ test.each([
   ['groin site rebled after sitting up', 'Bleeding'],
   ['rearrested at 0300', 'Cardiac arrest'],
   ['reseized in CT', 'Seizure'],
+  ['found on her bedroom floor', 'Fall'],
+  ['pt went down on her right hip', 'Fall'],
+  ['unable to be roused', 'Unresponsive'],
+  ['MET was called', 'Rapid response'],
+  ['pain 8/10 in left anterior chest', 'Chest pain'],
+  ['blood coming out of his mouth', 'Bleeding'],
   ['threatening suicide', 'Suicide risk'],
 ])('flags the synonym in "%s" as %s', (text, reason) => {
   expect(detectUrgentFindings(text)).toMatchObject([{ reason }]);

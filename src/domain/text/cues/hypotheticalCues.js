@@ -21,6 +21,7 @@ export const HYPOTHETICAL_CUES = {
     fall|falls|bleeding|seizure|aspiration risk, ${CANNOT}|not|failed|tried to? prevent|avoid,
     on the? monitor, monitor ~alarm|show|read for?, ~monitor|watch|observe * for about? #,
     i|i'm|we|we're am|are? * ${FEARFUL}, during|while|after * teaching|education,
+    pt|patient explains|explained, ~meet the? criteria for,
 
     ~advise|warn|remind|explain to? the? ${CLINICIAN},
     called|calling|paged|bleeped|rang|phoned|came|went|pressed * to report|notify,
@@ -33,7 +34,7 @@ export const HYPOTHETICAL_CUES = {
     potential|possible complications,
     side effect|effects, complications * include|including|such, not limited to,
     ${MODAL} also? cause|lead|increase|result|trigger|make|experience|develop|notice|occur|happen,
-    ${MODAL} have another, ${MODAL} get,
+    ${MODAL} have another, ${MODAL} get, ${MODAL} see some,
 
     ~monitor|watch|observe * for, eye out|on, vigilant|cautious|careful|mindful for|about|of,
     ~check|assess|screen|look out|hourly|regularly|closely? for, alert|lookout for,
@@ -55,11 +56,12 @@ export const HYPOTHETICAL_CUES = {
     ${SAFETY_EQUIPMENT} on|up|down|set|applied|in? place? for,
     epipen|suction|kit|narcan|naloxone at the? bedside for,
 
-    call|notify|page|return|seek * for|with, to|will report, to watch|notify,
+    call|notify|page|return|seek * for|with, to|will report, to watch|notify, report|for any,
     return precautions|advice, safety net|netting, warning signs,
 
     ~teach|educate|explain|counsel, education|trained|consented, to learn,
-    ~instruct|warn|remind ${DETERMINER}? ${LEARNER}? to|not|that|on|of|about|re|regarding,
+    ~instruct|warn|remind ${DETERMINER}? ${LEARNER}? and|/? ${LEARNER}?
+      to|not|that|on|of|about|re|regarding,
     ~advise ${DETERMINER}? ${LEARNER}? to|not|that|on|he|she|they,
     understanding|discussion of, what|how to, ~ask about|what|whether,
     discussed what|how|when, ~list|name|know|recognize|recognise the|#? signs|symptoms,

@@ -1,13 +1,10 @@
 import { DETERMINER, POSSESSIVE } from '../wordClasses.js';
 
-export const FEMALE_RELATIVES =
-  'wife|mother|mom|mum|daughter|sister|aunt|niece|grandmother|grandma|granddaughter|' +
-  'stepmother|stepdaughter|girlfriend|fiancee';
-export const MALE_RELATIVES =
-  'husband|father|dad|son|brother|uncle|nephew|grandfather|grandpa|grandson|' +
-  'stepfather|stepson|boyfriend|fiance';
 export const OTHER_PEOPLE =
-  `${FEMALE_RELATIVES}|${MALE_RELATIVES}|spouse|partner|parent|parents|sibling|siblings|twin|` +
+  'wife|mother|mom|mum|daughter|sister|aunt|niece|grandmother|grandma|granddaughter|' +
+  'husband|father|dad|son|brother|uncle|nephew|grandfather|grandpa|grandson|' +
+  'stepmother|stepdaughter|stepfather|stepson|girlfriend|boyfriend|fiance|fiancee|' +
+  'spouse|partner|parent|parents|sibling|siblings|twin|' +
   'brothers|sisters|sons|daughters|children|cousin|grandchild|grandparent|grandparents|relative|' +
   'relatives|friend|neighbor|neighbour|roommate|housemate|flatmate|landlord|visitor|carer|' +
   'caregiver|boss|coworker|colleague|cleaner|volunteer';

@@ -4,14 +4,15 @@ import { createDrugPair, LATER_DAY, SUSPECTED, SWEATY } from './signWords.js';
 const PAIN = 'pain|pains|px|pn|pane|ache|pressure|tightness|discomfort|heaviness|soreness';
 const CHEST = 'chest|sternum|breastbone';
 const REGION = `${SIDE}|central|centre|center|middle|mid|upper|lower|anterior|front`;
+const CHEST_SITE = `${DETERMINER}? ${REGION}? ${REGION}? side? of? ${DETERMINER}? ${CHEST}`;
 
 export const CARDIAC_EVENTS = [
   {
     reason: 'Chest pain',
     phrases: `chest wall? ${PAIN}, cp|c/p|sscp|chestpain, c . p,
       chest comma|and|/ ${SIDE}? arm|jaw|back|neck|shoulder|abdominal and|/? arm|jaw|back? ${PAIN},
-      ${PAIN} radiating|starting? in|across|to|on|over|behind|under|from? ${DETERMINER}? ${REGION}?
-        side? of? ${DETERMINER}? ${CHEST},
+      ${PAIN} #? /? #? is|was|radiating|starting? in|across|to|on|over|behind|under|from ${CHEST_SITE},
+      ${PAIN} ${REGION} ${CHEST_SITE},
       substernal|retrosternal|midsternal|precordial|crushing|anginal|cardiac|pleuritic ${PAIN},
       chest ${BE}? very|really|still? hurts|hurting|sore|painful|tight|heavy,
       tight|heavy|crushing feeling|sensation? in? ${DETERMINER}? chest|chested,
@@ -32,7 +33,7 @@ export const CARDIAC_EVENTS = [
     otherSenses: `chest ~tube|drain|port|xray|physio|infection, chest x ray,
       the|to|from chest pain unit|center|centre,
       spastic|quadriplegic|diplegic|hemiplegic|athetoid|ataxic|dyskinetic cp, cp angle|angles,
-      cp since|from birth, cp comma? * contractures|spasticity|nonverbal,
+      cp since|from birth, cp comma? * contractures|spasticity,
       born with cp,
       gtn|ntg|nitro|nitroglycerin patch|paste|ointment`,
   },
@@ -54,7 +55,7 @@ export const CARDIAC_EVENTS = [
   },
   {
     reason: 'Cardiac arrest',
-    phrases: `code blue|blew|99|called, ~call a code, cardiac|pea|vf|cardiopulmonary arrest,
+    phrases: `code blue|blew|99, code was|has? been? called, ~call a code, cardiac|pea|vf|cardiopulmonary arrest,
       coded|coding|recoded|arrested|arresting|cpr|rosc|asystole|asystolic|pulseless|defibrillated,
       ~rearrest, flatlined|lifeless, crash|arrest call|team, in|into pea, pea at|on|rhythm,
       chest|started|starting|doing compressions, compressions started|ongoing|commenced|in,

@@ -1,4 +1,4 @@
-import { BE, CANNOT, DETERMINER, FAILS_TO, PATIENT } from '../../text/wordClasses.js';
+import { BE, CANNOT, DETERMINER, FAILS_TO, NOT, PATIENT } from '../../text/wordClasses.js';
 import {
   BODY_PARTS,
   CONDITIONS,
@@ -11,6 +11,7 @@ import { createDrugPair, WORKUP } from './signWords.js';
 
 /** What an unresponsive patient fails to respond to. */
 export const STIMULI =
+  'narcan|naloxone|sound|' +
   'voice|verbal|speech|name|questions|commands|touch|tactile|pain|painful|noxious|sternal|rub|' +
   'squeeze|shake|shaking|shouting|stimuli|stimulus|stimulation|stim|anything|anyone|me|us|staff';
 const ROUSE = 'rouse|arouse|wake|awaken|roused|aroused|woken|awakened';
@@ -27,13 +28,14 @@ export const CONSCIOUSNESS_EVENTS = [
       no longer responsive|responding|rousable, stopped responding,
       reduced|decreased|altered level? of? consciousness|loc|gcs|responsiveness,
 
-      ${CANNOT}|wont|wouldnt|difficult|hard|impossible to|be? ${ROUSE}, not waking|rousing,
+      ${CANNOT}|wont|wouldnt|difficult|hard|impossible to? be? ${ROUSE}, not waking|rousing,
       can|could|will|would not be? ${ROUSE}, not able to ${ROUSE},
       ${FAILS_TO} get|keep * awake, difficult|hard to get|keep * awake,
       ${FAILS_TO} get a|any response from|out of? him|her|pt|patient,
       ${FAILS_TO} ~respond|react|wake|rouse to|with ${DETERMINER}|any|a? ${STIMULI},
       ${FAILS_TO} ~open ${DETERMINER}? eyes to ${STIMULI}, no response|reaction * ${STIMULI},
-      ${PATIENT}|found ${BE}? not responding, not responding $,
+      ${PATIENT}|found ${BE}? not|isnt|wasnt responding, ${PATIENT} does|did? ${NOT} respond $,
+      not responding $,
       ~respond|responsive only to pain,
       avpu|acvpu is|of|=|:? p|u, slumped over|forward, found * slumped, went limp|floppy`,
     pairs: [
@@ -92,7 +94,8 @@ export const CONSCIOUSNESS_EVENTS = [
       fitting well|fine|ok|okay|poorly|properly|better|badly|loosely|snugly, a fit of,
       ${OBJECTS}|${APPLIANCES} ${BE}? not? fitting, a|for|ill|loose|tight|poorly|well fitting`,
     precautionNouns: `~pad|bumper|med|medication|medicine|drug|helmet|dog|alarm|mat,
-      protocol|plan|watch|monitoring|control|threshold|history|hx,
+      protocol $, protocol on|ordered|continued|continues|maintained,
+      plan|watch|monitoring|control|threshold|history|hx,
       rescue|first ~med|medication|plan|aid`,
     routinePhrases: `seizure ${WORKUP}, seizures are|have? been? well? controlled`,
   },

@@ -3,7 +3,7 @@ import { MEASUREMENTS, OBJECTS } from './nouns.js';
 import { LATER_DAY } from './signWords.js';
 
 const ROOM = 'bathroom|br|bedroom|shower|toilet|hall|hallway|corridor|doorway';
-const FLOOR = `the? ${ROOM}? floor|flr|ground|lino|carpet|tiles|deck`;
+const FLOOR = `${DETERMINER}? ${ROOM}? floor|flr|ground|lino|carpet|tiles|deck`;
 const SEAT = 'bed|chair|wheelchair|w/c|commode|bsc|toilet|recliner|stretcher|trolley|cot|crib';
 const BODY_PART = '~bottom|buttock|back|hip|knee|side|face|head|shoulder|arm|elbow|wrist|tailbone';
 const POSTURE = 'lying|laying|sitting|kneeling|crumpled|sprawled|wedged';
@@ -19,7 +19,7 @@ export const FALL_EVENTS = [
       found ${PATIENT_OBJECT}? ${POSTURE} beside|by|next|under to? the? bed|toilet,
       found ${PATIENT_OBJECT}? lying|laying|crumpled|sprawled in the? ${ROOM},
       found * on ${DETERMINER} ${BODY_PART} in|by the? ${ROOM},
-      ${POSTURE}|sat|landed|down|up hard? on ${FLOOR}, ${PATIENT} is|was? on ${FLOOR},
+      ${POSTURE}|sat|landed|down|up|is|was|pt|patient|observed|noted|seen hard? on ${FLOOR},
       on ${FLOOR} beside|by|next|when, picked|helped|hoisted|lifted|got * off|from ${FLOOR},
 
       slipped|tripped on|in|over|and|while|when|getting|going|coming|walking|trying,
@@ -28,7 +28,7 @@ export const FALL_EVENTS = [
       slid|slipped|rolled|toppled out|off|from the? * ${SEAT}, toppled|keeled over,
       missed the? chair|bed|step and, lost ${DETERMINER}? balance|footing and? landed|went|hit,
       ~leg|knee gave|buckled way|out? and * down|landed, ~leg|feet went out? from under,
-      ${PATIENT} went down hard, ${PATIENT} went down in|on ${DETERMINER} ${ROOM}|room|knees,
+      ${PATIENT} went down hard|in|on,
       fall was? not seen|observed,
       head strike, headstrike, ~hit|strike|bang|bump|smack|crack ${DETERMINER}? head`,
     pairs: [
@@ -57,10 +57,13 @@ export const FALL_EVENTS = [
       lowered ${DETERMINER}? bed to ${FLOOR}, bed is|was? lowered to ${FLOOR},
       dropped ${DETERMINER}|a? ${OBJECTS} to|onto ${FLOOR}, mat|mats|mattress|feet is|are? on ${FLOOR},
       to|on the floor from the? icu|pacu|ed|er|or|recovery|surgery,
+      went down in|on ${DETERMINER}|a? wheelchair|chair|bed|stretcher|trolley|lift|elevator|time,
+      md|dr|doctor|team|provider is|was on the? floor,
       niagara|victoria|great|cedar|sioux|idaho|wichita|klamath|glens|cuyahoga|twin falls`,
     precautionNouns: `~alarm|sensor|mat|sock|band|star|magnet|score|scale|measure|intervention,
       ~assessment|referral, history|hx,
-      protocol|plan|team|nurse|program|programme|huddle|monitoring|watch|rounds|alert|bay`,
+      protocol $, protocol on|ordered|continued|continues|maintained,
+      plan|team|nurse|program|programme|huddle|monitoring|watch|rounds|alert|bay`,
     routinePhrases: `s/p|post fall at home, s/p|post fall ${LATER_DAY},
       in|here with|for recurrent? falls, ~fall x? #? in|within the? last|past #? months|year|years,
       falls this year, concern|concerns|concerned for|about falls|falling, falls are a concern,

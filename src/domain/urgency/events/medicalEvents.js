@@ -9,8 +9,9 @@ export const MEDICAL_EVENTS = [
   {
     reason: 'Rapid response',
     phrases: `rapid response|responses|respond|responds, rrt|rrt'd|mert|met'd, medical emergency,
-      met call|calls|called|activated|team|review, met at|@ # for, ~call a met|rapid|rr,
-      rapid|rr|ert team? called|activated, emergency call made|placed|put, peri arrest,
+      met call|calls|called|activated|team|review, met at|@ # for, ~call a met|rapid|rr, called rapid,
+      rapid|rr|ert|met team? was|has? been? called|activated,
+      emergency call made|placed|put, peri arrest,
       pulled|pressed the? emergency, 2222 call, put out a? 2222`,
     pairs: [
       {

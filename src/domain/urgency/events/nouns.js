@@ -63,7 +63,7 @@ export const CONDITIONS = createNounSlot(`
   hypertension`);
 
 export const TREATMENTS = createNounSlot(`
-  treatment therapy medication med dose measure antibiotic abx laxative enema diuretic antiemetic
+  treatment therapy medication med measure antibiotic abx laxative enema diuretic antiemetic
   antihistamine antacid steroid nsaid analgesia painkiller neb nebulizer inhaler chemo chemotherapy
   physio tylenol paracetamol acetaminophen ibuprofen morphine oxycodone zofran ondansetron lasix
   furosemide insulin senna benadryl albuterol salbutamol`);

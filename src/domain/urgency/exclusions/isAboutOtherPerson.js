@@ -16,14 +16,16 @@ const MAX_DISTURBANCE_DISTANCE = 10;
 // One of these between a person and a mention gives the event to that person.
 const EXPERIENCE_WORDS =
   createWordSet(`has have had having is was are were with died deceased passed
-  suffered suffers gets took diagnosed history hx who to : - (`);
+  suffered suffers developed complained experiencing gets took diagnosed history hx who to : - (`);
 // After one of these the person only talks about the event.
 const TOPIC_WORDS = createWordSet('about re regarding aware informed notified updated');
 const RESPONSE_VERBS = createWordSet(
   'started starting doing gave giving pulled pressed put lowered',
 );
 const FAMILY_HISTORY_WORDS = createWordSet('history hx fhx fh side');
-const PATIENT_OBJECTS = createVocabulary({ patient: `on|onto|against|with ${PATIENT_OBJECT} $` });
+const PATIENT_OBJECTS = createVocabulary({
+  patient: `on|onto|against|with ${PATIENT_OBJECT} $, ${PATIENT_OBJECT} up|off, ${PATIENT_OBJECT} $`,
+});
 // On a maternity ward "mum" is the patient.
 const MOTHER_PREFIXES = createVocabulary({
   relative: `${POSSESSIVE}|pt|patient mum|mom|mother is? now|still?`,
@@ -56,7 +58,9 @@ function isExperiencer(tokens, mention, scope) {
     hasWord(gap, TOPIC_WORDS) ||
     gap.at(-1)?.text === 'the' ||
     RESPONSE_VERBS.has(tokens[mention.start].text);
-  const involvesPatient = matchPhrase(PATIENT_OBJECTS, tokens, mention.end) !== null;
+  const involvesPatient = [mention.start + 1, mention.end].some((index) =>
+    matchPhrase(PATIENT_OBJECTS, tokens, index),
+  );
   if (isBystander || involvesPatient || isMaternityPatient(tokens, mention)) return false;
   if (isPastTense(tokens, mention) || isCurrentState(tokens, mention))
     return gap.at(-1)?.text !== 'her' && isAttached(tokens, mention, scope);

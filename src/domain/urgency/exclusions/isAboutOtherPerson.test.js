@@ -7,6 +7,8 @@ describe('a person before the event', () => {
     'Her boss had a heart attack',
     'Husband is in ED with chest pain',
     'Lady in the next bay fell',
+    'His wife also fell',
+    "Wife can't visit as she had a fall",
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -32,6 +34,9 @@ describe('a bystander', () => {
     'Dad videoed seizure',
     'Family member found her unresponsive',
     'Daughter believes she had a seizure',
+    'Wife could not wake him',
+    'Wife picked him up off the floor',
+    'Son tells me he has chest pain',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });

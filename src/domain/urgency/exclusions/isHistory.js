@@ -8,6 +8,7 @@ import {
 } from '../../text/clauses.js';
 import { HISTORY_TAGS, listTimeCues } from '../../text/context.js';
 import { SUBJECTS } from '../../text/isScopeEnd.js';
+import { STATEMENT_WORDS } from '../../text/lists.js';
 import { createVocabulary, createWordSet, hasWord, matchPhrase } from '../../text/vocabulary.js';
 import { PATIENT } from '../../text/wordClasses.js';
 import { isAttached, listScopes } from './listScopes.js';
@@ -35,9 +36,13 @@ const TIME_PHRASE_WORDS =
   createWordSet(`about around approximately roughly almost nearly over just back
   a an few couple of several many some or to in on during his her`);
 const OPENER_BOUNDARIES = createWordSet('that says said states reports :');
-const DEPENDENT_OPENERS = createWordSet('for with from due after following when showed revealed');
-const SUBORDINATORS = createWordSet('when after while where');
-const NEW_STATEMENTS = createVocabulary({ statement: `and the? ${PATIENT}` });
+const REASON_OPENERS = createWordSet('for with from due after following post s/p showed revealed');
+const DEPENDENT_CLAUSES = createVocabulary({
+  dependent: `when|after|while|where the? ${PATIENT}|i`,
+});
+const NEW_STATEMENTS = createVocabulary({
+  statement: `and the? ${PATIENT}, last|previous 1|episode, hx|history|h/o of?`,
+});
 
 function isRemote(cue) {
   return cue?.tag === 'remoteTime';
@@ -85,6 +90,7 @@ function listFollowingCues({ tokens, contexts }, { start, end }, isNarrative) {
   );
   return listTimeCues(contexts, start, end + ownSuffix.length).filter(
     (cue) =>
+      isNarrative ||
       !hasWord(tokens.slice(cue.start, cue.end), RECENT_UNITS) ||
       !hasWord(tokens.slice(end, cue.start), CAUSE_WORDS),
   );
@@ -103,12 +109,9 @@ function isDatedBy(tokens, mention, cue, isNarrative) {
   const gap = tokens.slice(cue.end, mention.start);
   const continuesNarrative = isNarrative && hasWord(gap, SUBJECTS);
   if (gap.some(isClauseSeparator) && !continuesNarrative) return false;
-  return (
-    cue.end > mention.start ||
-    isStatementOpener(tokens, cue) ||
-    DEPENDENT_OPENERS.has(gap[0]?.text) ||
-    (continuesNarrative && hasWord(gap, SUBORDINATORS))
-  );
+  const isReason = REASON_OPENERS.has(gap[0]?.text) && !hasWord(gap, STATEMENT_WORDS);
+  const isDependent = matchPhrase(DEPENDENT_CLAUSES, gap, gap[0]?.text === ',' ? 1 : 0) !== null;
+  return cue.end > mention.start || isStatementOpener(tokens, cue) || isReason || isDependent;
 }
 
 function hasRemoteTime(analyzedText, mention) {

@@ -8,6 +8,7 @@ describe('a history cue', () => {
     'Prior variceal bleeding',
     'Used to get chest pain',
     'Hx of depression and suicidal ideation',
+    'Hx of attempted suicide',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -23,6 +24,7 @@ describe('a history cue', () => {
     'Previous nurse reported chest pain',
     'Past 2 hours chest pain',
     'Pt allergic to cefazolin, lips swelling',
+    'Patient with history of ulcers started bleeding',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -72,6 +74,7 @@ describe('a later time that dates something else', () => {
     'Started having seizures a month ago',
     'Chest pain s/p CABG 4 days ago',
     'Heavy bleeding after delivery 2 days ago',
+    'Seizure lasting 2 min last one was 3 years ago',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -82,6 +85,7 @@ describe('a time before the event', () => {
     'In 2011 she was hospitalized for a GI bleed',
     'Three weeks ago he was playing soccer, was tackled, and fell',
     'Warfarin stopped last year after a GI bleed',
+    'Admitted 3 days ago s/p fall',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -91,6 +95,8 @@ describe('a time before the event', () => {
     'Stent 2 weeks ago c/o chest pain',
     'Surgery last week, she fell in the bathroom',
     'Man in his 80s found on floor',
+    'Admitted 3 days ago with pneumonia, pt fell in the bathroom',
+    'CABG 5 days ago, while walking pt collapsed',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });

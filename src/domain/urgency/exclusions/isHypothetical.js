@@ -1,7 +1,7 @@
 import { getTokensBefore, getTokensFrom, isSentenceSeparator } from '../../text/clauses.js';
 import { createVocabulary, createWordSet, hasWord, matchPhrase } from '../../text/vocabulary.js';
 import { PATIENT_OBJECT } from '../../text/wordClasses.js';
-import { listScopes } from './listScopes.js';
+import { hasOwnDetails, listScopes } from './listScopes.js';
 import {
   findPredicateIndex,
   isDefinite,
@@ -38,18 +38,25 @@ const HYPOTHETICAL_PREDICATES = createVocabulary({
     to|should|can|may|must only? be ${ORDER_VERBS} only? in the? case|event,
     iv|im|sl|only to be ${ORDER_VERBS} only? if|should|prn`,
 });
+const DOSE_CUES = createWordSet('prn charted');
 const ADMINISTRATION_VERBS = createWordSet('gave given administered received took pushed');
 const ORDER_WORDS = createWordSet('call activate initiate start for');
 const CONDITION_WORDS = createWordSet('if prn needed should');
 const IMPERATIVES = createWordSet('give call get use take apply notify page start administer');
+const TEACHING_VERBS = createWordSet('discussed explained reviewed taught');
+const TOPIC_NOUNS = createWordSet('signs symptoms s/s');
 const RISK_LIST_WORDS = createWordSet('risks consent');
 // A list of a procedure's risks names one of these. "bleeding, consent signed" does not.
 const COMPANION_RISKS = createWordSet('infection anesthesia anaesthesia scarring damage death');
 
-// "gave lorazepam 2 mg prn for seizure"
-function isDoseReason(tokens, { start }) {
-  const prefix = getTokensBefore(tokens, start, MAX_ORDER_LENGTH);
-  return hasWord(prefix, ADMINISTRATION_VERBS) && prefix.some(({ text }) => text === 'prn');
+// "gave lorazepam 2 mg prn for seizure", "Ativan charted for seizure at 0300"
+function isDoseReason(tokens, mention) {
+  const prefix = getTokensBefore(tokens, mention.start, MAX_ORDER_LENGTH);
+  const suffix = getTokensFrom(tokens, mention.end, MAX_ORDER_LENGTH);
+  return (
+    hasWord(prefix, DOSE_CUES) &&
+    (hasWord([...prefix, ...suffix], ADMINISTRATION_VERBS) || hasOwnDetails(tokens, mention))
+  );
 }
 
 function isInHypotheticalScope(tokens, mention) {
@@ -84,6 +91,16 @@ function isStandingOrder(tokens, { start, end }) {
   );
 }
 
+// "signs of bleeding were reviewed"
+function isTaughtTopic(tokens, mention) {
+  const subject = [
+    ...getTokensBefore(tokens, mention.start, MAX_ORDER_LENGTH),
+    tokens[mention.start],
+  ];
+  const verb = tokens[findPredicateIndex(tokens, mention)]?.text;
+  return TEACHING_VERBS.has(verb) && hasWord(subject, TOPIC_NOUNS);
+}
+
 // "the risks were reviewed, namely infection, bleeding and scarring"
 function isInRiskList(tokens, { start, end }) {
   if (![start - 1, end].some((index) => LIST_JOINERS.has(tokens[index]?.text))) return false;
@@ -100,6 +117,7 @@ export function isHypothetical({ tokens }, mention) {
   const isGeneric =
     matchPhrase(HYPOTHETICAL_PREDICATES, tokens, findPredicateIndex(tokens, mention)) !== null ||
     isStandingOrder(tokens, mention) ||
+    isTaughtTopic(tokens, mention) ||
     isInRiskList(tokens, mention);
   return isGeneric && !isReported(tokens, mention);
 }

@@ -30,6 +30,7 @@ describe('an order', () => {
     'Midazolam charted for seizures',
     'Check pad hourly for bleeding',
     'Nitro ordered PRN chest pain',
+    'Report any shortness of breath, chest pain, or bleeding',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -51,6 +52,9 @@ describe('an order', () => {
     'Call from lab with critical K 6.9',
     'PRN Narcan given',
     'Administered lorazepam 2 mg IV PRN for seizure',
+    'Morphine prn chest pain given at 0300',
+    'Ativan charted for seizure at 0300',
+    'Meets criteria for MET call',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -87,6 +91,8 @@ describe('teaching', () => {
     'Reviewed what to do for a seizure',
     'Taught to call when he has chest pain',
     'Instructed wife on signs of bleeding',
+    'Signs of bleeding were reviewed',
+    'Educated on the signs of a stroke',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -98,6 +104,8 @@ describe('teaching', () => {
     'During discharge teaching c/o chest pain',
     'Rang bell to report chest pain',
     'During discharge teaching pt unresponsive',
+    'Teaching interrupted by seizure',
+    'Pt explains chest pain radiates to arm',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });

@@ -1,6 +1,5 @@
-import { getTokensBefore, getTokensFrom, isSentenceSeparator } from '../../text/clauses.js';
+import { getTokensBefore, getTokensFrom } from '../../text/clauses.js';
 import { NEGATION_TAGS } from '../../text/context.js';
-import { listIndices } from '../../text/spans.js';
 import {
   createVocabulary,
   createWordSet,
@@ -9,7 +8,7 @@ import {
   matchPhraseBefore,
 } from '../../text/vocabulary.js';
 import { NOT, PATIENT } from '../../text/wordClasses.js';
-import { isAttached, listScopes } from './listScopes.js';
+import { hasOwnDetails, isAttached, listScopes } from './listScopes.js';
 import {
   findPhraseEnd,
   findPredicateIndex,
@@ -17,11 +16,10 @@ import {
   isDefinite,
   isPastTense,
   isReported,
-  LIST_JOINERS,
 } from './mentionSyntax.js';
 
 const MAX_QUESTION_LENGTH = 5;
-const MAX_SIGN_DISTANCE = 4;
+const MAX_ABBREVIATION_LENGTH = 3;
 const MAX_CHECK_DISTANCE = 8;
 
 const DEGREES = 'bad|badly|severe|strong|intense|heavy|heavily|hard|big|much|painful|terrible';
@@ -54,6 +52,7 @@ const NEGATED_LISTS = createVocabulary({
 });
 
 const ANSWER_SEPARATORS = createWordSet(': - ? = , (');
+const QUESTION_EXTENDERS = createWordSet('and or / at on in from since');
 const NEGATIVE_ANSWERS = createVocabulary({
   negative: `no|none|nil|denies|denied|absent|negative|neg|0|ve seen|noted|reported|overnight|today? $,
     none|nil this shift, none|nil so far, - ), ${PATIENT} says|said|states no $, ${PATIENT} denies $`,
@@ -80,11 +79,13 @@ function isPresupposed(tokens, mention) {
 // The negation ends before the mention in "not sleeping chest pain" and "denies pain, vomiting blood".
 function isInNegatedScope({ tokens, contexts }, mention) {
   const { clause } = contexts[mention.start];
-  const isSeparateState = isCurrentState(tokens, mention) && !clause.isInSeries;
+  const isStatement =
+    (isCurrentState(tokens, mention) && !clause.isInSeries) ||
+    (hasOwnDetails(tokens, mention) && !clause.isDisjunct);
   const isGoverned = listScopes(tokens, mention, NEGATION_TAGS).some((scope) =>
     scope.tag === 'negatedVerb'
       ? isAttached(tokens, mention, scope)
-      : !isSeparateState || scope.start >= clause.start,
+      : !isStatement || scope.start >= clause.start,
   );
   return isGoverned && !isPresupposed(tokens, mention);
 }
@@ -106,15 +107,19 @@ function isSign(tokens, index) {
   );
 }
 
-// "-CP -SOB", "+nausea -chest pain". A single hyphen is a bullet or a dash.
-function hasMinusSign(tokens, { start, end }) {
+// "lungs clear, -CP", "+nausea -chest pain". Any other hyphen is a bullet or a dash.
+function hasMinusSign(tokens, mention) {
+  const { start, end } = mention;
   if (tokens[start - 1]?.text !== '-' || !isSign(tokens, start - 1)) return false;
-  const before = getTokensBefore(tokens, start - 1, MAX_SIGN_DISTANCE, isSentenceSeparator);
-  const after = getTokensFrom(tokens, end, MAX_SIGN_DISTANCE, isSentenceSeparator);
-  return [
-    ...listIndices(start - 1 - before.length, before.length),
-    ...listIndices(end, after.length),
-  ].some((index) => isSign(tokens, index));
+  if (isPastTense(tokens, mention) || hasOwnDetails(tokens, mention)) return false;
+  const isLineStart = start === 1 || tokens[start - 2].text === '\n';
+  const isAbbreviation = tokens[start].text.length <= MAX_ABBREVIATION_LENGTH;
+  const nextItemIndex = tokens[end]?.text === ',' ? end + 1 : end;
+  return (
+    (isAbbreviation && !isLineStart && tokens[start - 2].kind !== 'number') ||
+    isSign(tokens, nextItemIndex) ||
+    isSign(tokens, start - 3)
+  );
 }
 
 // "0 falls", "neg chest pain", but not "trop neg chest pain continues"
@@ -134,8 +139,11 @@ function hasNegatingPredicate(tokens, mention) {
 // "Bleeding: none", "Chest pain or SOB? No.", but not "troponin sent for chest pain, negative"
 function hasNegativeAnswer(tokens, mention) {
   const end = findPhraseEnd(tokens, mention);
-  const isList = LIST_JOINERS.has(tokens[end]?.text);
-  const questionEnd = end + getTokensFrom(tokens, end, isList ? MAX_QUESTION_LENGTH : 0).length;
+  const question = getTokensFrom(tokens, end, MAX_QUESTION_LENGTH);
+  // "Fall at 0300 witnessed? No" and "Fall with injury? No" ask about something else.
+  const isAboutMention =
+    QUESTION_EXTENDERS.has(question[0]?.text) && !hasOwnDetails(tokens, mention);
+  const questionEnd = isAboutMention ? end + question.length : end;
   const separatorIndex = tokens[questionEnd]?.text === '?' ? questionEnd : end;
   const hasSeparator = ANSWER_SEPARATORS.has(tokens[separatorIndex]?.text);
   const answer = matchPhrase(NEGATIVE_ANSWERS, tokens, hasSeparator ? separatorIndex + 1 : end);
@@ -148,6 +156,12 @@ function hasNegativeResult(tokens, { start, end }) {
     matchPhrase(NEGATIVE_RESULTS, tokens, end) !== null &&
     hasWord(getTokensBefore(tokens, start, MAX_CHECK_DISTANCE), CHECK_VERBS)
   );
+}
+
+// "Had a fall?", "Lost consciousness:"
+function isQuestion(tokens, mention) {
+  const nextText = tokens[mention.end]?.text;
+  return nextText === '?' || (nextText === ':' && isPastTense(tokens, mention));
 }
 
 /** True when the note denies the mention, before or after it. */
@@ -163,5 +177,5 @@ export function isNegated(analyzedText, mention) {
     hasNegatingPredicate(tokens, mention) ||
     hasNegativeAnswer(tokens, mention) ||
     hasNegativeResult(tokens, mention);
-  return isNegatedAfter && !isReported(tokens, mention);
+  return isNegatedAfter && (isQuestion(tokens, mention) || !isReported(tokens, mention));
 }

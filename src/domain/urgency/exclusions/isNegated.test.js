@@ -15,6 +15,8 @@ describe('a negator before the event', () => {
     'Almost fell',
     'Not aware of any bleeding',
     '+nausea -chest pain',
+    'No concern for bleeding',
+    'A&Ox3, -CP, lungs clear',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -32,6 +34,10 @@ describe('a negator before the event', () => {
     'Bed 4 -chest pain',
     'Denies pain, vomiting blood',
     'No BP no pulse',
+    'No heparin d/t bleeding',
+    'No new orders for chest pain',
+    'Denies pain, seizure x2',
+    '-Fell at 0300 -MD notified',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -87,6 +93,8 @@ describe('a negator after the event', () => {
     'Falls this shift: none',
     'Chest pain (-)',
     'Chest pain or SOB? No',
+    'Chest pain on exertion? No',
+    'Lost consciousness: no',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });

@@ -50,7 +50,7 @@ const CLAUSE_OPENERS = createWordSet('and that when as says said states reports 
 // After one of these a noun is an object, so the verb's subject is the patient: "tripped on the
 // tubing fell".
 const OBJECT_MARKERS = createWordSet(`for on in at to with without from over by off out after
-  during post no get got came took lost felt low high c/o`);
+  during post no incontinent go get got came took lost felt low high c/o`);
 const PARTICIPLE_PATTERN = /(?:ed|ing)$/;
 const COMPOUND_MODIFIERS = createWordSet(
   'hearing dressing feeding reading breathing standing lying fasting bed red',
@@ -74,6 +74,7 @@ const INJURIES = createVocabulary({
 
 const CONDITIONS = new Set(`${nouns.CONDITIONS}|${nouns.MEASUREMENTS}`.split('|'));
 const CONDITION_PATTERN = /(?:itis|osis|emia|algia|noma|rrhea|rrhoea)$/;
+const TIME_PREPOSITIONS = createWordSet('after following post since');
 const TREATMENTS = new Set(nouns.TREATMENTS.split('|'));
 const AROUSAL_STIMULI = new Set(STIMULI.split('|'));
 
@@ -118,16 +119,24 @@ function isTreatmentFailure(tokens, mention) {
   if (!tokens[mention.end - 1].text.endsWith('responsive') || tokens[mention.end]?.text !== 'to')
     return false;
   const subject = findSubject(tokens, mention) ?? '';
-  const object = getTokensFrom(tokens, mention.end, MAX_OBJECT_LENGTH);
+  const object = getTokensFrom(
+    tokens,
+    mention.end,
+    MAX_OBJECT_LENGTH,
+    (token) => isClauseSeparator(token) || TIME_PREPOSITIONS.has(token.text),
+  );
   return (
     (CONDITIONS.has(subject) || CONDITION_PATTERN.test(subject) || hasWord(object, TREATMENTS)) &&
     !hasWord(object, AROUSAL_STIMULI)
   );
 }
 
+// A hesitation after a whole phrase stands for a comma: "vomited blood, uh, pressure 80 over 40".
 function isMasked(tokens, mention) {
+  const endsClause = tokens[mention.end]?.followsPause;
   return listAdjacentPhrases(OTHER_SENSES, tokens, mention).some(
-    ({ start, end }) => start < mention.end && end > mention.start,
+    ({ start, end }) =>
+      start < mention.end && end > mention.start && !(endsClause && start > mention.start),
   );
 }
 

@@ -64,6 +64,8 @@ describe('an idiom', () => {
     'Does not want to live with this pain anymore',
     'Pt coded as we were turning him',
     'Pt started seizing up',
+    'vomited blood, uh, pressure 80 over 40',
+    'Frank blood return from NG tube',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -100,6 +102,7 @@ describe('a failed treatment', () => {
     'Headache unresponsive to voice',
     'Bed 9 unresponsive to trap pinch',
     'Pt unresponsive to voice or medication',
+    'Pt unresponsive to 2 doses of narcan',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });

@@ -29,7 +29,10 @@ const NOUNS = createVocabulary({
 });
 const USE_VERBS = createWordSet(`used using opened brought fetched grabbed pressed pushed pulled hit
   activated given needed required`);
-const PRECAUTION_TYPES = createWordSet('fall falls seizure seizures sz bleeding choking');
+const PRECAUTION_TYPES = createWordSet(`fall falls seizure seizures sz bleeding choking aspiration
+  swallow swallowing dysphagia suicide elopement wandering ciwa withdrawal delirium skin pressure
+  injury ulcer contact droplet airborne isolation neutropenic chemo spinal sternal hip cardiac dvt
+  vte latex safety standard universal`);
 const LIST_HEADS = createWordSet('precaution precautions risk risks prevention prophylaxis');
 
 // "seizure pads", "hemorrhage cart checked", but not "hemorrhage cart opened"
@@ -47,20 +50,11 @@ function modifiesNoun(tokens, { tag, start, end }) {
 // "fall, seizure and bleeding precautions", but not "seizure, fall precautions started"
 function isInPrecautionList(tokens, { start, end }) {
   const type = tokens[start].text;
-  if (!PRECAUTION_TYPES.has(type) || !LIST_JOINERS.has(tokens[end]?.text)) return false;
-  const words = tokens.slice(end, end + MAX_LIST_LENGTH).map(({ text }) => text);
-  const items = words.slice(
-    0,
-    Math.max(
-      0,
-      words.findIndex((word) => LIST_HEADS.has(word)),
-    ),
-  );
-  const hasSingleWordItems = items.every(
-    (word, index) => LIST_JOINERS.has(word) || LIST_JOINERS.has(items[index - 1]),
-  );
+  const isListEnd = ({ text }) => !LIST_JOINERS.has(text) && !PRECAUTION_TYPES.has(text);
+  const items = getTokensFrom(tokens, end, MAX_LIST_LENGTH, isListEnd).map(({ text }) => text);
   const isList = items.length > 2 || (items.length === 2 && items[0] !== ',');
-  return isList && hasSingleWordItems && !items.includes(type);
+  const hasHead = LIST_HEADS.has(tokens[end + items.length]?.text);
+  return PRECAUTION_TYPES.has(type) && isList && hasHead && !items.includes(type);
 }
 
 /** True when the mention only names a precaution, a document or a piece of equipment. */

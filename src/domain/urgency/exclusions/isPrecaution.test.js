@@ -8,6 +8,7 @@ describe('an event name that modifies a noun', () => {
     'CPR status discussed',
     'Morse fall scale 45',
     'Falls: high risk',
+    'Fall protocol continued',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -20,6 +21,7 @@ describe('an event name that modifies a noun', () => {
     'Found unresponsive prone in bed',
     'Sepsis screen positive',
     'Meets rapid response criteria',
+    'Seizure protocol initiated',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });
@@ -51,10 +53,11 @@ describe('a list of precautions', () => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
 
-  test.each(['Seizure, fall precautions started', 'Had a seizure and fall precautions started'])(
-    'flags "%s"',
-    (text) => {
-      expect(detectUrgentFindings(text)).not.toEqual([]);
-    },
-  );
+  test.each([
+    'Seizure, fall precautions started',
+    'Had a seizure and fall precautions started',
+    'Fall, unwitnessed, high risk',
+  ])('flags "%s"', (text) => {
+    expect(detectUrgentFindings(text)).not.toEqual([]);
+  });
 });

@@ -1,6 +1,6 @@
 import { getTokensBefore, getTokensFrom } from '../../text/clauses.js';
 import { createVocabulary, createWordSet, matchPhrase } from '../../text/vocabulary.js';
-import { isCurrentState, isPastTense, MODIFIERS } from './mentionSyntax.js';
+import { isCurrentState, isPastTense, LIST_JOINERS, MODIFIERS } from './mentionSyntax.js';
 
 const MAX_MODIFIER_COUNT = 4;
 const MAX_VERB_CUE_DISTANCE = 2;
@@ -9,7 +9,8 @@ const MODIFIER_PATTERN = /..(?:al|ic|ive|ous|ary|ent|able|ible|oid|ly)$/;
 const ATTACHING_WORDS =
   createWordSet(`and or nor of for to about on in with from by as re any a an the
   his her some another that he she they pt patient be been being is was are were has had have having
-  get gets become becomes develop develops experience experiencing feel feels feeling seem seems`);
+  get gets become becomes develop develops experience experiencing feel feels feeling seem seems
+  also just longer s/s past ongoing witnessed`);
 const VERB_PREFIXES = createWordSet(
   'he she they pt patient that been ever yet had has have having think',
 );
@@ -38,6 +39,10 @@ export function isAttached(tokens, { start }, scope) {
   return kind === 'symbol' || ATTACHING_WORDS.has(text);
 }
 
+export function hasOwnDetails(tokens, { end }) {
+  return matchPhrase(OWN_DETAILS, tokens, end) !== null;
+}
+
 function isOwnStatement(tokens, mention, scope) {
   const previousText = tokens[mention.start - 1].text;
   if (isPastTense(tokens, mention)) {
@@ -50,9 +55,12 @@ function isOwnStatement(tokens, mention, scope) {
   if (isAfterNegator && NEGATORS.has(tokens[mention.start].text)) return true;
   if (isCurrentState(tokens, mention))
     return (isAfterNegator && previousText === 'and') || !isAttached(tokens, mention, scope);
-  return (
-    !isAttached(tokens, mention, scope) && matchPhrase(OWN_DETAILS, tokens, mention.end) !== null
-  );
+  // A hesitation stands for a comma: "no BM, um, bleeding from the rectum".
+  const startsClause =
+    isAfterNegator &&
+    tokens[mention.start].followsPause &&
+    !LIST_JOINERS.has(tokens[mention.end]?.text);
+  return !isAttached(tokens, mention, scope) && (startsClause || hasOwnDetails(tokens, mention));
 }
 
 /**

@@ -19,6 +19,8 @@ describe('a current state in a scope', () => {
     'Was never unresponsive',
     'Denies passive suicidal thoughts',
     'Denies homicidal and suicidal ideation',
+    'No longer seizing',
+    'Denies any current or past suicidal ideation',
   ])('does not flag "%s"', (text) => {
     expect(detectUrgentFindings(text)).toEqual([]);
   });
@@ -33,17 +35,19 @@ describe('a current state in a scope', () => {
 });
 
 describe('an event with its own details in a scope', () => {
-  test.each(['No seizure at 0300', 'No breakthrough seizures overnight'])(
-    'does not flag "%s"',
-    (text) => {
-      expect(detectUrgentFindings(text)).toEqual([]);
-    },
-  );
+  test.each([
+    'No seizure at 0300',
+    'No breakthrough seizures overnight',
+    'No fever, um, chest pain or cough',
+  ])('does not flag "%s"', (text) => {
+    expect(detectUrgentFindings(text)).toEqual([]);
+  });
 
   test.each([
     'No visitors seizure at 0300',
     "Hasn't had breakfast chest pain started",
     'Education done chest pain at 1400',
+    'No BM, um, bleeding from the rectum',
   ])('flags "%s"', (text) => {
     expect(detectUrgentFindings(text)).not.toEqual([]);
   });

@@ -26,6 +26,7 @@ const PAST_TENSE_VERBS = createWordSet(`fell found slid slipped tripped tumbled 
 const CURRENT_STATES = createWordSet(`unresponsive unconscious unrousable unarousable obtunded
   seizing fitting convulsing hemorrhaging haemorrhaging vomiting coughing soaked saturated gasping
   choking apneic apnoeic pulseless suicidal`);
+const STATE_NOUNS = createWordSet('ideation ideations thoughts episode episodes');
 const DEFINITE_PREFIXES = createVocabulary({
   definite: `the|this|tonight|today, after|since|from|during|following|about|by|in ${POSSESSIVE}`,
   generic: 'none|more|recurrence|return|sign|signs of the',
@@ -67,12 +68,12 @@ export function isPastTense(tokens, { start }) {
 }
 
 export function isCurrentState(tokens, { start }) {
-  return CURRENT_STATES.has(tokens[start].text);
+  return CURRENT_STATES.has(tokens[start].text) && !STATE_NOUNS.has(tokens[start + 1]?.text);
 }
 
 /** True when a determiner presupposes the event: "no cause for the bleeding". */
 export function isDefinite(tokens, mention) {
-  const isGeneric = [mention.end - 1, mention.end].some((index) =>
+  const isGeneric = [mention.start, mention.end - 1, mention.end].some((index) =>
     GENERIC_NOUNS.has(tokens[index]?.text),
   );
   return !isGeneric && matchPrefix(DEFINITE_PREFIXES, tokens, mention)?.tag === 'definite';
