@@ -2,13 +2,13 @@ import { getTextRange } from '../text/tokenize.js';
 import { addClockTimes } from './parser/addClockTimes.js';
 import { annotateNote } from './parser/annotateNote.js';
 import { applyCorrections } from './parser/corrections.js';
-import { removeNonReadings } from './parser/exclusions.js';
 import { findReadingSupport } from './parser/findReadingSupport.js';
 import { joinSplitValues } from './parser/joinSplitValues.js';
 import { linkQuantities } from './parser/linkQuantities.js';
 import { linkUnlabelledSets } from './parser/linkUnlabelledSets.js';
 import { orderReadings } from './parser/orderReadings.js';
 import { findRejection } from './parser/rejections.js';
+import { removeNonReadings } from './parser/removeNonReadings.js';
 import { addSurroundings } from './parser/surroundings.js';
 import { buildBoundReadings } from './parser/values.js';
 

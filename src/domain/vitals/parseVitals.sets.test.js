@@ -16,6 +16,10 @@ describe('an unlabelled set', () => {
     ['obs 132/78, 88, 18, 96%', 'BP 132/78, HR 88, RR 18, SpO2 96%'],
     ['routine vitals: 120/80 112 98 36.8', 'BP 120/80, HR 112, SpO2 98%, Temp 36.8 °C'],
     ['VS 120/80, 300 voided', 'BP 120/80'],
+    ['VS 120/80, 72, 36.8, 97', 'BP 120/80, HR 72, Temp 36.8 °C, SpO2 97%'],
+    ['VS 120/80 88 RA 97%', 'BP 120/80, HR 88, SpO2 97%'],
+    ['obs 22.00 120/80 72', 'BP 120/80, HR 72'],
+    ['VS 120/80, 50 out from JP', 'BP 120/80'],
     ['VS 120/80, 110 BG', 'BP 120/80'],
     ['Vitals at 145 110/70', 'BP 110/70'],
     ['obs 120/80, 94% on 15', 'BP 120/80, SpO2 94%'],
@@ -46,6 +50,7 @@ describe('a list that starts with an earlier value', () => {
   test.each([
     'yesterday BP 120/80, HR 72, RR 16',
     'yesterday VS 120/80, 72, 16',
+    'Yesterday, BP was 120/80, HR 72, RR 16',
     'baseline vitals 120/80, 72, 16',
   ])('rejects the further values in "%s"', (text) => {
     expect(formatResult(text)).toEqual({ stored: '', rejected: 'HR 72, RR 16' });
@@ -61,12 +66,33 @@ describe('a list that starts with an earlier value', () => {
   });
 });
 
+describe('a target', () => {
+  test.each([
+    ['sats 86% aim 88-92%, RR 18', 'SpO2 86%, RR 18'],
+    ['Sats 86%, target sats 88-92%, RR 20', 'SpO2 86%, RR 20'],
+    ['Target sats 88-92%, RR 28', 'RR 28'],
+  ])('does not cover the reading after it in "%s"', (text, expectedReadings) => {
+    expect(formatResult(text).stored).toBe(expectedReadings);
+  });
+});
+
+test('a number that may be the dose of the drug before it is rejected', () => {
+  expect(formatResult('recheck HR after metoprolol 50')).toEqual({ stored: '', rejected: 'HR 50' });
+});
+
 describe('a duration', () => {
   test.each([
     ['recheck HR 30 min 110', 'HR 110'],
+    ['RR 2 min after narcan 12', 'RR 12'],
+    ['BP 4 hr post op 82/40', 'BP 82/40'],
+    ['pain 1 hr post oxy 4/10', 'Pain 4/10'],
     ['temp 1 hr post tylenol 37.5', 'Temp 37.5 °C'],
   ])('between label and value is skipped in "%s"', (text, expectedReadings) => {
     expect(formatResult(text)).toEqual({ stored: expectedReadings, rejected: '' });
+  });
+
+  test.each(['BG 4 hr post insulin 180', 'Sat 2 hrs at 75'])('gives no reading in "%s"', (text) => {
+    expect(formatResult(text)).toEqual({ stored: '', rejected: '' });
   });
 
   test.each(['HR 130', 'RR 8'])('that may be a rate is rejected in "%s min"', (valueText) => {

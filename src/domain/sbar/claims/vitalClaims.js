@@ -3,10 +3,10 @@ import findIndex from 'lodash/findIndex.js';
 import { indexSpans } from '../../text/spans.js';
 import { createWordSet } from '../../text/vocabulary.js';
 import { getCriticalDirection, getFieldValues, MEASURES } from '../../vitals/measures.js';
-import { removeNonReadings } from '../../vitals/parser/exclusions.js';
 import { joinSplitValues } from '../../vitals/parser/joinSplitValues.js';
 import { linkQuantities } from '../../vitals/parser/linkQuantities.js';
 import { findComparator } from '../../vitals/parser/rejections.js';
+import { removeNonReadings } from '../../vitals/parser/removeNonReadings.js';
 import { addSurroundings } from '../../vitals/parser/surroundings.js';
 import {
   buildBoundReadings,

@@ -32,6 +32,7 @@ const LABELS = createVocabulary({
     mean arterial blood? pressure, pr interval, pr # comma? qrs|ms|qt, deep breathing, ejection fraction,
     pulse|eye|cuff|venous|airway|peak|intraocular|intracranial|bladder|suction|vac pressure|pressures,
     pressure injury|ulcer|sore|area|areas|dressing|support|mattress, pulse deficit, pulses,
+    left|right|l|r|lung apex,
     pedal|dp|tibial pulse, fetal|foetal|baby heart? rate|hr, fhr, t 3|4 level|levels, free t 3|4,
     gcs|amts|mmse|moca|news|mews|ews|braden|morse|rass|ciwa|apgar|bmi|strength|power|grip|grade,
     nausea|anxiety|mood|fatigue|dyspnea|dyspnoea|breathlessness|borg|itch|sedation|vision|murmur,
@@ -41,7 +42,8 @@ const LABELS = createVocabulary({
     room|water|bath|fridge|warmer|blanket|ambient|outside|incubator|humidifier ${TEMPERATURE},
     dialysate|machine|circuit|fluid|air|food|milk|freezer|mattress|heater ${TEMPERATURE},
     bath|water|fridge|warmer|compress|pack|thermostat|hugger|pacer|pacemaker, temp pacer|pacemaker|pacing|wire|wires|line|staff|nurse, transferrin|iron|venous ${SATURATION},
-    sat up|out|in|down|with|for|on, head of the? bed, vent|ventilator|backup|set|pacer rate|rr,
+    sat up|out|in|down|with|for|on, sat # hrs|hour|hours|mins|minutes,
+    head of the? bed, vent|ventilator|backup|set|pacer rate|rr,
     bp|pain|pressure med|meds|medication|medications|tablet|tablets|pill|pills|clinic|team|service,
     blood pressure med|meds|medication|medications|tablet|tablets|pill|pills`,
 });
@@ -59,7 +61,9 @@ const AUXILIARY_WORDS = createWordSet('is was has had been keeps kept just then 
 const MAX_SPIKE_VALUE_DISTANCE = 3;
 const MAX_PAIN_SCORE = 10;
 const MAX_DURATION_HOURS = 48;
-const MAX_INTERVAL_HOURS = 2;
+const MAX_RECHECK_HOURS = 2;
+const MAX_INTERVAL_HOURS = 12;
+const SMALL_VALUE_LABELS = createWordSet('rr resp resps pain / news mews gcs');
 const DURATION_PREFIXES = createWordSet('in for q x every last past next first within after post');
 const RATE_PREFIXES = createWordSet('per an q every half');
 const RATE_NUMERATORS = createWordSet('ml mls cc mg mcg u unit units l kg meq mmol g');
@@ -79,8 +83,11 @@ function isHourUnit(tokens, { start }) {
   const isDuration =
     previous?.value <= MAX_DURATION_HOURS &&
     (start === 1 || DURATION_PREFIXES.has(tokens[start - 2].text));
-  // "temp 1 hr post tylenol 37.5"
-  const isInterval = previous?.value <= MAX_INTERVAL_HOURS && hasDurationSuffix(tokens, start);
+  // "temp 1 hr post tylenol 37.5", but not "pain 3 HR after walking 130"
+  const mayBeValue =
+    previous?.value > MAX_RECHECK_HOURS && SMALL_VALUE_LABELS.has(tokens[start - 2]?.text);
+  const isInterval =
+    previous?.value <= MAX_INTERVAL_HOURS && !mayBeValue && hasDurationSuffix(tokens, start);
   return RATE_PREFIXES.has(previous?.text) || isDuration || isInterval;
 }
 

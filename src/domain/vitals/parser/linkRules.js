@@ -24,6 +24,7 @@ import {
   MAX_GAP_LENGTH,
 } from './gaps.js';
 import { OTHER_QUANTITY } from './labels.js';
+import { hasDurationSuffix } from './quantities.js';
 import { isCompatible, isPlausibleQuantity } from './values.js';
 
 const QUALIFIER_OPENERS = createWordSet('at @ on with after before post pre when while');
@@ -107,6 +108,8 @@ export function linkMergedValue({ tokens, text }, { quantity, openLabel: label }
   const mayBeRate =
     isCompatible(label.measure, { unit: 'perMinute' }) &&
     tokens[quantity.end]?.text === 'min' &&
+    tokens[quantity.end + 1]?.kind !== 'number' &&
+    !hasDurationSuffix(tokens, quantity.end) &&
     (value > minutesInHour || value % INTERVAL_STEP_MINUTES !== 0);
   return isCompound || mayBeRate ? { measure: label.measure, label } : null;
 }
@@ -204,7 +207,10 @@ export function linkPreviousMeasure(annotation, position) {
   if (hasNonValuePrefix(annotation, quantity)) return null;
 
   const connectors = getTrailingConnectors(gap.filter(({ text }) => text !== ','));
-  const isCorrection = hasWord(connectors, CORRECTION_WORDS) && hasNoSubject(gap);
+  const isCorrection =
+    hasWord(connectors, CORRECTION_WORDS) &&
+    hasNoSubject(gap) &&
+    gap.every(({ kind }) => kind !== 'number');
   const isLargerThanCount = quantity.numbers[0] > MAX_COUNT;
   if (isCorrection && (isMeasurement || isLargerThanCount)) return { measure };
   if (!isMeasurement && !(isLargerThanCount && hasWord(gap.slice(-1), RESULT_WORDS))) return null;

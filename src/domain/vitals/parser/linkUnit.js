@@ -61,11 +61,15 @@ function isImpliedByUnit(annotation, position) {
 }
 
 // "95 on room air"
-export function linkOxygenSupport({ tokens, supportAt }, { quantity, openLabel, gap }) {
+export function linkOxygenSupport({ tokens, supportAt }, position) {
+  const { quantity, openLabel, gap, nextQuantity } = position;
   const supportIndex = tokens[quantity.end]?.text === 'on' ? quantity.end + 1 : quantity.end;
   const hasLabel = openLabel && (openLabel.measure === 'spo2' || !gap.some(isClauseSeparator));
   if (quantity.unit || hasLabel || !supportAt[supportIndex] || !hasNoSubject(gap)) return null;
-  return isPlausibleQuantity('spo2', quantity) ? { measure: 'spo2' } : null;
+  // In "88 RA 97%" the support has its own value.
+  const hasOwnValue =
+    nextQuantity?.start === supportAt[supportIndex].end && nextQuantity.unit === 'percent';
+  return !hasOwnValue && isPlausibleQuantity('spo2', quantity) ? { measure: 'spo2' } : null;
 }
 
 // "98.4F", "96% on RA", "52 beats per minute"

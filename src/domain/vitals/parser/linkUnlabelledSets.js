@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { indexSpans } from '../../text/spans.js';
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
-import { hasNoObject } from './gaps.js';
+import { CORRECTION_WORDS } from './connectors.js';
 import { OTHER_QUANTITY } from './labels.js';
 import { isCompatible, isPlausibleQuantity, MEASURES_BY_UNIT } from './values.js';
 
@@ -34,6 +34,7 @@ function isDistinctive({ unit, numbers: [value] }) {
 function listSetQuantities({ tokens, isQualifier }, quantityAt, heading) {
   const isSkipped = (index) =>
     SEPARATORS.has(tokens[index].text) ||
+    CORRECTION_WORDS.has(tokens[index].text) ||
     isQualifier[QUALIFIER_PREFIXES.has(tokens[index].text) ? index + 1 : index];
   const quantities = [];
   for (let index = heading.end; index < tokens.length && quantities.length < MAX_SET_SIZE;) {
@@ -45,6 +46,15 @@ function listSetQuantities({ tokens, isQualifier }, quantityAt, heading) {
   return quantities.length > 1 && quantities.some(isDistinctive) ? quantities : [];
 }
 
+// False for a time ("22.00") and for a number that the next word explains: "50 out", "110 BG".
+function isBareValue({ tokens, labelAt, isQualifier }, { unit, start, end }) {
+  if (unit === 'score' || /\.\d\d$/.test(tokens[start].text)) return false;
+  const label = labelAt[end];
+  if (label) return label.measure !== OTHER_QUANTITY || tokens[label.end]?.kind === 'number';
+  const hasOwnForm = unit !== null || !Number.isInteger(tokens[start].value);
+  return hasOwnForm || tokens[end]?.kind !== 'word' || isQualifier[end];
+}
+
 function listUsualMeasures({ unit, numbers: [value] }) {
   if (unit) return MEASURES_BY_UNIT[unit];
   if (!Number.isInteger(value)) return ['tempC'];
@@ -52,10 +62,13 @@ function listUsualMeasures({ unit, numbers: [value] }) {
   return ranges.map(({ measure }) => measure);
 }
 
-// A pulse of 82 beside another number could be a low saturation, so it settles no other value.
-function listSettledMeasures(quantity) {
+// In "92, 82" the second value could be a low saturation, so it does not settle the pulse.
+function listSettledMeasures(quantity, index, quantities) {
   const measures = listUsualMeasures(quantity);
-  const mayBeSaturation = measures[0] === 'heartRate' && isPlausibleQuantity('spo2', quantity);
+  const mayBeSaturation =
+    measures[0] === 'heartRate' &&
+    isPlausibleQuantity('spo2', quantity) &&
+    quantities.slice(0, index).flatMap(listUsualMeasures).includes('heartRate');
   return measures.length === 1 && !mayBeSaturation ? measures : [];
 }
 
@@ -91,7 +104,7 @@ function linkBareValues(quantities, linkedMeasures) {
  * either of two measures is marked `isUncertain`.
  */
 export function linkUnlabelledSets(annotation, links) {
-  const { tokens, quantities, labelAt } = annotation;
+  const { tokens, quantities } = annotation;
   // After a number, "vs" means versus.
   const headings = findPhrases(HEADINGS, tokens).filter(
     ({ start }) => tokens[start - 1]?.kind !== 'number' || annotation.timeAt[start - 1],
@@ -99,14 +112,7 @@ export function linkUnlabelledSets(annotation, links) {
   if (headings.length === 0) return links;
   const quantityAt = indexSpans(tokens, quantities);
   const linkAt = indexSpans(tokens, links);
-  // "110 BG"
-  const isLabelOfOtherValue = (label) =>
-    label?.measure === OTHER_QUANTITY && !quantityAt[label.end];
-  const isBare = (quantity) =>
-    !linkAt[quantity.start] &&
-    quantity.unit !== 'score' &&
-    !isLabelOfOtherValue(labelAt[quantity.end]) &&
-    hasNoObject(annotation, { quantity, nextLabel: labelAt[quantity.end] });
+  const isBare = (quantity) => !linkAt[quantity.start] && isBareValue(annotation, quantity);
   const addedLinks = headings.flatMap((heading) => {
     const setQuantities = listSetQuantities(annotation, quantityAt, heading);
     const linkedMeasures = setQuantities.map(({ start }) => linkAt[start]?.measure);

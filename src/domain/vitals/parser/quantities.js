@@ -84,7 +84,7 @@ function isMinimumLabel(tokens, index) {
   );
 }
 
-/** True when the words after the "hr" at `index` make it hours: "1 hr post", but not "HR of 48". */
+/** True when the words after the unit at `index` make it a duration: "1 hr post", but not "HR of 48". */
 export function hasDurationSuffix(tokens, index) {
   const nextText = tokens[index + 1]?.text;
   return (

@@ -1,4 +1,4 @@
-import { getTokensFrom } from '../../text/clauses.js';
+import { getTokensFrom, isClauseSeparator } from '../../text/clauses.js';
 import { listTimeCues } from '../../text/context.js';
 import {
   createVocabulary,
@@ -38,7 +38,7 @@ const COMPLETED_ACTIONS = createWordSet('given gave administered held took recei
 const AS_NEEDED_WORDS = createWordSet('prn needed');
 const STANDING_ORDER_WORDS = createWordSet(`q every hourly hrly daily bid bd tid tds qid qds order
   orders ordered prescribed written available has have may can use`);
-const PRESENT_WORDS = createWordSet('now today currently is');
+export const PRESENT_WORDS = createWordSet('now today currently is');
 const UNAMBIGUOUS_CUE_WORDS = new Set([
   ...GOAL.split('|'),
   'for',
@@ -50,12 +50,13 @@ const UNAMBIGUOUS_CUE_WORDS = new Set([
 ]);
 const MAX_CUE_DISTANCE = 7;
 const MAX_MODIFIER_DISTANCE = 4;
-const TRAILING_CUES = createVocabulary({
+export const TRAILING_CUES = createVocabulary({
   reference: `or|and more|less|above|below|higher|lower|greater|over|under,
     is|as his|her|their|the? ${GOAL}|baseline|aim|usual|norm, at its? worst, max|maximum`,
 });
-const LIST_JOINERS = createWordSet(', or and / & the his her their');
-const CONJUNCTIONS = createWordSet('and or');
+const PAST_TENSE_WORDS = createWordSet('was were');
+const DRUG_PATTERN =
+  /(?:[oa]lol|pril|sartan|azem|apamil|dipine|lazine|darone|goxin|semide|odone|phine)$/;
 const COMPARISON_WORDS = createWordSet('since than from unlike');
 
 function listCueTags(tokens) {
@@ -135,13 +136,6 @@ function isFromEarlierDay({ tokens }, contexts, { start, end, prefix, suffix, se
   );
 }
 
-function continuesList({ separation, infix }) {
-  if (!separation) return false;
-  const joiners = separation.slice(matchPhrase(TRAILING_CUES, separation, 0)?.end ?? 0);
-  const isStatement = hasWord(infix, PRESENT_WORDS) && !hasWord(joiners, CONJUNCTIONS);
-  return joiners.every(({ text }) => LIST_JOINERS.has(text)) && !isStatement;
-}
-
 // Without punctuation a cue may belong to another word: "surgery yesterday temp 39.2", "will notify
 // MD BP 82/40". A comparator, a condition or a goal noun leaves no such doubt.
 function isPossibleCriticalReading(annotation, contexts, link) {
@@ -160,53 +154,46 @@ function isPossibleCriticalReading(annotation, contexts, link) {
   return hasOtherSubject && buildBoundReadings(measure, quantity).some(isCriticalReading);
 }
 
-function isFromToday(contexts, { start, end, suffix }) {
-  return listTimeCues(contexts, start, end + suffix.length).some(({ tag }) => tag === 'present');
+// "Yesterday, BP 120/80"
+function followsDateClause({ tokens }, contexts, { start }) {
+  const commaIndex = contexts[start].clause.start;
+  if (commaIndex === 0 || tokens[commaIndex].text !== ',') return false;
+  const { start: clauseStart } = contexts[commaIndex - 1].clause;
+  const firstIndex = isClauseSeparator(tokens[clauseStart]) ? clauseStart + 1 : clauseStart;
+  const [cue] = listTimeCues(contexts, firstIndex, firstIndex + 1);
+  return cue?.end === commaIndex && cue.tag !== 'present';
 }
 
-// Returns the `status` of a link: 'reading', 'ambiguous' or 'excluded'. A cue before its label may
-// head a list, whose further measures get `listStatus`: "goals: SBP 140, HR 80". After an earlier
-// value they may be from either time: "yesterday BP 120/80, HR 72".
-function classifyLink(annotation, link, nextLink) {
+// "HR after metoprolol 50"
+function mayBeDose({ tokens }, { quantity, hasLabel }) {
+  const { unit, numbers, start } = quantity;
+  return (
+    hasLabel && !unit && Number.isInteger(numbers[0]) && DRUG_PATTERN.test(tokens[start - 1]?.text)
+  );
+}
+
+/**
+ * Returns the `status` of a link: 'reading', 'ambiguous' or 'excluded'. `cueKind` says what made
+ * it no reading: an 'order' or goal, an 'earlierDay' in its own clause, a 'dateClause' before
+ * it, or a 'reference' such as a baseline.
+ */
+export function classifyLink(annotation, link, nextLink) {
   const contexts = annotation.getContexts();
+  if (followsDateClause(annotation, contexts, link)) {
+    const status = hasWord(link.infix, PAST_TENSE_WORDS) ? 'excluded' : 'ambiguous';
+    return { status, cueKind: 'dateClause' };
+  }
   const isCondition = isConditional(contexts, link);
   const isOrder = isCondition || isParameter(annotation, link);
   const isEarlier = isFromEarlierDay(annotation, contexts, link);
   const isReference = isEarlier || isReferenceValue(link, nextLink);
-  if (!isOrder && !isReference) return { status: 'reading' };
+  if (!isOrder && !isReference)
+    return { status: mayBeDose(annotation, link) ? 'ambiguous' : 'reading' };
 
   // "prn for temp 38.5" is written for both a given dose and an order's threshold.
   const mayBeDoseReason = !isReference && !isCondition && isDoseReason(annotation, link);
   const isAmbiguous = mayBeDoseReason || isPossibleCriticalReading(annotation, contexts, link);
   const status = isAmbiguous ? 'ambiguous' : 'excluded';
-  if (link.prefix.length === 0) return { status };
-  if (isOrder) return { status, listStatus: status };
-  // "baseline" describes one label in "baseline BP 100/60, HR 135", and all of an unlabelled set.
-  return isEarlier || !link.hasLabel ? { status, listStatus: 'ambiguous' } : { status };
-}
-
-function applyStatus(link, status) {
-  if (status === 'excluded') return [];
-  if (status === 'reading') return [link];
-  return [{ ...link, isUncertain: true }];
-}
-
-/**
- * Removes goals, call and hold parameters, settings, maximums and values from earlier days. A
- * critical value or a dose's reason that may be a current reading stays, marked `isUncertain`.
- */
-export function removeNonReadings(annotation, links) {
-  if (links.length === 0) return links;
-  const contexts = annotation.getContexts();
-  let list = null;
-  return links.flatMap((link, index) => {
-    if (list && continuesList(link) && !list.measures.includes(link.measure)) {
-      list.measures.push(link.measure);
-      if (list.status === 'excluded' || !isFromToday(contexts, link))
-        return applyStatus(link, list.status);
-    }
-    const { status, listStatus } = classifyLink(annotation, link, links[index + 1]);
-    list = listStatus ? { status: listStatus, measures: [link.measure] } : null;
-    return applyStatus(link, status);
-  });
+  if (isOrder) return { status, cueKind: 'order' };
+  return { status, cueKind: isEarlier ? 'earlierDay' : 'reference' };
 }
