@@ -1,7 +1,6 @@
-import union from 'lodash/union.js';
-
 import { analyzeNote, getUrgencyToggleChanges } from '../../domain/notes/analyzeNote.js';
 import { buildNewNoteFields, buildNoteWithVitals } from '../../domain/notes/buildNote.js';
+import { mergeNoteDrafts } from '../../domain/notes/mergeNoteDrafts.js';
 import { getNoteDraft } from '../../domain/notes/noteDraft.js';
 import { selectActiveNote } from '../selectors/dictationSelectors.js';
 import { selectNoteDraft } from '../selectors/patientSelectors.js';
@@ -69,13 +68,7 @@ export function revertNoteToDraft(note) {
     // The Undo toast can outlive the note's patient or shift.
     if (!selectActiveNote(getState(), note.id)) return;
     const { patientId } = note;
-    const newerDraft = selectNoteDraft(getState(), patientId);
-    const draft = {
-      text: `${note.text}\n${newerDraft.text}`.trim(),
-      excludedReadingKeys: union(note.excludedReadingKeys, newerDraft.excludedReadingKeys),
-      isMarkedUrgent: note.isMarkedUrgent || newerDraft.isMarkedUrgent,
-      dismissedReasons: union(note.dismissedReasons, newerDraft.dismissedReasons),
-    };
+    const draft = mergeNoteDrafts(getNoteDraft(note), selectNoteDraft(getState(), patientId));
     dispatch(noteDraftChanged({ patientId, draft }));
     dispatch(noteDeleted(note));
   };
