@@ -3,6 +3,7 @@ import { buildOfflineNarrative } from './buildOfflineReport.js';
 import { insertCheckMarks, removeCheckMarks } from './checkMarks.js';
 import { createClaimMatcher } from './claims/matchClaims.js';
 import { convertToPlainText } from './convertToPlainText.js';
+import { createNoteAnnotator } from './createNoteAnnotator.js';
 import { listReportEntries } from './facts/listReportEntries.js';
 import { SECTION_KEYS } from './sections.js';
 
@@ -29,8 +30,9 @@ function isUninformative(checkedSections) {
  * No critical fact depends on the model, and the offline narrative follows an uninformative reply.
  */
 export function composeAiReport(modelSections, patientRecord, options) {
-  const entries = listReportEntries(patientRecord);
-  const matchClaims = createClaimMatcher(patientRecord, options);
+  const getNoteAnnotation = createNoteAnnotator();
+  const entries = listReportEntries(patientRecord, getNoteAnnotation);
+  const matchClaims = createClaimMatcher(patientRecord, options, getNoteAnnotation);
   const checkedSections = SECTION_KEYS.map((key) => {
     const text = normalizeModelText(modelSections[key]);
     return { key, text, claims: matchClaims(text) };

@@ -1,7 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import compact from 'lodash/compact.js';
-import isEqual from 'lodash/isEqual.js';
 import once from 'lodash/once.js';
 
 import { formatMedication } from '../../medications/formatMedication.js';
@@ -13,13 +12,9 @@ import { formatReadings } from '../../vitals/formatReading.js';
 import { groupReadingsIntoEntries } from '../../vitals/groupReadingsIntoEntries.js';
 import { annotateNote } from '../../vitals/parser/annotateNote.js';
 import { getEntryReadings, getLatestReadings } from '../../vitals/vitalEntries.js';
-import { getNoteAnnotation } from '../getNoteAnnotation.js';
 import { extractClaims } from './extractClaims.js';
 import { listUnknownDrugNames } from './subjects.js';
 import { getDateKey } from './timeClaims.js';
-
-// Maps a Note object to `{ inputs, facts }`.
-const noteFactsCache = new WeakMap();
 
 function listPatientEntries(patient, now) {
   const { alias, bed, age, diagnosis, allergies, codeStatus, admitDate, history } = patient;
@@ -79,25 +74,6 @@ function listTimestampClaims({ time, minute }) {
   ];
 }
 
-function extractFacts({ kind, time, text, note, isAllergyField }, extraDrugNames) {
-  const annotation = note ? getNoteAnnotation(note) : annotateNote(text);
-  const { claims, hasTopic } = extractClaims(annotation, { extraDrugNames, isAllergyField });
-  const entry = { kind, time, text, hasTopic, minute: time && getLocalMinuteOfDay(time) };
-  const facts = [...claims, ...listTimestampClaims(entry)];
-  for (const fact of facts) fact.entry = entry;
-  return facts;
-}
-
-// A note is immutable, so its facts change only with `extraDrugNames` and the time zone.
-function getNoteFacts(entry, extraDrugNames) {
-  const inputs = { extraDrugNames, timezoneOffset: new Date(entry.time).getTimezoneOffset() };
-  const cached = noteFactsCache.get(entry.note);
-  if (isEqual(cached?.inputs, inputs)) return cached.facts;
-  const facts = extractFacts(entry, extraDrugNames);
-  noteFactsCache.set(entry.note, { inputs, facts });
-  return facts;
-}
-
 // A note's readings may be absent from `vitals`.
 function listAllVitals({ notes, vitals }, vitalFacts) {
   const textsWithVitals = new Set(vitalFacts.map(({ entry }) => entry.text));
@@ -112,14 +88,17 @@ function listAllVitals({ notes, vitals }, vitalFacts) {
  * Returns `{ facts, extraDrugNames, getLatestReadings }`. A fact is a claim that the record makes,
  * with the `entry` that makes it. `facts` is keyed by claim type; notes and vitals are newest first.
  */
-export function indexRecord(patientRecord, options) {
+export function indexRecord(patientRecord, options, getNoteAnnotation) {
   const extraDrugNames = listUnknownDrugNames(patientRecord.medications);
   const facts = { vital: [], time: [], number: [], term: [], event: [] };
-  for (const entry of listEntries(patientRecord, options)) {
-    const entryFacts = entry.note
-      ? getNoteFacts(entry, extraDrugNames)
-      : extractFacts(entry, extraDrugNames);
-    for (const fact of entryFacts) facts[fact.type].push(fact);
+  for (const { kind, time, text, note, isAllergyField } of listEntries(patientRecord, options)) {
+    const annotation = note ? getNoteAnnotation(note) : annotateNote(text);
+    const { claims, hasTopic } = extractClaims(annotation, { extraDrugNames, isAllergyField });
+    const entry = { kind, time, text, hasTopic, minute: time && getLocalMinuteOfDay(time) };
+    for (const claim of [...claims, ...listTimestampClaims(entry)]) {
+      claim.entry = entry;
+      facts[claim.type].push(claim);
+    }
   }
   return {
     facts,

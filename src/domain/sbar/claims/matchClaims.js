@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 
 import { annotateNote } from '../../vitals/parser/annotateNote.js';
+import { createNoteAnnotator } from '../createNoteAnnotator.js';
 import { findEventFact, isCheckableEvent } from './eventClaims.js';
 import { extractClaims } from './extractClaims.js';
 import { indexRecord } from './indexRecord.js';
@@ -60,8 +61,12 @@ function removeOverlaps(matches) {
  * unsupported claim, or else `{ kind, time, text }` with an excerpt of the supporting entry.
  * `isCritical` is true for a vital past its threshold.
  */
-export function createClaimMatcher(patientRecord, options) {
-  const recordIndex = indexRecord(patientRecord, options);
+export function createClaimMatcher(
+  patientRecord,
+  options,
+  getNoteAnnotation = createNoteAnnotator(),
+) {
+  const recordIndex = indexRecord(patientRecord, options, getNoteAnnotation);
   const { extraDrugNames } = recordIndex;
   return function matchClaims(text) {
     const { claims } = extractClaims(annotateNote(text), { extraDrugNames });

@@ -8,7 +8,7 @@ import { groupReadingsIntoEntries } from '../../vitals/groupReadingsIntoEntries.
 import { isCriticalReading, MEASURE_KEYS } from '../../vitals/measures.js';
 import { findReadings } from '../../vitals/parseVitals.js';
 import { listTimedReadings } from '../../vitals/vitalEntries.js';
-import { getNoteAnnotation } from '../getNoteAnnotation.js';
+import { createNoteAnnotator } from '../createNoteAnnotator.js';
 import { getUrgentQuote } from './getUrgentQuote.js';
 
 const MIN_RECURRING_ENTRY_COUNT = 3;
@@ -39,9 +39,9 @@ function buildFormEntry({ time, vitals }) {
   };
 }
 
-function buildConfirmedEntry({ time, note, vitals }) {
+function buildConfirmedEntry({ time, note, vitals }, annotation) {
   const { text } = note;
-  const { readings: parsedReadings, rejectedReadings } = findReadings(getNoteAnnotation(note));
+  const { readings: parsedReadings, rejectedReadings } = findReadings(annotation);
   const readings = listTimedReadings(vitals);
   const isTextRedundant =
     !note.isUrgent &&
@@ -91,7 +91,7 @@ export function listRecurringMeasures(entries) {
  * `urgentReadings` are the critical readings that no line for a recurring measure covers.
  * `urgentQuote` is the part of `text` in the urgent line, or null when the entry has no such line.
  */
-export function listReportEntries({ notes, vitals }) {
+export function listReportEntries({ notes, vitals }, getNoteAnnotation = createNoteAnnotator()) {
   // buildTimeline omits a vitals entry whose note is absent, and a report must not.
   const noteIds = new Set(notes.map(({ id }) => id));
   const timeline = buildTimeline({
@@ -101,7 +101,7 @@ export function listReportEntries({ notes, vitals }) {
   const entries = timeline.map((item) => {
     if (!item.note) return buildFormEntry(item);
     if (isUnfinishedVoiceNote(item.note)) return buildUnconfirmedEntry(item);
-    return buildConfirmedEntry(item);
+    return buildConfirmedEntry(item, getNoteAnnotation(item.note));
   });
   const recurringMeasures = listRecurringMeasures(entries);
   return entries.map((entry) => {
