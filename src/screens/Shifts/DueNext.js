@@ -9,11 +9,10 @@ import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { isItemOverdue } from '../../domain/due/listDueItems.js';
-import { useDueItems } from '../../hooks/useDueItems.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useReminderSetting } from '../../hooks/useReminderSetting.js';
 import { t } from '../../i18n/index.js';
-import { selectUntimedMedications } from '../../store/selectors/dueSelectors.js';
+import { selectDueItems, selectUntimedMedications } from '../../store/selectors/dueSelectors.js';
 
 const VISIBLE_ITEM_COUNT = 3;
 
@@ -21,7 +20,7 @@ const VISIBLE_ITEM_COUNT = 3;
 export function DueNext() {
   const navigation = useNavigation();
   const now = useNow();
-  const items = useDueItems();
+  const items = useSelector(selectDueItems);
   const untimedCount = useSelector(selectUntimedMedications).length;
   const { isBlocked, setRemindersEnabled } = useReminderSetting();
   const isEmpty = items.length === 0;
