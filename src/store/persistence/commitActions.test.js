@@ -1,9 +1,13 @@
+import { buildNote, buildPatient } from '../../../test/factories.js';
 import { createTestDevice } from '../../../test/fixtures/createTestDevice.js';
 import expectedState from '../../../test/fixtures/storageVersion1.expected.json';
 import fixture from '../../../test/fixtures/storageVersion1.json';
 import { selectNotes } from '../selectors/patientSelectors.js';
 import { selectPastShifts, selectShift } from '../selectors/shiftSelectors.js';
+import { noteSaved } from '../slices/notesSlice.js';
 import { pastShiftsDeleted } from '../slices/pastShiftsSlice.js';
+import { patientSaved } from '../slices/patientsSlice.js';
+import { settingsChanged } from '../slices/settingsSlice.js';
 import { addNote } from '../thunks/noteThunks.js';
 import { endShift, openShift } from '../thunks/pastShiftThunks.js';
 import { deletePatient } from '../thunks/patientThunks.js';
@@ -112,4 +116,33 @@ test('a note that arrives while the ended shift is being listed is archived', as
   await restartApp();
   await app.dispatch(openShift('shift-1'));
   expect(selectNotes(app.getState(), 'patient-1').map(({ text }) => text)).toContain('Late');
+});
+
+test('a note is stored after ending fails for an unwritable list', async () => {
+  failWrites('persist:pastShifts');
+  await app.dispatch(endShift());
+  app.dispatch(addNote({ patientId: 'patient-1', text: 'Asleep' }));
+  await restartApp();
+  expect(selectNotes(app.getState(), 'patient-1').map(({ text }) => text)).toContain('Asleep');
+});
+
+test('an unwritable settings row does not block a deletion', async () => {
+  failWrites('persist:settings');
+  app.dispatch(settingsChanged({ onboardingSeen: false }));
+  expect(await app.dispatch(deleteShift(pastRecords.shift))).toBe(true);
+});
+
+test('deleting a patient lets an oversized shift end', async () => {
+  const patient = buildPatient({ id: 'oversized-patient' });
+  app.dispatch(patientSaved(patient));
+  for (const [patientId, length] of [
+    ['patient-1', 1_440_000],
+    [patient.id, 80_000],
+  ]) {
+    app.dispatch(
+      noteSaved({ note: buildNote({ patientId, text: 'x'.repeat(length) }), vitals: [] }),
+    );
+  }
+  await app.dispatch(deletePatient(patient));
+  expect(await app.dispatch(endShift())).toBe(true);
 });

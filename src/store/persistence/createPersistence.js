@@ -6,7 +6,7 @@ import { selectHasWriteFailure } from '../selectors/storageSelectors.js';
 import { writeFailureChanged } from '../slices/storageSlice.js';
 import { createWriteQueue } from './createWriteQueue.js';
 import { readStoredData } from './readStoredData.js';
-import { MAX_SLICE_ROW_LENGTH } from './sizeLimits.js';
+import { MAX_ARCHIVE_ROW_LENGTH, MAX_SLICE_ROW_LENGTH } from './sizeLimits.js';
 
 /**
  * Keeps slices in `rowStorage`, one row for each, written in the order of `sliceKeys`.
@@ -43,12 +43,12 @@ export function createPersistence(services, sliceKeys) {
   }
 
   /** Writes `[sliceKey, state]` pairs until one fails. Resolves to whether all are stored. */
-  async function writeSlices(slices) {
+  async function writeSlices(slices, maxLength) {
     try {
       for (const [sliceKey, state] of slices) {
-        // A rejected write can leave either value in the row.
-        delete storedStates[sliceKey];
-        await rowStorage.writeRow(KEY_PREFIX + sliceKey, state, MAX_SLICE_ROW_LENGTH);
+        // Replacing a file is atomic. Any other rejected write can leave either value in the row.
+        if (!isFileBacked(sliceKey)) delete storedStates[sliceKey];
+        await rowStorage.writeRow(KEY_PREFIX + sliceKey, state, maxLength);
         storedStates[sliceKey] = state;
       }
       return true;
@@ -59,7 +59,10 @@ export function createPersistence(services, sliceKeys) {
 
   async function writeChanges() {
     if (!isWritable) return false;
-    const hasFailed = !(await writeSlices(listChangedSlices(store.getState())));
+    const hasFailed = !(await writeSlices(
+      listChangedSlices(store.getState()),
+      MAX_SLICE_ROW_LENGTH,
+    ));
     if (hasFailed !== selectHasWriteFailure(store.getState())) {
       store.dispatch(writeFailureChanged(hasFailed));
     }
@@ -73,11 +76,14 @@ export function createPersistence(services, sliceKeys) {
       sliceReducers[sliceKey],
       omit(rootState[sliceKey], '_persist'),
     );
-    // Later rows are left out: in a full database they are unwritable until this change is stored.
+    // The active row must not be written before the list. Other rows are left out: in a full
+    // database they are unwritable until this change is stored.
     const slices = listChangedSlices({ ...rootState, [sliceKey]: nextState }).filter(
-      ([changedKey]) => sliceKeys.indexOf(changedKey) <= sliceKeys.indexOf(sliceKey),
+      ([changedKey]) => changedKey === sliceKey || changedKey === 'pastShifts',
     );
-    if (!(await writeSlices(slices)) || !isApplicable(store.getState())) return false;
+    // The higher limit lets a deletion bring an oversized shift down to a size that can be ended.
+    const isStored = await writeSlices(slices, MAX_ARCHIVE_ROW_LENGTH);
+    if (!isStored || !isApplicable(store.getState())) return false;
     actions.forEach((action) => store.dispatch(action));
     return true;
   }
@@ -134,7 +140,7 @@ export function createPersistence(services, sliceKeys) {
     areSlicesFileBacked: () => sliceKeys.every(isFileBacked),
     loadState: (targetStore) => enqueueTask(() => loadState(targetStore)),
     revokeKey: () => enqueueTask(revokeKey),
-    /** Undefined before the slice's first write, and after a failed one. */
+    /** Undefined while the content of the slice's row is unknown. */
     getStoredState: (sliceKey) => storedStates[sliceKey],
   };
 }
