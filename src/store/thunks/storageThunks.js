@@ -1,6 +1,7 @@
 import difference from 'lodash/difference.js';
 
 import { LoadError } from '../persistence/LoadError.js';
+import { selectPatientRecord } from '../selectors/patientSelectors.js';
 import {
   selectActiveShift,
   selectDeletedShiftIds,
@@ -77,6 +78,8 @@ export function deleteAllData() {
     const audioUris = selectReferencedAudioUris(getState());
     dispatch(stopDictation());
     dispatch(allDataDeleted());
+    // The selector holds its last record in memory until it is called again.
+    selectPatientRecord(getState(), null);
     // Loading deletes only the recordings on disk, which omits one that has yet to write a segment.
     await Promise.allSettled(audioUris.map((audioUri) => audioStore.deleteRecording(audioUri)));
     return dispatch(restoreState());

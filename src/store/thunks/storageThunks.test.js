@@ -5,6 +5,7 @@ import {
 } from '../../../test/createTestStore.js';
 import { createTestDevice } from '../../../test/fixtures/createTestDevice.js';
 import fixture from '../../../test/fixtures/storageVersion1.json';
+import { selectPatientRecord } from '../selectors/patientSelectors.js';
 import { selectActiveShift } from '../selectors/shiftSelectors.js';
 import { selectLoadFailureReason, selectLoadStatus } from '../selectors/storageSelectors.js';
 import { endShift, openShift } from './pastShiftThunks.js';
@@ -92,6 +93,13 @@ describe('deleteAllData', () => {
     const app = await device.startApp();
     await Promise.all([app.dispatch(thunk), app.dispatch(deleteAllData())]);
     await expectFreshInstall(device, app);
+  });
+
+  test('releases the last selected patient record', async () => {
+    const app = await (await createTestDevice(fixture)).startApp();
+    selectPatientRecord(app.getState(), 'patient-1');
+    await app.dispatch(deleteAllData());
+    expect(selectPatientRecord.lastResult()).toBeUndefined();
   });
 
   test('changes nothing when the key cannot be revoked', async () => {
