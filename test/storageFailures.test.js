@@ -60,6 +60,16 @@ test('a shift that cannot be deleted stays on home with a message', async () => 
   expect(screen.getByRole('button', { name: /^Open shift Jan 8 Night/ })).toBeOnTheScreen();
 });
 
+test('the screens stay covered while a deletion is being stored', async () => {
+  const { services } = await renderPatientList();
+  jest.spyOn(services.storage, 'setItem').mockReturnValue(new Promise(() => {}));
+  await pressButton('Shift options');
+  await pressButton('Delete shift');
+  await pressButton('Delete');
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /^Open shift/ })).toBeNull();
+});
+
 test('a full shift refuses a note and keeps its text', async () => {
   const notes = times(126, () => buildNote({ text: 'x'.repeat(10_000) }));
   await renderPatientDetail({ activeShift: { notes } });

@@ -11,15 +11,18 @@ export function usePatientDeletion(patient) {
   const dispatch = useDispatch();
   const confirmAction = useConfirmation();
   const showToast = useToast();
-  return async () => {
-    const isConfirmed = await confirmAction({
-      title: t('patients.deleteTitle', { patient: formatPatientTitle(patient) }),
-      message: t('patients.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
-    if (!isConfirmed) return false;
+
+  async function performDeletion() {
     const isDeleted = await dispatch(deletePatient(patient));
     showToast(t(isDeleted ? 'patients.deleted' : 'patients.deleteFailed'));
     return isDeleted;
-  };
+  }
+
+  return () =>
+    confirmAction({
+      title: t('patients.deleteTitle', { patient: formatPatientTitle(patient) }),
+      message: t('patients.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      onConfirm: performDeletion,
+    });
 }

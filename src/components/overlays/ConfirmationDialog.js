@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -17,16 +17,34 @@ function ConfirmationDialog({
   details,
   confirmLabel,
   cancelLabel = t('common.cancel'),
+  onConfirm,
 }) {
   const { colors } = useTheme();
   const { closeOverlay } = useCurrentOverlay();
   const titleRef = useRef(null);
+  const [isPending, setIsPending] = useState(false);
+
+  async function confirmDialog() {
+    if (!onConfirm) return closeOverlay(true);
+    setIsPending(true);
+    let result = false;
+    try {
+      result = await onConfirm();
+    } finally {
+      closeOverlay(result);
+    }
+  }
+
+  function cancelDialog() {
+    if (!isPending) closeOverlay(false);
+  }
+
   return (
     <OverlayModal
       titleRef={titleRef}
       animationIn="fadeIn"
       animationOut="fadeOut"
-      onDismiss={() => closeOverlay(false)}
+      onDismiss={cancelDialog}
     >
       <View
         role="alertdialog"
@@ -42,15 +60,23 @@ function ConfirmationDialog({
           {details}
         </ScrollView>
         <ButtonRow>
-          <Button variant="outlined" label={cancelLabel} onPress={() => closeOverlay(false)} />
-          <Button isDestructive label={confirmLabel} onPress={() => closeOverlay(true)} />
+          <Button
+            variant="outlined"
+            label={cancelLabel}
+            disabled={isPending}
+            onPress={cancelDialog}
+          />
+          <Button isDestructive label={confirmLabel} disabled={isPending} onPress={confirmDialog} />
         </ButtonRow>
       </View>
     </OverlayModal>
   );
 }
 
-/** Returns `confirmAction(dialogProps)`, which asks about an irreversible action and resolves to a boolean. */
+/**
+ * Returns `confirmAction(dialogProps)`, which asks about an irreversible action and resolves to a
+ * boolean. With an async `onConfirm`, the dialog covers the screens until that resolves to the result.
+ */
 export function useConfirmation() {
   const openOverlay = useOpenOverlay();
   return useCallback(

@@ -18,28 +18,37 @@ export function useShiftActions(shift) {
   const confirmAction = useConfirmation();
   const showToast = useToast();
 
-  async function confirmEnd() {
-    const isConfirmed = await confirmAction({
+  async function performEnd() {
+    const hasEnded = await dispatch(endShift());
+    if (hasEnded) navigation.popTo('Shifts');
+    showToast(t(hasEnded ? 'shifts.ended' : 'shifts.endFailed'));
+    return hasEnded;
+  }
+
+  async function performDeletion() {
+    navigation.popTo('Shifts');
+    const isDeleted = await dispatch(deleteShift(shift));
+    if (!isDeleted) showToast(t('shifts.deleteFailed'));
+    return isDeleted;
+  }
+
+  function confirmEnd() {
+    confirmAction({
       title: t('shifts.endTitle', { label: shift.label }),
       message: t('shifts.endMessage'),
       details: <UnfinishedWork />,
       confirmLabel: t('shifts.end'),
+      onConfirm: performEnd,
     });
-    if (!isConfirmed) return;
-    const hasEnded = await dispatch(endShift());
-    if (hasEnded) navigation.popTo('Shifts');
-    showToast(t(hasEnded ? 'shifts.ended' : 'shifts.endFailed'));
   }
 
-  async function confirmDelete() {
-    const isConfirmed = await confirmAction({
+  function confirmDelete() {
+    confirmAction({
       title: t('shifts.deleteTitle', { label: shift.label }),
       message: t('shifts.deleteMessage'),
       confirmLabel: t('common.delete'),
+      onConfirm: performDeletion,
     });
-    if (!isConfirmed) return;
-    navigation.popTo('Shifts');
-    dispatch(deleteShift(shift));
   }
 
   return {

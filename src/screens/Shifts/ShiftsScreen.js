@@ -18,7 +18,6 @@ import { PastShiftRow } from './PastShiftRow.js';
 import { ShiftsHeader } from './ShiftsHeader.js';
 import { StartShiftSheet } from './StartShiftSheet.js';
 import { SwipeableShift } from './SwipeableShift.js';
-import { useDeletionFailureToast } from './useDeletionFailureToast.js';
 
 function StartShiftButton() {
   const openOverlay = useOpenOverlay();
@@ -58,7 +57,6 @@ export function ShiftsScreen() {
   const activeShift = useSelector(selectActiveShift);
   const pastShifts = useSelector(selectPastShifts);
   const contentStyle = useContentStyle();
-  useDeletionFailureToast();
 
   function renderPastShift({ item, index }) {
     return (

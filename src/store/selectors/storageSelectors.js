@@ -18,9 +18,6 @@ export const selectLoadFailureReason = (state) => state.storage.loadFailureReaso
 /** True from a failed write until the whole state is stored. */
 export const selectHasWriteFailure = (state) => state.storage.hasWriteFailure;
 
-/** True from a failed `deleteShift` until the failure is shown. */
-export const selectHasShiftDeletionFailure = (state) => state.storage.hasShiftDeletionFailure;
-
 // Memoised by entity, so a keystroke measures only the entity that it changed.
 const getEntityByteLength = weakMapMemoize(
   (entity) => new TextEncoder().encode(JSON.stringify(entity)).length,

@@ -5,12 +5,7 @@ export const allDataDeleted = createAction('storage/allDataDeleted');
 
 export const storageSlice = createSlice({
   name: 'storage',
-  initialState: {
-    loadStatus: 'idle',
-    loadFailureReason: null,
-    hasWriteFailure: false,
-    hasShiftDeletionFailure: false,
-  },
+  initialState: { loadStatus: 'idle', loadFailureReason: null, hasWriteFailure: false },
   reducers: {
     loadStarted(state) {
       state.loadStatus = 'loading';
@@ -26,16 +21,7 @@ export const storageSlice = createSlice({
     writeFailureChanged(state, { payload: hasWriteFailure }) {
       state.hasWriteFailure = hasWriteFailure;
     },
-    shiftDeletionFailureChanged(state, { payload: hasShiftDeletionFailure }) {
-      state.hasShiftDeletionFailure = hasShiftDeletionFailure;
-    },
   },
 });
 
-export const {
-  loadStarted,
-  loadSucceeded,
-  loadFailed,
-  writeFailureChanged,
-  shiftDeletionFailureChanged,
-} = storageSlice.actions;
+export const { loadStarted, loadSucceeded, loadFailed, writeFailureChanged } = storageSlice.actions;

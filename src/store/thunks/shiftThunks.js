@@ -5,7 +5,6 @@ import { medicationSaved } from '../slices/medicationsSlice.js';
 import { pastShiftsDeleted } from '../slices/pastShiftsSlice.js';
 import { patientSaved } from '../slices/patientsSlice.js';
 import { activeShiftCleared, shiftStarted } from '../slices/shiftSlice.js';
-import { shiftDeletionFailureChanged } from '../slices/storageSlice.js';
 import { taskSaved } from '../slices/tasksSlice.js';
 
 function addCarriedRecord(record, shiftId) {
@@ -56,11 +55,5 @@ function deletePastShift(shiftId) {
 
 /** Resolves to whether the deletion is stored. Otherwise the shift is unchanged. */
 export function deleteShift({ id, status }) {
-  return async (dispatch) => {
-    const isDeleted = await dispatch(
-      status === 'active' ? deleteActiveShift(id) : deletePastShift(id),
-    );
-    dispatch(shiftDeletionFailureChanged(!isDeleted));
-    return isDeleted;
-  };
+  return status === 'active' ? deleteActiveShift(id) : deletePastShift(id);
 }
