@@ -45,6 +45,8 @@ test.each([
   ['MET was called', 'Rapid response'],
   ['pain 8/10 in left anterior chest', 'Chest pain'],
   ['blood coming out of his mouth', 'Bleeding'],
+  ['checked for pulse, none', 'Cardiac arrest'],
+  ['took all her sleeping pills at once', 'Overdose'],
   ['threatening suicide', 'Suicide risk'],
 ])('flags the synonym in "%s" as %s', (text, reason) => {
   expect(detectUrgentFindings(text)).toMatchObject([{ reason }]);
@@ -62,6 +64,8 @@ test.each([
   '?stroke',
   'could not stop the bleeding',
   'may have had a seizure',
+  'looking for source of bleeding',
+  'need to report a fall at 0300',
   'known epileptic had a seizure',
   '85 year old with chest pain',
   'gave ativan prn for seizure',

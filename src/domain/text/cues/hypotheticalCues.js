@@ -25,6 +25,7 @@ export const HYPOTHETICAL_CUES = {
 
     ~advise|warn|remind|explain to? the? ${CLINICIAN},
     called|calling|paged|bleeped|rang|phoned|came|went|pressed * to report|notify,
+    need|want|like|have to report a|an|fall,
     call|page placed|made|put|sent|to|from|light|bell * for|with,
     return to the? or|theatre|theater|cath|ir|icu * for`,
   conditional: `if|unless|whenever, in case, in the event, should ${PATIENT}|you|there|the|a|an|any,

@@ -60,7 +60,8 @@ export const CARDIAC_EVENTS = [
       ~rearrest, flatlined|lifeless, crash|arrest call|team, in|into pea, pea at|on|rhythm,
       chest|started|starting|doing compressions, compressions started|ongoing|commenced|in,
       no|without a? pulse|heartbeat, lost ${DETERMINER}|a? pulse|output, no cardiac output,
-      no signs of life, no longer has a pulse, heart stopped`,
+      no signs of life, no longer has a pulse, heart stopped,
+      ~check|feel|look for? a? pulse comma|-? none|nothing|absent`,
     pairs: [
       {
         subjects: 'carotid|heartbeat, a pulse, find|feel pulse, cardiac output',

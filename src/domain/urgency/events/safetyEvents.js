@@ -39,6 +39,7 @@ export const SAFETY_EVENTS = [
     phrases: `overdose|overdosed|od'd, opioid|opiate|heroin|intentional|an|${SUSPECTED} od,
       took|taken|swallowed|ingested a|the|an? whole|entire|handful bottle|packet|pack|box|of,
       ingested about? #, took|swallowed about? 10|12|15|16|20|24|30|40|50 paracetamol|pills|tablets,
+      took|taken|swallowed all of? ${DETERMINER} home|own|sleeping|pain ${MEDICINES} at once,
       swallowed|ingested|drank a|some? bleach|battery|batteries|razor|sanitizer,
       naloxone|narcan # mg|mcg iv|im? given, pinpoint pupils, pupils ${BE}? pinpoint`,
     pairs: [

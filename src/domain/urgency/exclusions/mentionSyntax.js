@@ -28,7 +28,8 @@ const CURRENT_STATES = createWordSet(`unresponsive unconscious unrousable unarou
   choking apneic apnoeic pulseless suicidal`);
 const STATE_NOUNS = createWordSet('ideation ideations thoughts episode episodes');
 const DEFINITE_PREFIXES = createVocabulary({
-  definite: `the|this|tonight|today, after|since|from|during|following|about|by|in ${POSSESSIVE}`,
+  definite: `the|this|tonight|today, source|cause of,
+    after|since|from|during|following|about|by|in ${POSSESSIVE}`,
   generic: 'none|more|recurrence|return|sign|signs of the',
 });
 const GENERIC_NOUNS = createWordSet('signs symptoms team heimlich');
