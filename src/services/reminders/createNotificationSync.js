@@ -9,25 +9,25 @@ function listIds(notifications) {
   return notifications.map(({ id }) => id);
 }
 
+function includesNotification(notifications, { id, title }) {
+  return notifications.some((other) => other.id === id && other.title === title);
+}
+
 async function applySchedule(notifier, notifications) {
   const pendingNotifications = await notifier.listPendingNotifications();
   const deliveredIds = await notifier.listDeliveredIds();
   const futureNotifications = notifications.filter(({ date }) => date > Date.now());
-  const retainedIds = listIds(
-    difference(notifications, futureNotifications.slice(MAX_PENDING_COUNT)),
-  );
+  const overflowNotifications = futureNotifications.slice(MAX_PENDING_COUNT);
+  const retainedIds = listIds(difference(notifications, overflowNotifications));
+  const stalePendingIds = difference(listIds(pendingNotifications), retainedIds);
+  const staleDeliveredIds = difference(deliveredIds, retainedIds);
   const missingNotifications = futureNotifications
     .slice(0, MAX_PENDING_COUNT)
-    .filter(
-      ({ id, title }) =>
-        !pendingNotifications.some((other) => other.id === id && other.title === title),
-    );
+    .filter((notification) => !includesNotification(pendingNotifications, notification));
 
   const removals = await Promise.allSettled([
-    ...difference(listIds(pendingNotifications), retainedIds).map((id) =>
-      notifier.cancelNotification(id),
-    ),
-    ...difference(deliveredIds, retainedIds).map((id) => notifier.dismissNotification(id)),
+    ...stalePendingIds.map((id) => notifier.cancelNotification(id)),
+    ...staleDeliveredIds.map((id) => notifier.dismissNotification(id)),
   ]);
   const additions = await Promise.allSettled(
     missingNotifications.map((notification) => notifier.scheduleNotification(notification)),
