@@ -1,12 +1,12 @@
 import { LoadError } from './LoadError.js';
 import { MAX_ARCHIVE_ROW_LENGTH } from './sizeLimits.js';
 
-const KEY_PREFIX = 'archive:';
+const ARCHIVE_KEY_PREFIX = 'archive:';
 
 export function listArchiveIds(rowKeys) {
   return rowKeys
-    .filter((rowKey) => rowKey.startsWith(KEY_PREFIX))
-    .map((rowKey) => rowKey.slice(KEY_PREFIX.length));
+    .filter((rowKey) => rowKey.startsWith(ARCHIVE_KEY_PREFIX))
+    .map((rowKey) => rowKey.slice(ARCHIVE_KEY_PREFIX.length));
 }
 
 /** The records of ended shifts, one row for each. A row is never changed, only replaced by a new id. */
@@ -20,12 +20,12 @@ export function createShiftArchive(rowStorage, persistence) {
       if (!persistence.getStoredState('pastShifts')) {
         throw new Error(`Cannot write archiveId "${archiveId}" before pastShifts is stored`);
       }
-      return rowStorage.writeRow(KEY_PREFIX + archiveId, records, MAX_ARCHIVE_ROW_LENGTH);
+      return rowStorage.writeRow(ARCHIVE_KEY_PREFIX + archiveId, records, MAX_ARCHIVE_ROW_LENGTH);
     });
   }
 
   function readRecords(archiveId) {
-    const rowKey = KEY_PREFIX + archiveId;
+    const rowKey = ARCHIVE_KEY_PREFIX + archiveId;
     return persistence.enqueueTask(async () => {
       // If this read failed on iOS, a slice without a file could not be written until a restart.
       if (!persistence.areSlicesFileBacked()) throw new LoadError('unreadable', rowKey);
@@ -49,7 +49,7 @@ export function createShiftArchive(rowStorage, persistence) {
       for (const archiveId of discardedArchiveIds) {
         if (storedShifts.some((shift) => shift.archiveId === archiveId)) continue;
         try {
-          await rowStorage.deleteRow(KEY_PREFIX + archiveId);
+          await rowStorage.deleteRow(ARCHIVE_KEY_PREFIX + archiveId);
           discardedArchiveIds.delete(archiveId);
         } catch {
           // The next call, or the next start, repeats the deletion.
