@@ -82,28 +82,48 @@ test('a transcript that arrives for a deleted note is dropped', async () => {
   expect(selectActiveNote(store.getState(), noteId)).toBeUndefined();
 });
 
-test('after the app is killed while recording, the note has its audio and can be retried', async () => {
-  const { store, services } = await recordTwoSeconds('working');
-  await store.dispatch(flushStoredData());
+describe('after the app is killed while recording', () => {
+  let restartedStore, services;
 
-  const restartedStore = await createLoadedStore(services);
-
-  expect(selectActiveNote(restartedStore.getState(), noteId)).toMatchObject({
-    transcriptStatus: 'failed',
-    durationMs: 2000,
+  beforeEach(async () => {
+    const app = await recordTwoSeconds('working');
+    await app.store.dispatch(flushStoredData());
+    services = app.services;
+    restartedStore = await createLoadedStore(services);
   });
-  expect(await countRecordings(services)).toBe(1);
+
+  test('the note can be retried', () => {
+    expect(selectActiveNote(restartedStore.getState(), noteId)).toMatchObject({
+      transcriptStatus: 'failed',
+      durationMs: 2000,
+    });
+  });
+
+  test('the audio is kept', async () => {
+    expect(await countRecordings(services)).toBe(1);
+  });
 });
 
-test('a stop during start leaves the microphone off and no note', async () => {
-  const { store, services } = await createShiftStore('silent');
-  const start = jest.spyOn(services.transcriber, 'start');
-  await Promise.all([
-    store.dispatch(startDictation({ patientId, noteId })),
-    store.dispatch(stopDictation()),
-  ]);
-  expect(start).not.toHaveBeenCalled();
-  expect(selectActiveNote(store.getState(), noteId)).toBeUndefined();
+describe('a stop during start', () => {
+  let store, startSpy;
+
+  beforeEach(async () => {
+    const app = await createShiftStore('silent');
+    store = app.store;
+    startSpy = jest.spyOn(app.services.transcriber, 'start');
+    await Promise.all([
+      store.dispatch(startDictation({ patientId, noteId })),
+      store.dispatch(stopDictation()),
+    ]);
+  });
+
+  test('leaves the microphone off', () => {
+    expect(startSpy).not.toHaveBeenCalled();
+  });
+
+  test('leaves no note', () => {
+    expect(selectActiveNote(store.getState(), noteId)).toBeUndefined();
+  });
 });
 
 test('a late start failure does not end the next recording', async () => {
@@ -123,14 +143,24 @@ test('a late start failure does not end the next recording', async () => {
   expect(selectDictation(store.getState()).isRecording).toBe(true);
 });
 
-test('undoing a confirmation restores the draft and removes its vitals', async () => {
-  const { store } = await createShiftStore('working');
-  store.dispatch(addNote({ id: noteId, patientId, text: 'temp 39', isDraft: true }));
-  store.dispatch(confirmVoiceNote(noteId));
-  store.dispatch(revertVoiceConfirmation(noteId));
-  expect(selectActiveNote(store.getState(), noteId)).toMatchObject({
-    text: 'temp 39',
-    isDraft: true,
+describe('undoing a confirmation', () => {
+  let store;
+
+  beforeEach(async () => {
+    ({ store } = await createShiftStore('working'));
+    store.dispatch(addNote({ id: noteId, patientId, text: 'temp 39', isDraft: true }));
+    store.dispatch(confirmVoiceNote(noteId));
+    store.dispatch(revertVoiceConfirmation(noteId));
   });
-  expect(store.getState().activeShift.vitals[patientId]).toEqual([]);
+
+  test('restores the draft', () => {
+    expect(selectActiveNote(store.getState(), noteId)).toMatchObject({
+      text: 'temp 39',
+      isDraft: true,
+    });
+  });
+
+  test('removes its vitals', () => {
+    expect(store.getState().activeShift.vitals[patientId]).toEqual([]);
+  });
 });
