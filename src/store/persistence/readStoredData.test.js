@@ -47,7 +47,7 @@ describe.each([
     }),
   },
   {
-    description: 'a damaged list of past shifts',
+    description: 'a corrupt list of past shifts',
     expectedReason: 'corrupt',
     contents: replaceRows({ 'persist:pastShifts': '{' }),
   },
@@ -146,7 +146,7 @@ test('only an orphan archive is removed at start', async () => {
   expect(await device.storage.getAllKeys()).toEqual(Object.keys(fixture.rows));
 });
 
-test('a damaged past shift does not block another', async () => {
+test('a corrupt past shift does not block another', async () => {
   const app = await (await createTestDevice(replaceRows({ [ARCHIVE_ROW_KEY]: 'AAAA' }))).startApp();
   await app.dispatch(endShift());
 
