@@ -1,3 +1,4 @@
+import { HISTORY_TAGS, NEGATION_TAGS } from '../../text/context.js';
 import { createVocabulary, createWordSet, findPhrases } from '../../text/vocabulary.js';
 import { listEventMentions } from '../../urgency/listEventMentions.js';
 import { hasNearbyWord, hasOrderWord } from './tokenQueries.js';
@@ -6,8 +7,8 @@ import { isCriticalClaim } from './vitalClaims.js';
 // In order of precedence.
 const SCOPE_TAGS_BY_ASSERTION = {
   hypothetical: createWordSet('conditional hypothetical'),
-  negated: createWordSet('negated denied negatedVerb'),
-  history: createWordSet('history historyModifier'),
+  negated: NEGATION_TAGS,
+  history: HISTORY_TAGS,
 };
 const RECURRENCE_WORDS = createWordSet('further more other new repeat recurrent additional active');
 const CONDITION_WORDS = createWordSet('if unless should');
