@@ -110,6 +110,6 @@ export function listReportEntries({ notes, vitals }, getNoteAnnotation = createN
       .filter(({ measure }) => entry.isUnconfirmed || !recurringMeasures.includes(measure));
     const hasUrgentLine = entry.isUrgentNote || urgentReadings.length > 0;
     const urgentQuote = hasUrgentLine ? getUrgentQuote(entry) : null;
-    return { urgentReadings, hasUrgentLine, urgentQuote, ...entry };
+    return { urgentReadings, urgentQuote, ...entry };
   });
 }

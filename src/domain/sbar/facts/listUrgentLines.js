@@ -83,7 +83,7 @@ export function listUrgentLines(entries, vitals, options) {
       buildRecurringItem(measure, vitals, options),
     ),
     ...entries
-      .filter(({ hasUrgentLine }) => hasUrgentLine)
+      .filter(({ urgentQuote }) => urgentQuote !== null)
       .map((entry) => buildEntryItem(entry, options)),
   ];
   // sortNewestFirst reverses items of equal time.
