@@ -1,5 +1,5 @@
 import { isNameAfterCue } from './isNameAfterCue.js';
-import { joinAlternatives, RELATIVE } from './patternSources.js';
+import { joinAlternatives, PARENT, RELATIVE } from './patternSources.js';
 import { readNameWords } from './readNameWords.js';
 import { readPrecedingContext } from './readPrecedingContext.js';
 
@@ -36,8 +36,7 @@ const CUE_PATTERN = new RegExp(
   'gi',
 );
 // These often precede a diagnosis or another noun: "mother Sjogrens", "carer strain".
-const NOUN_MODIFIER_PATTERN =
-  /mother|father|mum|mom|dad|parent|child|kid|twin|care|visitor|relative/i;
+const NOUN_MODIFIER_PATTERN = new RegExp(`${PARENT}|child|kid|twin|care|visitor|relative`, 'i');
 const PLURAL_PATTERN = /(?:[^i]s|children|are)$/i;
 const LIST_SEPARATOR_PATTERN = /^(?:,? (?:and|&) |, ?|\/)/i;
 const MAX_LIST_NAME_COUNT = 10;

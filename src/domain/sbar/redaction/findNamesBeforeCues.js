@@ -1,6 +1,6 @@
 import takeRightWhile from 'lodash/takeRightWhile.js';
 
-import { RELATIVE } from './patternSources.js';
+import { BIRTH_ORDER, PARENT, RELATIVE } from './patternSources.js';
 import { readFollowingContext } from './readFollowingContext.js';
 import { dropSurnamePrefixes, readNameWords } from './readNameWords.js';
 import { readPrecedingContext } from './readPrecedingContext.js';
@@ -11,7 +11,7 @@ const { raw } = String;
 const MAX_NAME_LENGTH = 60;
 const MAX_CONTEXT_LENGTH = 60;
 
-const OWNER = raw`(?:his|her|their|(?:the\s)?(?:pt|patient)['’]?s|the)\s(?:(?:eld|old|young)e(?:r|st)\s)?`;
+const OWNER = raw`(?:his|her|their|(?:the\s)?(?:pt|patient)['’]?s|the)\s(?:${BIRTH_ORDER}\s)?`;
 // "niece", "Mrs"
 const ROLE = raw`(?:${RELATIVE}|mrs?|miss)(?![\w'’])`;
 // The text between a name and its role.
@@ -25,7 +25,7 @@ const CUE_PATTERN = new RegExp(
 );
 const WORD_PATTERN = /(?<![\p{L}\p{M}\d'’[/-])\p{L}[\p{L}\p{M}'’-]*/gu;
 // A family history puts a diagnosis before these: "Sjogrens (mother)".
-const PARENT_PATTERN = /mother|father|mum|mom|dad|parent/i;
+const PARENT_PATTERN = new RegExp(PARENT, 'i');
 
 // ")", "/POA)", ", [phone]"
 const BRACKET_END_PATTERN = /^(?:(?:\/|, | and )[\w ]{2,20})?\)|^,? \[/;

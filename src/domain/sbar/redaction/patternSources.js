@@ -22,6 +22,9 @@ const CONTACT_WORD = joinAlternatives(raw`(?:boy|girl)?friend neighbou?r (?:room
 
 /** A relative or another personal contact: "stepson", "sisters-in-law", "next of kin". */
 export const RELATIVE = raw`(?:${KINSHIP_PREFIX}${KINSHIP_WORD}s?(?:[\s-]in[\s-]law)?|${CONTACT_WORD}s?)`;
+export const PARENT = joinAlternatives('mother father mum mom dad parent');
+/** "eldest", "younger" */
+export const BIRTH_ORDER = '(?:eld|old|young)e(?:r|st)';
 
 export const CLAUSE_END = raw` ?(?:$|[\n.,;:!?()"”–—-])`;
 /** Optional words before a verb or a state: "was not ", "will be ". */

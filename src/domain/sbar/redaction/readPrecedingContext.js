@@ -1,13 +1,13 @@
 import { isTechnicalWord } from './nonNameWords.js';
 import { normalizeSpaces } from './normalizeSpaces.js';
-import { joinAlternatives } from './patternSources.js';
+import { BIRTH_ORDER, joinAlternatives } from './patternSources.js';
 
 const { raw } = String;
 
 const MAX_LOOKBEHIND_LENGTH = 80;
 
 // "his ", "the pt's eldest "
-const DETERMINERS = raw`(?:(?:the|his|her|their|(?:pt|patient)['’]?s?|(?:eld|old|young)e(?:r|st)) ){0,3}`;
+const DETERMINERS = raw`(?:(?:the|his|her|their|(?:pt|patient)['’]?s?|${BIRTH_ORDER}) ){0,3}`;
 const CONTACT_VERB =
   joinAlternatives(raw`(?:spoke|spoken|speak|talked|discussed|met)\s(?:to|with|w/)
   d/w call(?:ed)? phoned? ring rang contact(?:ed)? updated? notif(?:y|ied) (?:visited|accompanied)\sby
