@@ -15,13 +15,16 @@ function buildCarriedRecord(recordOverrides) {
   return carryOverRecord(buildPatientRecord(recordOverrides), options);
 }
 
-test('the patient is a new record that needs checking against the chart', () => {
+test('the patient is a new record of the new shift', () => {
   expect(buildCarriedRecord().patient).toMatchObject({
     id: expect.stringMatching(/^new-/),
     shiftId: 'shift-2',
     alias: 'R.M.',
-    needsChartCheck: true,
   });
+});
+
+test('the patient needs checking against the chart', () => {
+  expect(buildCarriedRecord().patient.needsChartCheck).toBe(true);
 });
 
 test('active and held medications are carried over, and stopped ones are not', () => {
@@ -32,11 +35,16 @@ test('active and held medications are carried over, and stopped ones are not', (
   ]);
 });
 
-test('only open tasks are carried over, with the new patientId', () => {
-  const { patient, tasks } = buildCarriedRecord({
+test('only open tasks are carried over', () => {
+  const { tasks } = buildCarriedRecord({
     tasks: [buildTask({ title: 'Open' }), buildTask({ completed: true })],
   });
-  expect(tasks).toMatchObject([{ title: 'Open', patientId: patient.id }]);
+  expect(tasks).toMatchObject([{ title: 'Open' }]);
+});
+
+test('a carried-over task has the new patientId', () => {
+  const { patient, tasks } = buildCarriedRecord({ tasks: [buildTask()] });
+  expect(tasks).toMatchObject([{ patientId: patient.id }]);
 });
 
 test('the last-given time is cleared', () => {
