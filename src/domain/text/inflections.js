@@ -1,14 +1,11 @@
+// Add an irregular verb here before a vocabulary inflects it.
 const IRREGULAR_FORMS = new Map(
-  `become became, begin began begun beginning, bite bit bitten, bleed bled, blow blew blown,
-  bring brought, catch caught, come came, commit committed committing,
-  control controlled controlling, counsel counselled counselling, die dying, do did done,
-  dream dreamt, drink drank drunk, fall fell fallen, feel felt, fight fought, find found,
+  `bleed bled, come came, commit committed committing, control controlled controlling,
+  counsel counselled counselling, dream dreamt, fall fell fallen, feel felt, find found,
   get got gotten, give gave given, go went gone, hang hung, have has had, hear heard, hold held,
-  keep kept, know knew known, lead led, lie lying lay laying, lose lost, make made, meet met,
-  occur occurred occurring, recur recurred recurring, ring rang rung, rise rose risen, run ran,
-  say said, see saw seen, shake shook shaken, show shown, sit sat, slide slid, speak spoke,
-  spit spat, strike struck, swell swollen, take took taken, teach taught, tell told,
-  think thought, throw threw thrown, understand understood, wake woke woken`
+  know knew known, lose lost, meet met, occur occurred occurring, recur recurred recurring,
+  run ran, say said, see saw seen, show shown, slide slid, speak spoke, spit spat, strike struck,
+  take took taken, teach taught, throw threw thrown, wake woke woken`
     .split(',')
     .map((entry) => entry.trim().split(' '))
     .map(([word, ...forms]) => [word, forms]),

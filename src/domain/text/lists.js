@@ -24,7 +24,7 @@ function isListItem(itemTokens, precedesDisjunction) {
   return itemTokens[0]?.text !== 'on' && !itemTokens.some(isStatementWord);
 }
 
-function describeItem(tokens, clause, nextItem) {
+function classifyClause(tokens, clause, nextItem) {
   if (tokens[clause.start].text !== ',') return clause;
   const items = tokens.slice(clause.start + 1, clause.end);
   const disjunctionIndex = items.findIndex(({ text }) => DISJUNCTIONS.has(text));
@@ -48,7 +48,7 @@ function describeItem(tokens, clause, nextItem) {
 export function markListItems(tokens, clauses) {
   const items = [];
   for (let index = clauses.length - 1; index >= 0; index -= 1) {
-    items.push(describeItem(tokens, clauses[index], items.at(-1)));
+    items.push(classifyClause(tokens, clauses[index], items.at(-1)));
   }
   items.reverse().forEach((item, index) => {
     if (!item.isListItem) return;

@@ -7,7 +7,7 @@ import {
   MEASUREMENTS,
   OBJECTS,
 } from './nouns.js';
-import { createDrugPair, WORKUP } from './signWords.js';
+import { createDrugPair, ROUTINE_PROTOCOL, WORKUP } from './signWords.js';
 
 /** What an unresponsive patient fails to respond to. */
 export const STIMULI =
@@ -94,7 +94,7 @@ export const CONSCIOUSNESS_EVENTS = [
       fitting well|fine|ok|okay|poorly|properly|better|badly|loosely|snugly, a fit of,
       ${OBJECTS}|${APPLIANCES} ${BE}? not? fitting, a|for|ill|loose|tight|poorly|well fitting`,
     precautionNouns: `~pad|bumper|med|medication|medicine|drug|helmet|dog|alarm|mat,
-      protocol $, protocol on|ordered|continued|continues|maintained,
+      ${ROUTINE_PROTOCOL},
       plan|watch|monitoring|control|threshold|history|hx,
       rescue|first ~med|medication|plan|aid`,
     routinePhrases: `seizure ${WORKUP}, seizures are|have? been? well? controlled`,

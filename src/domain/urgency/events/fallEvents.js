@@ -1,6 +1,6 @@
 import { DETERMINER, PATIENT, PATIENT_OBJECT, SIDE, WEEKDAY } from '../../text/wordClasses.js';
 import { MEASUREMENTS, OBJECTS } from './nouns.js';
-import { LATER_DAY } from './signWords.js';
+import { LATER_DAY, ROUTINE_PROTOCOL } from './signWords.js';
 
 const ROOM = 'bathroom|br|bedroom|shower|toilet|hall|hallway|corridor|doorway';
 const FLOOR = `${DETERMINER}? ${ROOM}? floor|flr|ground|lino|carpet|tiles|deck`;
@@ -62,7 +62,7 @@ export const FALL_EVENTS = [
       niagara|victoria|great|cedar|sioux|idaho|wichita|klamath|glens|cuyahoga|twin falls`,
     precautionNouns: `~alarm|sensor|mat|sock|band|star|magnet|score|scale|measure|intervention,
       ~assessment|referral, history|hx,
-      protocol $, protocol on|ordered|continued|continues|maintained,
+      ${ROUTINE_PROTOCOL},
       plan|team|nurse|program|programme|huddle|monitoring|watch|rounds|alert|bay`,
     routinePhrases: `s/p|post fall at home, s/p|post fall ${LATER_DAY},
       in|here with|for recurrent? falls, ~fall x? #? in|within the? last|past #? months|year|years,

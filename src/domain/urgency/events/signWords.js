@@ -5,6 +5,7 @@ export const SUSPECTED = '?|query|possible|probable|potential|likely|suspect|sus
 export const ENLARGING = 'expanding|enlarging|growing|ballooning, getting|got bigger|larger';
 export const LATER_DAY = 'day 2|3|4|5|6|7|8|9|10';
 export const WORKUP = 'workup|w/u|eval|evaluation';
+export const ROUTINE_PROTOCOL = 'protocol $, protocol on|ordered|continued|continues|maintained';
 export const SUMMONED = `called|calling|paged|bleeped|activated|summoned|attended|attending,
   arrived|here, at|to the? bedside, en route, on the|their way, put out`;
 

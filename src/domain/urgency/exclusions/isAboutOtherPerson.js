@@ -9,7 +9,7 @@ import {
 } from '../../text/vocabulary.js';
 import { DETERMINER, PATIENT_OBJECT, POSSESSIVE } from '../../text/wordClasses.js';
 import { isAttached } from './listScopes.js';
-import { isCurrentState, isPastTense, isReported, MODIFIERS } from './mentionSyntax.js';
+import { isCurrentState, isModifier, isPastTense, isReported } from './mentionSyntax.js';
 
 const MAX_DISTURBANCE_DISTANCE = 10;
 
@@ -66,7 +66,7 @@ function isExperiencer(tokens, mention, scope) {
     return gap.at(-1)?.text !== 'her' && isAttached(tokens, mention, scope);
   return hasWord(gap, EXPERIENCE_WORDS)
     ? !RESPONSE_VERBS.has(gap.at(-1).text)
-    : gap.every(({ text }) => MODIFIERS.has(text));
+    : gap.every(isModifier);
 }
 
 // "seizures in a cousin", "woken by a code blue next door", but not "fall in the next room"

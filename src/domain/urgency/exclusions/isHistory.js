@@ -135,7 +135,7 @@ function hasRemoteTime(analyzedText, mention) {
   return !hasRecentPrefix && followingCues.every(isRemote);
 }
 
-/** True when the mention is listed as history, or dated before yesterday. */
+/** True when the mention is listed as history, or dated by a `remoteTime` cue. */
 export function isHistory(analyzedText, mention) {
   return isInHistoryScope(analyzedText, mention) || hasRemoteTime(analyzedText, mention);
 }

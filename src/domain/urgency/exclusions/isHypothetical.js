@@ -63,12 +63,13 @@ function isInHypotheticalScope(tokens, mention) {
   // "called to see if he was up and found him on the floor"
   if (mention.scopes.some(({ tag }) => tag === 'conditional'))
     return !(isPastTense(tokens, mention) && tokens[mention.start - 1].text === 'and');
+  if (listScopes(tokens, mention, HYPOTHETICAL_TAGS).length === 0) return false;
   const isActual =
     isPastTense(tokens, mention) ||
     isDefinite(tokens, mention) ||
     isDoseReason(tokens, mention) ||
     tokens[mention.end]?.text === 'since';
-  return !isActual && listScopes(tokens, mention, HYPOTHETICAL_TAGS).length > 0;
+  return !isActual;
 }
 
 // "any further bleeding", "might fall", but not "may have fallen"

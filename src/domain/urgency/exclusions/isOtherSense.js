@@ -59,8 +59,10 @@ const PATIENT_INVOLVEMENT = createVocabulary({
   involved: `on|onto|against|with|transferring|helping|lifting ${PATIENT_OBJECT} $,
     on|onto|hit|hitting ${DETERMINER}? head|face|knees|hip, out of bed`,
 });
-// A measurement cannot fall in a place: "low BP fell in the bathroom".
-const PLACES = createWordSet('floor ground bathroom shower toilet hall hallway corridor commode');
+// A measurement has no location: "low BP fell in the bathroom".
+const LOCATIONS = createWordSet(
+  'floor ground bathroom shower toilet hall hallway corridor commode',
+);
 const MEASUREMENTS = new Set(nouns.MEASUREMENTS.split('|'));
 
 const SEASON_PREFIXES = createVocabulary({
@@ -102,8 +104,8 @@ function hasOtherSubject(tokens, mention) {
   if (!SUBJECT_RULES.some(({ verbs, subjects }) => verbs.has(verb) && subjects.has(subject)))
     return false;
   const predicate = getTokensFrom(tokens, mention.start, MAX_CLAUSE_LENGTH);
-  const isInPlace = MEASUREMENTS.has(subject) && hasWord(predicate, PLACES);
-  return !isInPlace && findPhrases(PATIENT_INVOLVEMENT, predicate).length === 0;
+  const hasLocation = MEASUREMENTS.has(subject) && hasWord(predicate, LOCATIONS);
+  return !hasLocation && findPhrases(PATIENT_INVOLVEMENT, predicate).length === 0;
 }
 
 // "surgery in the fall", but not "hurt her wrist in the fall"

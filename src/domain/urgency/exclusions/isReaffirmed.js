@@ -1,5 +1,5 @@
 import { getTokensFrom, isClauseSeparator, isSentenceSeparator } from '../../text/clauses.js';
-import { listTimeCues } from '../../text/context.js';
+import { HISTORY_TAGS, listTimeCues } from '../../text/context.js';
 import {
   createVocabulary,
   createWordSet,
@@ -38,7 +38,7 @@ function isRecurrenceAt(tokens, contexts, index) {
   const nextToken = tokens[end];
   const isPronoun =
     !nextToken || isClauseSeparator(nextToken) || ADVERBIAL_WORDS.has(nextToken.text);
-  const isCancelled = contexts[index].scopes.some(({ tag }) => !tag.startsWith('history'));
+  const isCancelled = contexts[index].scopes.some(({ tag }) => !HISTORY_TAGS.has(tag));
   const clauseEnd = end + getTokensFrom(tokens, end, MAX_SUFFIX_LENGTH).length;
   const isRemote = listTimeCues(contexts, index, clauseEnd).some(({ tag }) => tag === 'remoteTime');
   return isPronoun && !isCancelled && !isRemote;

@@ -1,8 +1,13 @@
-import { getTokensBefore, getTokensFrom } from '../../text/clauses.js';
+import { getTokensFrom } from '../../text/clauses.js';
 import { createVocabulary, createWordSet, matchPhrase } from '../../text/vocabulary.js';
-import { isCurrentState, isPastTense, LIST_JOINERS, MODIFIERS } from './mentionSyntax.js';
+import {
+  findPhraseStart,
+  isCurrentState,
+  isModifier,
+  isPastTense,
+  LIST_JOINERS,
+} from './mentionSyntax.js';
 
-const MAX_MODIFIER_COUNT = 4;
 const MAX_VERB_CUE_DISTANCE = 2;
 
 const MODIFIER_PATTERN = /..(?:al|ic|ive|ous|ary|ent|able|ible|oid|ly)$/;
@@ -25,15 +30,9 @@ const OWN_DETAILS = createVocabulary({
  * True when only modifiers separate the mention from the cue of `scope`, or from a word or symbol
  * that continues the cue's phrase: "no exertional chest pain", "no fever or chest pain".
  */
-export function isAttached(tokens, { start }, scope) {
-  const isModifier = ({ text }) => MODIFIERS.has(text) || MODIFIER_PATTERN.test(text);
-  const modifiers = getTokensBefore(
-    tokens,
-    start,
-    MAX_MODIFIER_COUNT,
-    (token) => !isModifier(token),
-  );
-  const phraseStart = start - modifiers.length;
+export function isAttached(tokens, mention, scope) {
+  const isAdjective = (token) => isModifier(token) || MODIFIER_PATTERN.test(token.text);
+  const phraseStart = findPhraseStart(tokens, mention, isAdjective);
   if (phraseStart <= scope.end) return true;
   const { kind, text } = tokens[phraseStart - 1];
   return kind === 'symbol' || ATTACHING_WORDS.has(text);

@@ -11,8 +11,7 @@ const MAX_MODIFIER_COUNT = 4;
 const MAX_AUXILIARY_COUNT = 3;
 const MAX_OVERLAP_DISTANCE = 6;
 
-export const MODIFIERS =
-  createWordSet(`further more other new recurrent repeat possible potential active
+const MODIFIERS = createWordSet(`further more other new recurrent repeat possible potential active
   acute obvious overt significant major minor serious severe heavy light mild excessive unusual
   abnormal increased worsening sudden fresh upper lower gi gastrointestinal rectal vaginal internal
   brain intracranial cerebral`);
@@ -42,15 +41,19 @@ function countWordsFrom(tokens, index, maxCount, words) {
   return getTokensFrom(tokens, index, maxCount, ({ text }) => !words.has(text)).length;
 }
 
+export function isModifier({ text }) {
+  return MODIFIERS.has(text);
+}
+
+/** Returns the start of the mention's noun phrase, whose adjectives satisfy `isAdjective`. */
+export function findPhraseStart(tokens, { start }, isAdjective = isModifier) {
+  const isBoundary = (token) => !isAdjective(token);
+  return start - getTokensBefore(tokens, start, MAX_MODIFIER_COUNT, isBoundary).length;
+}
+
 /** Returns the phrase before the mention and its adjectives: "any" in "any further GI bleeding". */
-export function matchPrefix(vocabulary, tokens, { start }) {
-  const modifiers = getTokensBefore(
-    tokens,
-    start,
-    MAX_MODIFIER_COUNT,
-    ({ text }) => !MODIFIERS.has(text),
-  );
-  return matchPhraseBefore(vocabulary, tokens, start - modifiers.length);
+export function matchPrefix(vocabulary, tokens, mention) {
+  return matchPhraseBefore(vocabulary, tokens, findPhraseStart(tokens, mention));
 }
 
 /** Returns the end of the mention's noun phrase, as in "seizure activity this shift". */
