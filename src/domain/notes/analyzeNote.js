@@ -52,6 +52,7 @@ export function analyzeNote({
     readings: includedReadings,
     rejectedReadings,
     detectedReasons,
+    activeReasons,
     isUrgent,
     urgentReason: isUrgent ? activeReasons.join(', ') || MANUAL_URGENT_REASON : null,
   };

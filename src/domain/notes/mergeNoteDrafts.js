@@ -3,10 +3,6 @@ import union from 'lodash/union.js';
 
 import { analyzeNote } from './analyzeNote.js';
 
-function listActiveReasons(draft) {
-  return difference(analyzeNote(draft).detectedReasons, draft.dismissedReasons);
-}
-
 /** Joins two drafts. A finding stays dismissed only if neither draft is flagged for it. */
 export function mergeNoteDrafts(first, second) {
   return {
@@ -15,7 +11,7 @@ export function mergeNoteDrafts(first, second) {
     isMarkedUrgent: first.isMarkedUrgent || second.isMarkedUrgent,
     dismissedReasons: difference(
       union(first.dismissedReasons, second.dismissedReasons),
-      [first, second].flatMap(listActiveReasons),
+      [first, second].flatMap((draft) => analyzeNote(draft).activeReasons),
     ),
   };
 }

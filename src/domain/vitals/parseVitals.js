@@ -35,8 +35,8 @@ function buildReading(annotation, link) {
 /**
  * Returns the vital signs in `annotation`. Within each measure, `readings` are in the order taken.
  * `rejectedReadings` holds `{ measure, valueText, reason, isCritical, startIndex, endIndex }` for
- * each value that is 'implausible', a 'range' or 'ambiguous'. It is critical if it is past a
- * threshold and only its time or measure is uncertain, or if it is a range that is.
+ * each value that is 'implausible', a 'range' or 'ambiguous'. `isCritical` can be true only for
+ * a range, or for a value whose time or measure is uncertain.
  */
 export function findReadings(annotation) {
   const links = STEPS.reduce((stepLinks, runStep) => runStep(annotation, stepLinks), []);

@@ -136,22 +136,31 @@ function isFromEarlierDay({ tokens }, contexts, { start, end, prefix, suffix, se
   );
 }
 
+/** True for a critical value that is neither a range nor a comparator's bound. */
+export function isExactCriticalValue(annotation, { measure, quantity }) {
+  return (
+    !quantity.isRange &&
+    !findComparator(annotation, quantity) &&
+    buildBoundReadings(measure, quantity).some(isCriticalReading)
+  );
+}
+
 // Without punctuation a cue may belong to another word: "surgery yesterday temp 39.2", "will notify
 // MD BP 82/40". A comparator, a condition or a goal noun leaves no such doubt.
 function isPossibleCriticalReading(annotation, contexts, link) {
-  const { measure, quantity, prefix, infix, start, hasLabel } = link;
-  if (!hasLabel || quantity.isRange || findComparator(annotation, quantity)) return false;
+  const { prefix, infix, start, hasLabel } = link;
+  if (!hasLabel || !isExactCriticalValue(annotation, link)) return false;
   if (isConditional(contexts, link) || hasWord([...prefix, ...infix], UNAMBIGUOUS_CUE_WORDS))
     return false;
   const cues = findPhrases(LEADING_CUES, prefix);
-  const hasOtherSubject = prefix.some(
+  // Another subject is any word that is no connector or cue.
+  return prefix.some(
     (token, offset) =>
       token.kind === 'word' &&
       !isConnector(token) &&
       !contexts[start - prefix.length + offset].cue &&
       !cues.some((cue) => offset >= cue.start && offset < cue.end),
   );
-  return hasOtherSubject && buildBoundReadings(measure, quantity).some(isCriticalReading);
 }
 
 // "Yesterday, BP 120/80"

@@ -62,8 +62,8 @@ function listUsualMeasures({ unit, numbers: [value] }) {
   return ranges.map(({ measure }) => measure);
 }
 
-// In "92, 82" the second value could be a low saturation, so it does not settle the pulse.
-function listSettledMeasures(quantity, index, quantities) {
+// In "92, 82" the second value could be a low saturation, so it is not resolved as the heart rate.
+function listResolvedMeasures(quantity, index, quantities) {
   const measures = listUsualMeasures(quantity);
   const mayBeSaturation =
     measures[0] === 'heartRate' &&
@@ -74,7 +74,7 @@ function listSettledMeasures(quantity, index, quantities) {
 
 // A value is stored only if it fits one free measure that no other value fits.
 function linkBareValues(quantities, linkedMeasures) {
-  const usedMeasures = [...linkedMeasures, ...quantities.flatMap(listSettledMeasures)];
+  const usedMeasures = [...linkedMeasures, ...quantities.flatMap(listResolvedMeasures)];
   const measureLists = quantities
     .map(listUsualMeasures)
     .map((measures) => difference(measures, measures.length > 1 ? usedMeasures : linkedMeasures));

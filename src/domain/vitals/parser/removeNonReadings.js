@@ -1,13 +1,15 @@
 import { listTimeCues } from '../../text/context.js';
 import { createWordSet, hasWord, matchPhrase } from '../../text/vocabulary.js';
-import { isCriticalReading } from '../measures.js';
-import { classifyLink, PRESENT_WORDS, TRAILING_CUES } from './classifyLink.js';
-import { findComparator } from './rejections.js';
-import { buildBoundReadings } from './values.js';
+import {
+  classifyLink,
+  isExactCriticalValue,
+  PRESENT_WORDS,
+  TRAILING_CUES,
+} from './classifyLink.js';
 
 const LIST_JOINERS = createWordSet(', or and / & the his her their');
 const CONJUNCTIONS = createWordSet('and or');
-const AIM_WORDS = createWordSet('goal goals target targets aim aiming');
+const TARGET_WORDS = createWordSet('goal goals target targets aim aiming');
 
 function continuesList({ separation, infix }) {
   if (!separation) return false;
@@ -21,14 +23,6 @@ function isFromToday(annotation, { start, end, suffix }) {
   return cues.some(({ tag }) => tag === 'present');
 }
 
-function isExactCriticalValue(annotation, { measure, quantity }) {
-  return (
-    !quantity.isRange &&
-    !findComparator(annotation, quantity) &&
-    buildBoundReadings(measure, quantity).some(isCriticalReading)
-  );
-}
-
 // A cue before a link may head a list, whose further measures get its `status`.
 function startList(link, previousLink, { status, cueKind }) {
   const { measure, prefix, hasLabel } = link;
@@ -38,21 +32,21 @@ function startList(link, previousLink, { status, cueKind }) {
   const isAdjective = cueKind === 'reference' && hasLabel;
   const hasLeadingCue = cueKind === 'dateClause' || (cueKind && prefix.length > 0);
   if (!hasLeadingCue || isAdjective) return null;
-  const isAim = hasWord(prefix, AIM_WORDS);
-  if (isAim && isComment) return null;
+  const isTarget = hasWord(prefix, TARGET_WORDS);
+  if (isTarget && isComment) return null;
   // After "yesterday BP 120/80", "HR 72" may be from either day.
   return {
     status: cueKind === 'order' ? status : 'ambiguous',
     measures: [measure],
     hasLabel,
-    isAim,
+    isTarget,
   };
 }
 
 function isListMember(annotation, list, link) {
   if (!continuesList(link) || list.measures.includes(link.measure)) return false;
   if (link.hasLabel && !list.hasLabel) return false;
-  if (list.isAim && isExactCriticalValue(annotation, link)) return false;
+  if (list.isTarget && isExactCriticalValue(annotation, link)) return false;
   return list.status === 'excluded' || !isFromToday(annotation, link);
 }
 
