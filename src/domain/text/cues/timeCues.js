@@ -21,7 +21,7 @@ export const TIME_CUES = {
     prior to, year|years|yr|month|week|day old, the|half|quarter|walked|walking past,
     previous|prior|past #? shift|hour|hours|hrs|night|nurse|rn,
     ${PERSON} is? in ${POSSESSIVE} early|mid|late? #,
-    is|was|being|been admitted`,
+    is|was|being|been admitted, as a young|little|small? ${CHILD} ran|walked|came|bumped|pushed|was`,
   history: `history|hx|h/o|pmh|pmhx|phx|psh|background|b/g, outgrew|outgrown,
     used to have|get|be|suffer|fall|faint|pass|black|bleed|seize|self,
     allergy|allergies :|-|(, allergy|allergic to, previously had|seen|evaluated|treated|admitted`,

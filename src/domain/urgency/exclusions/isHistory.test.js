@@ -53,6 +53,7 @@ describe('a time after the event', () => {
     'Fell two summers ago and fell again tonight',
     'Fell in the winter garden',
     'Pt fell as a student nurse was walking him',
+    'Fell as a toddler ran past',
     'Overdose in youth hostel',
     'Fell not long ago',
     'Fall 2010, MD aware',
