@@ -2,20 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 import { useNow } from '../hooks/useNow.js';
-import { useOpenOverlay } from '../hooks/useOverlay.js';
 import { usePatient } from '../hooks/usePatientRecord.js';
 import { useVitalEntryDeletion } from '../hooks/useVitalEntryDeletion.js';
 import { t } from '../i18n/index.js';
 import { selectNotes } from '../store/selectors/patientSelectors.js';
 import { formatEntrySubtitle } from './displayText.js';
-import { NoteEditSheet } from './notes/NoteEditSheet.js';
+import { useNoteEditor } from './notes/useNoteEditor.js';
 import { ActionSheet } from './overlays/ActionSheet.js';
-import { VoiceDraftSheet } from './voice/VoiceDraftSheet.js';
 
 export function VitalEntryActionsSheet({ entry }) {
   const { patientId, noteId } = entry;
   const navigation = useNavigation();
-  const openOverlay = useOpenOverlay();
+  const openNoteEditor = useNoteEditor();
   const deleteEntry = useVitalEntryDeletion(entry);
   const note = useSelector((state) =>
     selectNotes(state, patientId).find(({ id }) => id === noteId),
@@ -24,9 +22,8 @@ export function VitalEntryActionsSheet({ entry }) {
 
   // A note's entries are derived from its text, so they are edited through the note.
   function editEntry() {
-    if (!note) navigation.navigate('VitalsEdit', { patientId, entryId: entry.id });
-    else if (note.isDraft) openOverlay(<VoiceDraftSheet patientId={patientId} noteId={noteId} />);
-    else openOverlay(<NoteEditSheet note={note} />);
+    if (note) openNoteEditor(note);
+    else navigation.navigate('VitalsEdit', { patientId, entryId: entry.id });
   }
 
   const actions = [

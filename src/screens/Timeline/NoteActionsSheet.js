@@ -2,11 +2,10 @@ import { useDispatch } from 'react-redux';
 
 import { BedAvatar } from '../../components/BedAvatar.js';
 import { formatEntrySubtitle, formatPatientTitle } from '../../components/displayText.js';
-import { NoteEditSheet } from '../../components/notes/NoteEditSheet.js';
+import { useNoteEditor } from '../../components/notes/useNoteEditor.js';
 import { ActionSheet } from '../../components/overlays/ActionSheet.js';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog.js';
 import { useVoiceNoteDiscard } from '../../components/voice/useVoiceNoteDiscard.js';
-import { VoiceDraftSheet } from '../../components/voice/VoiceDraftSheet.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useOpenOverlay } from '../../hooks/useOverlay.js';
 import { usePatient } from '../../hooks/usePatientRecord.js';
@@ -24,6 +23,7 @@ import {
 export function NoteActionsSheet({ note }) {
   const dispatch = useDispatch();
   const openOverlay = useOpenOverlay();
+  const openNoteEditor = useNoteEditor();
   const showToast = useToast();
   const confirmAction = useConfirmation();
   const discardVoiceNote = useVoiceNoteDiscard(note);
@@ -65,21 +65,11 @@ export function NoteActionsSheet({ note }) {
     if (isConfirmed) dispatch(updateNote(note, { audioUri: null, transcriptStatus: 'done' }));
   }
 
-  function editNote() {
-    openOverlay(
-      note.isDraft ? (
-        <VoiceDraftSheet patientId={note.patientId} noteId={note.id} />
-      ) : (
-        <NoteEditSheet note={note} />
-      ),
-    );
-  }
-
   const actions = [
     note.transcriptStatus !== 'pending' && {
       icon: 'pencil-outline',
       title: t('notes.edit'),
-      onPress: editNote,
+      onPress: () => openNoteEditor(note),
     },
     {
       icon: note.isUrgent ? 'flag-off-outline' : 'flag-outline',

@@ -5,11 +5,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Card } from '../../components/Card.js';
 import { formatCompactTime } from '../../components/displayText.js';
+import { useNoteEditor } from '../../components/notes/useNoteEditor.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { VitalEntryActionsSheet } from '../../components/VitalEntryActionsSheet.js';
 import { RecordingRow } from '../../components/voice/RecordingRow.js';
-import { VoiceDraftSheet } from '../../components/voice/VoiceDraftSheet.js';
 import { SPACING } from '../../constants/tokens.js';
 import { formatEventTime } from '../../domain/time/formatTime.js';
 import { useDisplayOptions } from '../../hooks/useDisplayOptions.js';
@@ -23,6 +23,7 @@ import { TimelineReadings } from './TimelineReadings.js';
 
 function TimelineItemCard({ item }) {
   const openOverlay = useOpenOverlay();
+  const openNoteEditor = useNoteEditor();
   const options = useDisplayOptions();
   const isLargeText = useIsLargeText();
   const { note, vitals } = item;
@@ -36,10 +37,6 @@ function TimelineItemCard({ item }) {
     );
   }
 
-  function openDraft() {
-    openOverlay(<VoiceDraftSheet patientId={note.patientId} noteId={note.id} />);
-  }
-
   function handleLongPress() {
     setIsLongPressed(true);
     openActions().then(() => setIsLongPressed(false));
@@ -47,7 +44,7 @@ function TimelineItemCard({ item }) {
 
   function handlePress() {
     if (isLongPressed) return;
-    if (note?.isDraft) openDraft();
+    if (note?.isDraft) openNoteEditor(note);
     else openActions();
   }
 
