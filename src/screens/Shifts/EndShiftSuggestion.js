@@ -1,11 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { useSelector } from 'react-redux';
 
+import { Banner } from '../../components/Banner.js';
+import { useShiftActions } from '../../components/shifts/useShiftActions.js';
 import { useNow } from '../../hooks/useNow.js';
 import { t } from '../../i18n/index.js';
 import { selectIsShiftFull } from '../../store/selectors/storageSelectors.js';
-import { Banner } from '../Banner.js';
-import { useShiftActions } from './useShiftActions.js';
 
 /** Shown when the active shift is full, or has been open for over 24 hours. */
 export function EndShiftSuggestion({ shift }) {
