@@ -12,8 +12,8 @@ import { useServices } from './useServices.js';
 const LOCK_TIMEOUT_MS = millisecondsInMinute;
 
 /**
- * `lockStatus` is `unlocked`, `locked`, or `away` while the app is in the background, so that no
- * patient data shows on return before the time away is known.
+ * `lockStatus` is `unlocked`, `locked` or `backgrounded`. `backgrounded` hides patient data until
+ * the app is active again and the time in the background is compared with `LOCK_TIMEOUT_MS`.
  */
 export function useAppLock() {
   const { authenticator } = useServices();
@@ -24,9 +24,9 @@ export function useAppLock() {
     const timestamp = Date.now();
     setLock((current) => {
       if (appState === 'background' && current.status === 'unlocked' && isAppLockEnabled) {
-        return { status: 'away', timestamp };
+        return { status: 'backgrounded', timestamp };
       }
-      if (appState === 'active' && current.status === 'away') {
+      if (appState === 'active' && current.status === 'backgrounded') {
         // A negative duration means that the clock was set back.
         return {
           status: inRange(timestamp - current.timestamp, LOCK_TIMEOUT_MS) ? 'unlocked' : 'locked',
@@ -41,7 +41,9 @@ export function useAppLock() {
     if (hasScreenLock && !(await authenticator.authenticateUser(t('privacy.unlockPrompt')))) return;
     // The result can arrive after the `background` event, and the timeout must still start.
     const isInBackground = AppState.currentState === 'background';
-    setLock(isInBackground ? { status: 'away', timestamp: Date.now() } : { status: 'unlocked' });
+    setLock(
+      isInBackground ? { status: 'backgrounded', timestamp: Date.now() } : { status: 'unlocked' },
+    );
   }
 
   return { lockStatus: lock.status, unlockApp };

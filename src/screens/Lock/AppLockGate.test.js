@@ -46,7 +46,7 @@ test.each([
   [59_000, 'Bed 2 · R.M.'],
   [60_000, 'Wardbrief is locked'],
   [-3_600_000, 'Wardbrief is locked'],
-])('after %i ms away the app shows %j', async (durationMs, expectedHeading) => {
+])('after %i ms in the background the app shows %j', async (durationMs, expectedHeading) => {
   await simulateBackgroundPeriod(await renderPatientDetail({ activeShift }), durationMs);
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });
