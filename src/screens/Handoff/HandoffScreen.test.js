@@ -72,10 +72,15 @@ test.each(['Retry all', 'Offline drafts'])('"%s" completes every failed report',
   expect(screen.getByText('2 of 3 reports ready')).toBeOnTheScreen();
 });
 
+test('a new note makes a report out of date', async () => {
+  const { store } = await generateAllReports();
+  await act(async () => store.dispatch(addNote({ patientId: 'urgent', text: 'Awake' })));
+  expect(listRowStatuses()).toContain('H.B. Out of date');
+});
+
 test('Generate the rest requests only the report that is out of date', async () => {
   const { store, generate } = await generateAllReports();
   await act(async () => store.dispatch(addNote({ patientId: 'urgent', text: 'Awake' })));
-  expect(listRowStatuses()).toContain('H.B. Out of date');
   generate.mockClear();
   await pressButton('Generate the rest');
   expect(generate.mock.calls.map(([{ bed }]) => bed)).toEqual(['9']);

@@ -63,13 +63,21 @@ test('a bed that is in use gets a warning', async () => {
   expect(screen.getByText('R.M. is in this bed')).toBeOnTheScreen();
 });
 
-test('"Save, add another" saves the patient and opens an empty form', async () => {
-  await renderPatientList();
-  await pressButton('Add patient');
-  await fillField('Bed', '9');
-  await fillField('Initials or alias', 'H.B.');
-  await pressButton('Save, add another');
-  expect(screen.getByLabelText('Bed')).toHaveDisplayValue('');
-  await pressButton('Close');
-  expect(screen.getByRole('button', { name: /^Bed 9 · H\.B\./ })).toBeOnTheScreen();
+describe('"Save, add another"', () => {
+  beforeEach(async () => {
+    await renderPatientList();
+    await pressButton('Add patient');
+    await fillField('Bed', '9');
+    await fillField('Initials or alias', 'H.B.');
+    await pressButton('Save, add another');
+  });
+
+  test('opens an empty form', () => {
+    expect(screen.getByLabelText('Bed')).toHaveDisplayValue('');
+  });
+
+  test('saves the patient', async () => {
+    await pressButton('Close');
+    expect(screen.getByRole('button', { name: /^Bed 9 · H\.B\./ })).toBeOnTheScreen();
+  });
 });

@@ -136,10 +136,15 @@ describe('draft', () => {
     });
   });
 
-  test('an unconfirmed draft is marked on the Timeline, and flagged for its critical value', async () => {
+  test('an unconfirmed draft is marked on the Timeline', async () => {
     await recordDraft();
     await pressButton('Close');
     expect(screen.getByText('Draft · tap to check and save')).toBeOnTheScreen();
+  });
+
+  test('an unconfirmed draft is flagged for its critical value', async () => {
+    await recordDraft();
+    await pressButton('Close');
     expect(screen.getByText('Urgent: BP 88/52')).toBeOnTheScreen();
   });
 
@@ -161,9 +166,13 @@ describe('draft', () => {
 });
 
 describe('failed transcription', () => {
-  test('a silent recording says "No speech heard" and keeps its audio', async () => {
-    const { getRecord } = await recordDraft({ mode: 'silent' });
+  test('a silent recording says "No speech heard"', async () => {
+    await recordDraft({ mode: 'silent' });
     expect(screen.getByText('No speech heard')).toBeOnTheScreen();
+  });
+
+  test('a silent recording keeps its audio', async () => {
+    const { getRecord } = await recordDraft({ mode: 'silent' });
     expect(getRecord().notes[0].audioUri).toEqual(expect.any(String));
   });
 
