@@ -22,7 +22,7 @@ export function OverlayModal({ titleRef, onDismiss, ...modalProps }) {
   const { colors } = useTheme();
   const frame = useSafeAreaFrame();
   const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : MOTION_DURATION_MS;
-  // Until then a backdrop tap is the second half of a double tap on the opener.
+  // The backdrop is disabled until `isShown`, so a double tap on the opener does not dismiss.
   const [isShown, setIsShown] = useState(false);
 
   function handleShow() {

@@ -67,7 +67,7 @@ function DraftActions({ note }) {
   const { closeOverlay } = useCurrentOverlay();
   const showSavedToast = useSavedNoteToast();
   const discardVoiceNote = useVoiceNoteDiscard(note);
-  // These buttons replace Stop.
+  // These buttons replace Stop, so they ignore the second tap of a double tap on it.
   const isGuarded = useHasJustChanged();
 
   function confirmDraft() {

@@ -15,6 +15,7 @@ beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 async function renderVitalsTab(vitals) {
   const app = await renderPatientDetail();
   await openTab('Vitals');
+  // Dispatched after `openTab`: on iOS a Timeline entry is also a button named "Vitals".
   await act(async () => vitals.forEach((entry) => app.store.dispatch(vitalEntrySaved(entry))));
   return app;
 }

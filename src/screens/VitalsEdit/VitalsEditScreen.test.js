@@ -19,6 +19,7 @@ async function openEditForm(values, tempUnit = 'C') {
     activeShift: { settings: { tempUnit } },
   });
   await openTab('Vitals');
+  // Dispatched after `openTab`: on iOS a Timeline entry is also a button named "Vitals".
   await act(async () => app.store.dispatch(vitalEntrySaved(buildVitalEntry(values))));
   await pressButton(/^06:15\. /);
   await pressButton('Edit vitals');

@@ -47,7 +47,7 @@ function RecordingStatus({ elapsedMs }) {
 function StopButton({ disabled }) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
-  // Stop opens over the microphone button.
+  // Stop covers the microphone button, so it ignores the second tap of a double tap on that.
   const isGuarded = useHasJustChanged();
 
   function stopRecording() {
